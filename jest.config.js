@@ -1,0 +1,47 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'lucide-react-native',
+  'victory',
+  'd3-',
+  'internmap',
+  'nanoid',
+  'standard-navigation',
+];
+
+const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+/** Screens, components and device modules run once per phone platform. */
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/device/'],
+      transformIgnorePatterns,
+      setupFilesAfterEnv: ['<rootDir>/test/setupCommon.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
