@@ -1,0 +1,27 @@
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
+
+/** The ids of the rows that are both in the database and in memory, by table name. */
+export class RowIndex {
+  private readonly idsByTable = new Map<string, Set<string>>();
+
+  getIds(tableName: string): Set<string> {
+    const ids = this.idsByTable.get(tableName) ?? new Set<string>();
+    this.idsByTable.set(tableName, ids);
+    return ids;
+  }
+
+  /** Adds the records' ids, and returns the records that were not indexed yet. */
+  addNewRecords<T extends { id: string }>(tableName: string, records: readonly T[]): T[] {
+    const ids = this.getIds(tableName);
+    const newRecords = records.filter((record) => !ids.has(record.id));
+    for (const record of newRecords) ids.add(record.id);
+    return newRecords;
+  }
+
+  applyOperations(operations: readonly BatchOperation[]): void {
+    for (const [type, tableName, operand] of operations) {
+      if (type === 'create') this.getIds(tableName).add(operand.id);
+      if (type === 'destroyPermanently') this.getIds(tableName).delete(operand);
+    }
+  }
+}
