@@ -1,0 +1,116 @@
+import { type NumberRange, type Parameter, PARAMETERS } from '../parameters';
+import { roundToDecimals, trimFloatError } from '../units';
+import { getChlorineRange, getShockFc, type ShockLevel } from './chlorineLevels';
+import { getPresetRanges, isEnabledByDefault, isOutdoorPool, type PresetTraits } from './presets';
+import { createRange, type TargetRange } from './targetRange';
+
+/** The fields of a pool that its targets depend on. */
+export interface TargetSettings extends PresetTraits {
+  saltRange: NumberRange | null;
+  targetOverrides: Partial<Record<Parameter, { enabled?: boolean; range?: TargetRange }>>;
+  cleanup: { level: ShockLevel } | null;
+}
+
+export type TargetSource =
+  | { kind: 'preset' }
+  | { kind: 'cya'; cya: number }
+  | { kind: 'user' }
+  | { kind: 'cleanup'; level: ShockLevel };
+
+export interface Target extends TargetRange {
+  enabled: boolean;
+  source: TargetSource;
+  /** The range without the user's override or a clean-up. */
+  recommended: TargetRange;
+}
+
+export type Targets = Record<Parameter, Target>;
+
+const PRESET_SOURCE: TargetSource = { kind: 'preset' };
+const CLEANUP_PH = createRange(7.2, 7.3, 7.5);
+const MIN_OUTDOOR_CLEANUP_CYA = 30;
+const CLEANUP_MAX_FC_RATIO = 1.25;
+
+function getCellSaltRange({ min, max }: NumberRange): TargetRange {
+  return createRange(min, trimFloatError((min + max) / 2), max);
+}
+
+function getSaltWaterTdsRange(salt: TargetRange, { kind }: TargetSettings): TargetRange {
+  return createRange(salt.min, salt.ideal + 500, salt.max + (kind === 'spa' ? 2_000 : 1_500));
+}
+
+function getTotalChlorineRange(fc: TargetRange, cc: TargetRange): TargetRange {
+  return createRange(fc.min, fc.ideal, trimFloatError(fc.max + cc.max));
+}
+
+function createTarget(
+  pool: TargetSettings,
+  parameter: Parameter,
+  recommended: TargetRange,
+  source: TargetSource = PRESET_SOURCE,
+): Target {
+  const override = pool.targetOverrides[parameter];
+  return {
+    ...(override?.range ?? recommended),
+    enabled: override?.enabled ?? isEnabledByDefault(parameter, pool.sanitizer),
+    source: override?.range ? { kind: 'user' } : source,
+    recommended,
+  };
+}
+
+function resolveEverydayTargets(pool: TargetSettings, measuredCya: number | undefined): Targets {
+  const ranges = getPresetRanges(pool);
+  if (pool.sanitizer === 'salt') {
+    if (pool.saltRange) ranges.salt = getCellSaltRange(pool.saltRange);
+    ranges.tds = getSaltWaterTdsRange(createTarget(pool, 'salt', ranges.salt), pool);
+  }
+
+  const targets = {} as Targets;
+  for (const parameter of PARAMETERS) {
+    if (parameter === 'fc' || parameter === 'tc') continue;
+    targets[parameter] = createTarget(pool, parameter, ranges[parameter]);
+  }
+
+  const fcSource: TargetSource =
+    measuredCya === undefined ? PRESET_SOURCE : { kind: 'cya', cya: measuredCya };
+  const fcRange = getChlorineRange(measuredCya ?? ranges.cya.ideal, pool);
+  targets.fc = createTarget(pool, 'fc', fcRange, fcSource);
+  const tcSource = targets.fc.source.kind === 'user' ? PRESET_SOURCE : fcSource;
+  targets.tc = createTarget(pool, 'tc', getTotalChlorineRange(targets.fc, targets.cc), tcSource);
+  return targets;
+}
+
+function applyCleanup(
+  targets: Targets,
+  level: ShockLevel,
+  cya: number,
+  isOutdoor: boolean,
+): Targets {
+  const source: TargetSource = { kind: 'cleanup', level };
+  const shockFc = getShockFc(level, cya);
+  const fcRange = createRange(shockFc, shockFc, roundToDecimals(shockFc * CLEANUP_MAX_FC_RATIO, 0));
+  const cyaRange = createRange(
+    MIN_OUTDOOR_CLEANUP_CYA,
+    MIN_OUTDOOR_CLEANUP_CYA,
+    Math.max(targets.cya.max, 2 * MIN_OUTDOOR_CLEANUP_CYA),
+  );
+  return {
+    ...targets,
+    fc: { ...targets.fc, ...fcRange, source },
+    tc: { ...targets.tc, ...getTotalChlorineRange(fcRange, targets.cc), source },
+    ph: { ...targets.ph, ...CLEANUP_PH, source },
+    // Also lowers a salt pool's minimum: more CYA would only raise the shock level.
+    cya: isOutdoor ? { ...targets.cya, ...cyaRange, source } : targets.cya,
+  };
+}
+
+/**
+ * Each layer replaces the one before it: preset, liner and sanitizer, FC from `measuredCya` (the
+ * preset's ideal CYA if undefined), the user's override, an active clean-up.
+ */
+export function resolveTargets(pool: TargetSettings, measuredCya: number | undefined): Targets {
+  const targets = resolveEverydayTargets(pool, measuredCya);
+  if (!pool.cleanup || pool.sanitizer === 'bromine') return targets;
+  const cya = measuredCya ?? targets.cya.recommended.ideal;
+  return applyCleanup(targets, pool.cleanup.level, cya, isOutdoorPool(pool));
+}
