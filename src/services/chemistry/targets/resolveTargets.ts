@@ -1,6 +1,11 @@
 import { type NumberRange, type Parameter, PARAMETERS } from '../parameters';
 import { roundToDecimals, trimFloatError } from '../units';
-import { getChlorineRange, getShockFc, type ShockLevel } from './chlorineLevels';
+import {
+  getChlorineRange,
+  getShockFc,
+  MAX_MANAGEABLE_CYA,
+  type ShockLevel,
+} from './chlorineLevels';
 import { getPresetRanges, isEnabledByDefault, isOutdoorPool, type PresetTraits } from './presets';
 import { createRange, type TargetRange } from './targetRange';
 
@@ -87,20 +92,21 @@ function applyCleanup(
   isOutdoor: boolean,
 ): Targets {
   const source: TargetSource = { kind: 'cleanup', level };
+  // Also lowers a salt pool's minimum: more CYA would only raise the shock level.
+  const minCya = isOutdoor ? MIN_OUTDOOR_CLEANUP_CYA : 0;
+  const maxCya = Math.min(Math.max(targets.cya.max, 2 * minCya), MAX_MANAGEABLE_CYA);
+  const cyaTarget = { ...targets.cya, ...createRange(minCya, minCya, maxCya), source };
+  // FC keeps its everyday range until water is replaced.
+  if (cya > MAX_MANAGEABLE_CYA) return { ...targets, cya: { ...cyaTarget, ideal: maxCya } };
+
   const shockFc = getShockFc(level, cya);
   const fcRange = createRange(shockFc, shockFc, roundToDecimals(shockFc * CLEANUP_MAX_FC_RATIO, 0));
-  const cyaRange = createRange(
-    MIN_OUTDOOR_CLEANUP_CYA,
-    MIN_OUTDOOR_CLEANUP_CYA,
-    Math.max(targets.cya.max, 2 * MIN_OUTDOOR_CLEANUP_CYA),
-  );
   return {
     ...targets,
     fc: { ...targets.fc, ...fcRange, source },
     tc: { ...targets.tc, ...getTotalChlorineRange(fcRange, targets.cc), source },
     ph: { ...targets.ph, ...CLEANUP_PH, source },
-    // Also lowers a salt pool's minimum: more CYA would only raise the shock level.
-    cya: isOutdoor ? { ...targets.cya, ...cyaRange, source } : targets.cya,
+    cya: cyaTarget,
   };
 }
 
