@@ -1,12 +1,31 @@
 import { z } from 'zod';
 
-import { idSchema, strengthSchema } from './fields';
+import { MAX_VOLUME_LITRES } from '../../chemistry/poolTraits';
+import { CONTAINER_KINDS } from '../../chemistry/products/product';
+import { STRENGTH_SCALES } from '../../chemistry/products/strengthScales';
+import { amountSchema, idSchema, MAX_AMOUNT, strengthSchema } from './fields';
 
-export const productSettingsSchema = z.object({
+export const labelRateSchema = amountSchema.extend({
+  change: z.number().positive().max(MAX_AMOUNT),
+  volumeLitres: z.number().positive().max(MAX_VOLUME_LITRES),
+});
+
+const productSettingsSchema = z.object({
+  /** For liquid chlorine, trade % whatever `strengthScale` is. */
   strengthPct: strengthSchema.optional(),
+  /** Liquid chlorine only: the scale in which the strength is typed and shown. */
+  strengthScale: z.enum(STRENGTH_SCALES).optional(),
   preferred: z.boolean().optional(),
   hidden: z.boolean().optional(),
+  /** Phosphate remover only. Storing a rate confirms it. */
+  labelRate: labelRateSchema.optional(),
+  container: z.object({ kind: z.enum(CONTAINER_KINDS), size: amountSchema }).optional(),
+  pack: z
+    .object({ size: amountSchema, price: z.number().nonnegative().max(MAX_AMOUNT) })
+    .optional(),
 });
 
 /** A pool's product settings, keyed by chemical id. */
 export const poolProductsSchema = z.record(idSchema, productSettingsSchema);
+
+export type ProductSettings = z.infer<typeof productSettingsSchema>;

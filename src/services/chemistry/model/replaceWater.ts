@@ -1,0 +1,31 @@
+import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS, type Readings } from '../parameters';
+import { resolveFillWater } from '../targets/fillWater';
+import { solvePh } from './equilibrium';
+import { createSolution } from './solution';
+import { addTotals, ZERO_TOTALS } from './totals';
+import { createWater, type Water } from './water';
+
+const CONCENTRATION_PARAMETERS = MEASURED_PARAMETERS.filter(
+  (parameter) => PARAMETER_DEFINITIONS[parameter].unit === 'ppm',
+);
+
+/** Replaces `fraction` (0 to 1) of the water. The temperature is unchanged. */
+export function replaceWater(water: Water, fillWater: Readings, fraction: number): Water {
+  const fill = createWater({
+    ...resolveFillWater(fillWater),
+    temperature: water.readings.temperature,
+  });
+  const mix = (value: number, fillValue = 0): number => value + (fillValue - value) * fraction;
+
+  const readings = { ...water.readings };
+  for (const parameter of CONCENTRATION_PARAMETERS) {
+    const value = readings[parameter];
+    if (value !== undefined) readings[parameter] = mix(value, fill.readings[parameter]);
+  }
+  const remainingTotals = addTotals(ZERO_TOTALS, water.totals, 1 - fraction);
+  const totals = addTotals(remainingTotals, fill.totals, fraction);
+  const alkalinityOffset = mix(water.alkalinityOffset, fill.alkalinityOffset);
+  const solution = createSolution(totals, water.constants);
+  readings.ph = solvePh(solution, totals.alkalinity + alkalinityOffset, readings.ph);
+  return { ...water, readings, totals, alkalinityOffset };
+}

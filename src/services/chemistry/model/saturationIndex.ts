@@ -1,0 +1,8 @@
+/** Neither index is computed without these. Other inputs may be assumed. */
+export const REQUIRED_INDEX_INPUTS = ['ph', 'ta', 'ch', 'temperature'] as const;
+
+export type SaturationIndex =
+  | { kind: 'value'; value: number }
+  | { kind: 'missingInput'; parameters: (typeof REQUIRED_INDEX_INPUTS)[number][] }
+  | { kind: 'noCalcium' }
+  | { kind: 'noCarbonateAlkalinity' };
