@@ -85,6 +85,14 @@ function resolveEverydayTargets(pool: TargetSettings, measuredCya: number | unde
   return targets;
 }
 
+/** Raises CYA no further than the minimum, even in a salt pool: more raises the shock level. */
+function getCleanupCyaRange(everyday: TargetRange, cya: number, isOutdoor: boolean): TargetRange {
+  const min = isOutdoor ? MIN_OUTDOOR_CLEANUP_CYA : 0;
+  const max = Math.min(Math.max(everyday.max, 2 * min), MAX_MANAGEABLE_CYA);
+  const ideal = cya < min ? min : Math.min(Math.max(everyday.ideal, min), max);
+  return createRange(min, ideal, max);
+}
+
 function applyCleanup(
   targets: Targets,
   level: ShockLevel,
@@ -92,12 +100,9 @@ function applyCleanup(
   isOutdoor: boolean,
 ): Targets {
   const source: TargetSource = { kind: 'cleanup', level };
-  // Also lowers a salt pool's minimum: more CYA would only raise the shock level.
-  const minCya = isOutdoor ? MIN_OUTDOOR_CLEANUP_CYA : 0;
-  const maxCya = Math.min(Math.max(targets.cya.max, 2 * minCya), MAX_MANAGEABLE_CYA);
-  const cyaTarget = { ...targets.cya, ...createRange(minCya, minCya, maxCya), source };
+  const cyaTarget = { ...targets.cya, ...getCleanupCyaRange(targets.cya, cya, isOutdoor), source };
   // FC keeps its everyday range until water is replaced.
-  if (cya > MAX_MANAGEABLE_CYA) return { ...targets, cya: { ...cyaTarget, ideal: maxCya } };
+  if (cya > MAX_MANAGEABLE_CYA) return { ...targets, cya: cyaTarget };
 
   const shockFc = getShockFc(level, cya);
   const fcRange = createRange(shockFc, shockFc, roundToDecimals(shockFc * CLEANUP_MAX_FC_RATIO, 0));
