@@ -1,5 +1,12 @@
 import type { MeasuredParameter, Readings } from '../parameters';
-import { addTotals, PPM_PER_MOLAR, type Totals, ZERO_TOTALS } from './totals';
+import {
+  addTotals,
+  computeDissolvedGrams,
+  MG_PER_GRAM,
+  PPM_PER_MOLAR,
+  type Totals,
+  ZERO_TOTALS,
+} from './totals';
 
 /** What 1 mg/L of a pure substance does to a water. */
 export interface Effect {
@@ -8,7 +15,6 @@ export interface Effect {
   yields: Readings;
 }
 
-const MG_PER_GRAM = 1_000;
 const CHLORINE_MOLAR_MASS = PPM_PER_MOLAR.fc / MG_PER_GRAM;
 
 /** HOCl is reduced to HCl. */
@@ -18,19 +24,6 @@ const CHLORINE_CONSUMPTION: Totals = {
   freeChlorine: -1,
   chloride: 1,
 };
-
-/** Grams of dissolved solids, counting the sodium that balances each total's charge. */
-function computeDissolvedGrams(moles: Totals): number {
-  return (
-    22.99 * moles.alkalinity +
-    61.017 * moles.carbon -
-    5.902 * moles.calcium +
-    129.074 * moles.cyanurate +
-    61.833 * moles.boron +
-    58.443 * moles.chloride +
-    142.04 * moles.sulfate
-  );
-}
 
 /** `stoichiometry` is the moles added to each total by one mole of the substance. */
 export function createEffect(molarMass: number, stoichiometry: Partial<Totals>): Effect {

@@ -2,19 +2,23 @@ import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS, type Readings } from '../pa
 import { resolveFillWater } from '../targets/fillWater';
 import { solvePh } from './equilibrium';
 import { createSolution } from './solution';
-import { addTotals, ZERO_TOTALS } from './totals';
+import { addTotals, computeDissolvedGrams, MG_PER_GRAM, ZERO_TOTALS } from './totals';
 import { createWater, type Water } from './water';
 
 const CONCENTRATION_PARAMETERS = MEASURED_PARAMETERS.filter(
   (parameter) => PARAMETER_DEFINITIONS[parameter].unit === 'ppm',
 );
 
+/** `enteredValues` is `pool.fillWater`. Without a TDS value, TDS follows from the other values. */
+export function createFillWater(enteredValues: Readings, temperature: number): Water {
+  const fill = createWater({ ...resolveFillWater(enteredValues), temperature });
+  const tds = enteredValues.tds ?? Math.round(computeDissolvedGrams(fill.totals) * MG_PER_GRAM);
+  return { ...fill, readings: { ...fill.readings, tds } };
+}
+
 /** Replaces `fraction` (0 to 1) of the water. The temperature is unchanged. */
 export function replaceWater(water: Water, fillWater: Readings, fraction: number): Water {
-  const fill = createWater({
-    ...resolveFillWater(fillWater),
-    temperature: water.readings.temperature,
-  });
+  const fill = createFillWater(fillWater, water.readings.temperature);
   const mix = (value: number, fillValue = 0): number => value + (fillValue - value) * fraction;
 
   const readings = { ...water.readings };

@@ -21,6 +21,8 @@ export const ZERO_TOTALS: Totals = {
   sulfate: 0,
 };
 
+export const MG_PER_GRAM = 1_000;
+
 /** The reading, in ppm, that 1 mol/L of the corresponding total gives. */
 export const PPM_PER_MOLAR = {
   ta: 50_043.5,
@@ -43,4 +45,17 @@ export function addTotals(base: Totals, added: Totals, factor: number): Totals {
     chloride: base.chloride + factor * added.chloride,
     sulfate: base.sulfate + factor * added.sulfate,
   };
+}
+
+/** Grams of dissolved solids, counting the sodium that balances each total's charge. */
+export function computeDissolvedGrams(moles: Totals): number {
+  return (
+    22.99 * moles.alkalinity +
+    61.017 * moles.carbon -
+    5.902 * moles.calcium +
+    129.074 * moles.cyanurate +
+    61.833 * moles.boron +
+    58.443 * moles.chloride +
+    142.04 * moles.sulfate
+  );
 }

@@ -26,7 +26,12 @@ const BASE = {
   hazardClass: 'base',
 } as const;
 
-const CAUSTIC = { ...BASE, effect: createEffect(39.997, { alkalinity: 1 }), maxDoseMgPerL: 4.5 };
+const CAUSTIC = {
+  ...BASE,
+  effect: createEffect(39.997, { alkalinity: 1 }),
+  maxDoseMgPerL: 4.5,
+  maxPh: 7.8,
+};
 
 export const ACID_AND_BASE_DEFINITIONS = {
   'hydrochloric-acid': {

@@ -26,7 +26,7 @@ const CALCIUM_CHLORIDE = {
 const STABILIZER = {
   adjustments: [{ parameter: 'cya', direction: 'up' }],
   maxDoseMgPerL: 30,
-  firstDoseFraction: 0.8,
+  partialDose: { fraction: 0.8, appliesTo: 'firstDose' },
   swimWaitMinutes: 0,
   hazardClass: 'neutral',
 } as const;
@@ -97,7 +97,7 @@ export const BALANCER_DEFINITIONS = {
     bulkDensity: 1.2,
     effect: createEffect(58.443, { chloride: 1 }),
     adjustments: [{ parameter: 'salt', direction: 'up' }],
-    firstDoseFraction: 0.8,
+    partialDose: { fraction: 0.8, appliesTo: 'firstDose' },
     retestMinutes: MINUTES_PER_DAY,
     swimWaitMinutes: MINUTES_PER_HOUR,
     hazardClass: 'neutral',

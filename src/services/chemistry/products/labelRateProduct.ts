@@ -13,12 +13,7 @@ import type { BuiltInProductId } from './productIds';
 
 type Template = Pick<
   ProductDefinition,
-  | 'effect'
-  | 'maxDoseMgPerL'
-  | 'firstDoseFraction'
-  | 'retestMinutes'
-  | 'swimWaitMinutes'
-  | 'hazardClass'
+  'effect' | 'maxDoseMgPerL' | 'partialDose' | 'retestMinutes' | 'swimWaitMinutes' | 'hazardClass'
 >;
 
 const MAX_PH_CHANGE = 0.4;
@@ -101,7 +96,7 @@ export function createLabelRateDefinition(
     effect: scaleEffect(template.effect, factor),
     adjustments: [{ parameter, direction }],
     maxDoseMgPerL: template.maxDoseMgPerL && template.maxDoseMgPerL / factor,
-    firstDoseFraction: template.firstDoseFraction,
+    partialDose: template.partialDose,
     retestMinutes: template.retestMinutes,
     swimWaitMinutes: template.swimWaitMinutes,
     hazardClass: template.hazardClass,

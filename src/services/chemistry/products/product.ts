@@ -52,8 +52,10 @@ export interface ProductDefinition {
   adjustments: readonly Adjustment[];
   /** Largest single dose of the pure substance. `getDoseLimit` adds the water's own limits. */
   maxDoseMgPerL?: number;
+  /** Replaces the general upper pH limit for a single dose. */
+  maxPh?: number;
   /** Share of the calculated need to add before a retest, where an overshoot is costly. */
-  firstDoseFraction?: number;
+  partialDose?: { fraction: number; appliesTo: 'firstDose' | 'everyDose' };
   /** In a pool: `getRetestMinutes` also covers spas. */
   retestMinutes: number;
   swimWaitMinutes: number;
@@ -79,6 +81,11 @@ export function canAdjust(
   return product.adjustments.some(
     (adjustment) => adjustment.parameter === parameter && adjustment.direction === direction,
   );
+}
+
+/** Trichlor is too acidic for the small volume of a spa. */
+export function isSuitableFor(product: Product, poolKind: PoolKind): boolean {
+  return poolKind !== 'spa' || product.builtInId !== 'trichlor';
 }
 
 /** A fixed pH change per amount ignores the water's buffering. */

@@ -125,7 +125,7 @@ export const SANITIZER_DEFINITIONS = {
       { parameter: 'fc', direction: 'down' },
       { parameter: 'bromine', direction: 'down' },
     ],
-    firstDoseFraction: 0.5,
+    partialDose: { fraction: 0.5, appliesTo: 'everyDose' },
     retestMinutes: MINUTES_PER_HOUR,
     swimWaitMinutes: MINUTES_PER_HOUR,
     hazardClass: 'reducer',

@@ -5,9 +5,13 @@ import { CONTAINER_KINDS } from '../../chemistry/products/product';
 import { STRENGTH_SCALES } from '../../chemistry/products/strengthScales';
 import { amountSchema, idSchema, MAX_AMOUNT, strengthSchema } from './fields';
 
+/** Keeps the yield, a ratio of the three values, finite and above zero. */
+const MIN_LABEL_VALUE = 1e-6;
+
 export const labelRateSchema = amountSchema.extend({
-  change: z.number().positive().max(MAX_AMOUNT),
-  volumeLitres: z.number().positive().max(MAX_VOLUME_LITRES),
+  amount: z.number().min(MIN_LABEL_VALUE).max(MAX_AMOUNT),
+  change: z.number().min(MIN_LABEL_VALUE).max(MAX_AMOUNT),
+  volumeLitres: z.number().min(MIN_LABEL_VALUE).max(MAX_VOLUME_LITRES),
 });
 
 const productSettingsSchema = z.object({
