@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from './theme/ThemeProvider';
+import { TileStrip } from './TileStrip';
+
+/** The header surface with its tile strip. Text on it uses `onHero` or `onHeroMuted`. */
+export function Hero({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={{ backgroundColor: colors.hero }}>
+      {children}
+      <TileStrip />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from './theme/palettes';
+import { useTheme } from './theme/ThemeProvider';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorToken;
+  size?: number;
+}
+
+/** Decorative: the surrounding control carries the label. */
+export function Icon({ source: Source, color = 'text', size = 24 }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source color={colors[color]} size={size} strokeWidth={2.25} />
+    </View>
+  );
+}

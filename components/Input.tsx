@@ -1,0 +1,104 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { useTheme } from './theme/ThemeProvider';
+import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from './theme/tokens';
+import { MAX_FONT_SCALES, TEXT_STYLES } from './theme/typography';
+
+export type InputHandle = TextInput;
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name. TextField also shows it. */
+  label: string;
+  ref?: Ref<InputHandle>;
+  variant?: 'body' | 'title' | 'headline';
+  isCentered?: boolean;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A bordered text input without a visible label. */
+export function Input({
+  label,
+  variant = 'body',
+  isCentered,
+  isInvalid,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const borderColor = isInvalid ? colors.danger : validBorderColor;
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
+        style,
+      ]}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        style={[
+          styles.input,
+          TEXT_STYLES[variant],
+          isCentered && styles.centered,
+          props.multiline && styles.multiline,
+          { color: colors.text },
+        ]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.sm,
+    borderWidth: BORDER_WIDTH,
+  },
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  centered: { textAlign: 'center', paddingHorizontal: SPACING.xs },
+  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from './theme/ThemeProvider';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors.sunken, borderColor: colors.outline }]}
+    >
+      <View style={{ width: `${percent}%`, backgroundColor: colors.primary }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ track: { height: 12, flexDirection: 'row', borderWidth: 1 } });
