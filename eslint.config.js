@@ -18,7 +18,7 @@ const ALLOWED_IMPORTS = {
   'services/scheduling': [],
   'services/platform': [],
   'services/logbook': ['services/chemistry'],
-  'services/i18n': ['services/chemistry', 'services/logbook'],
+  'services/i18n': ['services/chemistry', 'services/logbook', 'services/platform/deviceLocale.ts'],
   'services/storage': ['services/logbook', 'services/scheduling'],
   'services/backup': IO_DEPENDENCIES,
   'services/reminders': IO_DEPENDENCIES,

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { EMPTY_POOL_LOG, mergeEntries, type PoolLog } from '../logbook/poolLog';
 import type { DeviceState } from '../logbook/records/deviceState';
 import type {
@@ -104,7 +106,7 @@ export function applyChanges(state: StoreState, changes: Changes, rowIndex: RowI
   return {
     ...state,
     pools,
-    logs,
+    logs: shallow(logs, state.logs) ? state.logs : logs,
     chemicals: applyToRecords(state.chemicals, chemicalChanges, compareIds),
     maintenanceItems: applyToRecords(state.maintenanceItems, itemChanges, compareIds),
     settings: changes.settings ?? state.settings,

@@ -1,0 +1,28 @@
+export const more = {
+  section: {
+    tools: 'Tools',
+    pool: 'This pool',
+    spa: 'This spa',
+    app: 'App',
+  },
+  link: {
+    Calculator: 'Dose calculator',
+    VolumeCalculator: 'Volume calculator',
+    Cleanup: 'Algae clean-up',
+    Guide: 'Dosing guide',
+    Report: 'Service report',
+    Usage: 'Chemicals used',
+    PoolEditor: 'Details and notes',
+    Targets: 'Targets',
+    Chemicals: 'Chemicals',
+    MaintenanceItems: 'Maintenance tasks',
+    SaltCell: 'Salt cell',
+    Reminders: 'Reminders',
+    Settings: 'Settings',
+    Backup: 'Backup and restore',
+    Export: 'Export',
+    Import: 'Import a log',
+    About: 'About Limpid',
+  },
+  switchPool: '{{name}}, switch pool',
+};

@@ -1,0 +1,38 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  units: 'Units',
+  unitSystem: {
+    us: 'US (gal, °F)',
+    metric: 'Metric (L, °C)',
+  },
+  dateFormat: 'Date format',
+  themeLabel: 'Theme',
+  theme: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  highContrast: 'High contrast',
+  highContrastHint: 'Easier to read in full sun',
+  eachUnit: 'Set each unit',
+  eachUnitHint: 'Imperial gallons, m³, °f, °dH, salt in g/L',
+  displayOnly: 'Units change only what is shown. Your records stay as they are.',
+  quantity: {
+    volume: 'Water volume',
+    length: 'Lengths',
+    dose: 'Doses',
+    temperature: 'Temperature',
+    alkalinity: 'Alkalinity',
+    hardness: 'Calcium hardness',
+    salt: 'Salt',
+    phosphate: 'Phosphate',
+  },
+  usGallon: 'US gal',
+  doseSystem: {
+    us: 'US',
+    metric: 'Metric',
+    imperial: 'Imperial',
+  },
+  data: 'Your data',
+};

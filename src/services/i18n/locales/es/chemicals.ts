@@ -1,0 +1,3 @@
+import type { chemicals as english } from '../en/chemicals';
+
+export const chemicals: typeof english = {};

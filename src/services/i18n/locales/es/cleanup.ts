@@ -1,0 +1,3 @@
+import type { cleanup as english } from '../en/cleanup';
+
+export const cleanup: typeof english = {};

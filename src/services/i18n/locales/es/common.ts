@@ -1,0 +1,31 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  undo: 'Deshacer',
+  note: 'Nota',
+  toggleSign: 'Cambiar el signo de {{label}}',
+  range: '{{min}} a {{max}}',
+  list: '{{items}} y {{last}}',
+  saveFailed:
+    'No se pudo guardar y no ha cambiado nada. Comprueba que el teléfono tenga espacio libre y vuelve a intentarlo.',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  tabs: {
+    Dashboard: 'Agua',
+    History: 'Historial',
+    Graphs: 'Gráficas',
+    More: 'Más',
+  },
+  testTab: 'Medir',
+  newTest: 'Nuevo análisis',
+};

@@ -1,0 +1,3 @@
+import type { additions as english } from '../en/additions';
+
+export const additions: typeof english = {};

@@ -1,0 +1,5 @@
+import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+
+export interface DatabaseProvider {
+  openAdapter: () => Promise<DatabaseAdapter>;
+}

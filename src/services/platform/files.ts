@@ -1,0 +1,28 @@
+/** Android cannot tell a completed share from a cancelled one, and reports 'unknown'. */
+export type ShareResult = 'shared' | 'cancelled' | 'unknown' | 'unavailable';
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface PdfDocument {
+  name: string;
+  html: string;
+  paperSize: 'a4' | 'letter';
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface Files {
+  shareFile: (file: TextFile) => Promise<ShareResult>;
+  sharePdf: (pdfDocument: PdfDocument) => Promise<ShareResult>;
+  shareText: (text: string) => Promise<ShareResult>;
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+}
