@@ -21,13 +21,16 @@ export interface DatedReading extends Timestamp {
 
 export type DatedReadings = Partial<Record<MeasuredParameter, DatedReading>>;
 
+const OFF_SCALE_MARGIN = 1e-6;
+
 const drainsByEvents = new WeakMap<readonly MaintenanceEvent[], MaintenanceEvent[]>();
 
-export function listFullDrains({ maintenanceEvents }: PoolLog): MaintenanceEvent[] {
-  const drains =
-    drainsByEvents.get(maintenanceEvents) ??
-    maintenanceEvents.filter((event) => event.replacedPct === 100);
-  drainsByEvents.set(maintenanceEvents, drains);
+function listFullDrains({ maintenanceEvents }: PoolLog): MaintenanceEvent[] {
+  let drains = drainsByEvents.get(maintenanceEvents);
+  if (!drains) {
+    drains = maintenanceEvents.filter((event) => event.replacedPct === 100);
+    drainsByEvents.set(maintenanceEvents, drains);
+  }
   return drains;
 }
 
@@ -42,7 +45,8 @@ export function getOrderTime({ at, updatedAt }: Pick<Entry, 'at' | 'updatedAt'>)
 
 /** The order time of the last full drain up to `time`, or -Infinity if there is none. */
 export function getLastDrainTime(log: PoolLog, time: number): number {
-  const drain = listFullDrains(log).findLast(({ at }) => at <= time);
+  const drains = listFullDrains(log);
+  const drain = drains[findIndexAfter(drains, time) - 1];
   return drain ? getOrderTime(drain) : -Infinity;
 }
 
@@ -74,6 +78,19 @@ export function getReadingValues(readings: DatedReadings): Readings {
   return values;
 }
 
+export function getOldestFreshTime(parameter: Parameter, now: number): number {
+  return now - PARAMETER_DEFINITIONS[parameter].maxAgeDays * DAY_MS;
+}
+
 export function isStale(parameter: Parameter, measuredAt: number, now: number): boolean {
-  return now - measuredAt > PARAMETER_DEFINITIONS[parameter].maxAgeDays * DAY_MS;
+  return measuredAt < getOldestFreshTime(parameter, now);
+}
+
+/** The value to compare with a limit: "8.2 or beyond" exceeds a limit of 8.2. */
+export function getComparableValue({
+  value,
+  offScale,
+}: Pick<DatedReading, 'value' | 'offScale'>): number {
+  if (offScale === 'above') return value + OFF_SCALE_MARGIN;
+  return offScale === 'below' && value !== 0 ? value - OFF_SCALE_MARGIN : value;
 }

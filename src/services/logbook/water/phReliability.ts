@@ -1,0 +1,19 @@
+import { DAY_MS } from '../time';
+import { getComparableValue, getReadingsAsOf } from './timeline';
+import type { WaterHistory } from './waterHistory';
+
+/** Above these levels phenol red reads falsely high. */
+const MAX_RELIABLE_CHLORINE = 10;
+const MAX_RELIABLE_BROMINE = 20;
+
+/** True when sanitizer was too high in the latest pH test, or last measured so in the day before. */
+export function isPhUnreliable({ pool, log, readings: { ph } }: WaterHistory): boolean {
+  if (!ph) return false;
+  const { fc, tc, bromine } = getReadingsAsOf(log, ph.at);
+  const isBromine = pool.sanitizer === 'bromine';
+  const sanitizer = (isBromine ? [bromine] : [fc, tc]).find(
+    (reading) => reading && ph.at - reading.at <= DAY_MS,
+  );
+  const limit = isBromine ? MAX_RELIABLE_BROMINE : MAX_RELIABLE_CHLORINE;
+  return sanitizer !== undefined && getComparableValue(sanitizer) > limit;
+}
