@@ -15,13 +15,17 @@ export interface CarbonateRatios {
 }
 
 export function computeCarbonateRatios(solution: Solution, hydrogen: number): CarbonateRatios {
-  const { constants, sodium, gamma1, gamma2 } = solution;
-  const carbonDioxide = (gamma1 * hydrogen) / constants.carbonicAcid;
-  const carbonateActivity = (gamma1 * constants.bicarbonate) / hydrogen;
-  const bicarbonates = 1 + SODIUM_BICARBONATE_PAIR * sodium * gamma1 * gamma1;
-  const carbonates = carbonateActivity * (1 / gamma2 + constants.sodiumCarbonatePair * sodium);
-  const pairedBicarbonate = constants.calciumBicarbonatePair * gamma2;
-  const pairedCarbonate = constants.calciumCarbonatePair * gamma2 * carbonateActivity;
+  const { constants, sodium, gamma0, gamma1, gammaBicarbonate, gammaCarbonate, gammaCalcium } =
+    solution;
+  const carbonDioxide = (gammaBicarbonate * hydrogen) / (constants.carbonicAcid * gamma0);
+  const carbonateActivity = (gammaBicarbonate * constants.bicarbonate) / hydrogen;
+  const bicarbonates = 1 + (SODIUM_BICARBONATE_PAIR * sodium * gamma1 * gammaBicarbonate) / gamma0;
+  // A charged pair takes the activity coefficient of its singly charged ion, so the two cancel.
+  const carbonates =
+    carbonateActivity * (1 / gammaCarbonate + constants.sodiumCarbonatePair * sodium);
+  const pairedBicarbonate = constants.calciumBicarbonatePair * gammaCalcium;
+  const pairedCarbonate =
+    (constants.calciumCarbonatePair * gammaCalcium * carbonateActivity) / gamma0;
   return {
     totalCalcium: solution.totals.calcium,
     carbonDioxide,

@@ -23,20 +23,21 @@ interface ChlorineSpeciation {
 
 /** Solves the coupled chlorine and cyanurate mass balances by Newton's method on HOCl. */
 export function speciateChlorine(solution: Solution, hydrogen: number): ChlorineSpeciation {
-  const { constants, gamma1, gamma2 } = solution;
+  const { constants, gamma0, gamma1, gamma2 } = solution;
   const { freeChlorine, cyanurate } = solution.totals;
-  const protonation = gamma1 * hydrogen;
+  const protonation = (gamma1 * hydrogen) / gamma0;
   const deprotonation = gamma1 / (gamma2 * hydrogen);
   const hypochlorite = constants.hypochlorousAcid / protonation;
 
   // sumN and chargeN cover the cyanurates with N chlorine atoms, per [H2Cy-] × [HOCl]^N.
+  const monoanion1 = firstChlorination * gamma0;
   const dianion0 = secondDissociation * deprotonation;
   const dianion1 = monochloroSecondDissociation * deprotonation;
   const charge0 = 1 + 2 * dianion0;
-  const charge1 = firstChlorination * (1 + 2 * dianion1);
-  const charge2 = firstChlorination * secondChlorination;
+  const charge1 = monoanion1 * (1 + 2 * dianion1);
+  const charge2 = monoanion1 * secondChlorination * gamma0;
   const sum0 = 1 + protonation / firstDissociation + dianion0;
-  const sum1 = firstChlorination * (1 + protonation / monochloroFirstDissociation + dianion1);
+  const sum1 = monoanion1 * (1 + protonation / monochloroFirstDissociation + dianion1);
   const sum2 = charge2 * (1 + protonation / dichloroDissociation);
 
   let hocl = 0;

@@ -3,8 +3,7 @@ const REFERENCE_KELVIN = 298.15;
 
 /** Temperature-dependent equilibrium constants, in terms of activities. */
 export interface EquilibriumConstants {
-  /** The A coefficient of the Davies equation. */
-  daviesA: number;
+  debyeHuckelA: number;
   carbonicAcid: number;
   bicarbonate: number;
   carbonDioxideSolubility: number;
@@ -44,7 +43,7 @@ export function computeEquilibriumConstants(celsius: number): EquilibriumConstan
   const logT = Math.log10(t);
   const inverseOffset = 1 / t - 1 / REFERENCE_KELVIN;
   return {
-    daviesA: 0.4883 + 0.0008074 * celsius,
+    debyeHuckelA: 0.4883 + 0.0008074 * celsius,
     carbonicAcid:
       10 ** (-356.3094 - 0.06091964 * t + 21834.37 / t + 126.8339 * logT - 1684915 / tSquared),
     bicarbonate:

@@ -18,7 +18,7 @@ export function computeCsi(water: Water): SaturationIndex {
   const solution = createSolution(totals, constants);
   const ratios = computeCarbonateRatios(solution, 10 ** -readings.ph);
   const bicarbonate = solveBicarbonateFromCarbon(ratios, totals.carbon);
-  const calciumActivity = solution.gamma2 * computeFreeCalcium(ratios, bicarbonate);
+  const calciumActivity = solution.gammaCalcium * computeFreeCalcium(ratios, bicarbonate);
   const carbonateActivity = ratios.carbonateActivity * bicarbonate;
   const saturationRatio = (calciumActivity * carbonateActivity) / constants.calciteSolubility;
   return { kind: 'value', value: Math.log10(saturationRatio) };

@@ -15,6 +15,8 @@ export interface Effect {
   yields: Readings;
 }
 
+export const BROMINE_PER_CHLORINE = 2.254;
+
 const CHLORINE_MOLAR_MASS = PPM_PER_MOLAR.fc / MG_PER_GRAM;
 
 /** HOCl is reduced to HCl. */
@@ -63,8 +65,10 @@ export function createChlorineEffects(stoichiometry: Partial<Totals>): {
 } {
   const moles = { ...ZERO_TOTALS, ...stoichiometry, freeChlorine: 1 };
   const consumed = createEffect(CHLORINE_MOLAR_MASS, addTotals(moles, CHLORINE_CONSUMPTION, 1));
+  // In bromine water, chlorine oxidizes the bromide reserve and reads as bromine.
+  const yields = { ...consumed.yields, fc: 1, tc: 1, bromine: BROMINE_PER_CHLORINE };
   return {
-    effect: { totals: consumed.totals, yields: { ...consumed.yields, fc: 1, tc: 1 } },
+    effect: { totals: consumed.totals, yields },
     freshEffect: createEffect(CHLORINE_MOLAR_MASS, moles),
   };
 }

@@ -15,8 +15,8 @@ const PH_SEARCH_STEP = 0.25;
 const ATMOSPHERIC_CO2_ATM = 10 ** -3.377;
 
 function computeNonCarbonateAlkalinity(solution: Solution, hydrogen: number): number {
-  const { constants, gamma1, totals } = solution;
-  const borate = (totals.boron * constants.boricAcid) / (constants.boricAcid + gamma1 * hydrogen);
+  const { constants, gamma0, gamma1, totals } = solution;
+  const borate = totals.boron / (1 + (gamma1 * hydrogen) / (gamma0 * constants.boricAcid));
   const netHydroxide = (constants.water / hydrogen - hydrogen) / gamma1;
   return borate + netHydroxide + speciateChlorine(solution, hydrogen).alkalinity;
 }
@@ -47,7 +47,8 @@ export function solvePh(solution: Solution, alkalinity: number, startPh: number)
 
 /** The pH in equilibrium with the carbon dioxide of the air. Ignores the carbon total. */
 export function solveOpenAirPh(solution: Solution, alkalinity: number, startPh: number): number {
-  const carbonDioxide = solution.constants.carbonDioxideSolubility * ATMOSPHERIC_CO2_ATM;
+  const carbonDioxide =
+    (solution.constants.carbonDioxideSolubility * ATMOSPHERIC_CO2_ATM) / solution.gamma0;
   return findPh((ph) => {
     const hydrogen = 10 ** -ph;
     const ratios = computeCarbonateRatios(solution, hydrogen);

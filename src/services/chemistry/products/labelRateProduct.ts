@@ -1,4 +1,4 @@
-import { createLinearEffect, type Effect } from '../model/effect';
+import { BROMINE_PER_CHLORINE, createLinearEffect, type Effect } from '../model/effect';
 import { addTotals, ZERO_TOTALS } from '../model/totals';
 import type { Direction, MeasuredParameter } from '../parameters';
 import { BUILT_IN_PRODUCTS } from './builtInProducts';
@@ -40,7 +40,11 @@ function createGenericTemplate(yields: Effect['yields']): Template {
 /** A label gives only a rate. Side effects, caps and waits come from the adjustment's template. */
 const TEMPLATES: Partial<Record<MeasuredParameter, Partial<Record<Direction, Template>>>> = {
   fc: {
-    up: createLinearTemplate('dichlor', { fc: 1, tc: 1 }, MAX_SANITIZER_CHANGE),
+    up: createLinearTemplate(
+      'dichlor',
+      { fc: 1, tc: 1, bromine: BROMINE_PER_CHLORINE },
+      MAX_SANITIZER_CHANGE,
+    ),
     down: BUILT_IN_PRODUCTS['sodium-thiosulfate'],
   },
   bromine: {

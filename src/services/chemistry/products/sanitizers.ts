@@ -1,4 +1,5 @@
 import {
+  BROMINE_PER_CHLORINE,
   createChlorineEffects,
   createEffect,
   createLinearEffect,
@@ -8,7 +9,6 @@ import type { Totals } from '../model/totals';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type ProductDefinition } from './product';
 
 const BROMINE_MOLAR_MASS = 159.808;
-const BROMINE_PER_CHLORINE = 2.254;
 
 /** The usual label rate. The true demand varies from 0.9 to 7 with the reaction path. */
 const THIOSULFATE_PER_CHLORINE = 1.8;

@@ -58,6 +58,7 @@ export function listProductsFor(catalog: ProductCatalog, adjustment: Adjustment)
 
 /**
  * The user's preferred product, else the usual one for this pool, else any that is offered.
+ * Never a feeder product, which takes days to dissolve.
  * `readings.cya` decides whether a spa still takes dichlor.
  */
 export function getDefaultProduct(
@@ -65,7 +66,9 @@ export function getDefaultProduct(
   adjustment: Adjustment,
   readings: Readings,
 ): CatalogProduct | undefined {
-  const products = listProductsFor(catalog, adjustment);
+  const products = listProductsFor(catalog, adjustment).filter(
+    (product) => product.method !== 'feeder',
+  );
   const defaultId = getDefaultProductId(catalog.pool, adjustment, readings);
   return (
     products.find(

@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+
+import { inspectDoses, inspectEffects, inspectIndices, inspectPhDoses } from './chemistryCommands';
+import { Refusal } from './refusal';
+
+/** A command maps a file's bytes to a JSON value, or to a promise of one. */
+const COMMANDS = new Map<string, (file: Uint8Array) => unknown>([
+  ['ph-doses', inspectPhDoses],
+  ['effects', inspectEffects],
+  ['indices', inspectIndices],
+  ['doses', inspectDoses],
+]);
+
+async function runCommand([name = '', path]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (!command || !path) {
+    throw new Refusal(`Usage: npm run -s inspect -- ${[...COMMANDS.keys()].join('|')} FILE`);
+  }
+  const file = await readFile(path).catch((error: Error) => {
+    throw new Refusal(error.message);
+  });
+  console.log(JSON.stringify(await command(file)));
+}
+
+runCommand(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Refusal ? error.message : error);
+  process.exitCode = 1;
+});
