@@ -20,14 +20,21 @@ export function createRange(min: number, ideal: number, max: number): TargetRang
   return { min, ideal, max };
 }
 
+function isNearBound(parameter: Parameter, value: number, { min, max }: NumberRange): boolean {
+  const displayStep = 10 ** -PARAMETER_DEFINITIONS[parameter].decimals;
+  return Math.min(Math.abs(value - min), Math.abs(value - max)) < displayStep;
+}
+
 /**
  * Compares `value` at its displayed precision, so that status and value agree: an index is
  * rounded first, and a reading keeps the precision that it was typed with. Bounds are inclusive.
  */
 export function getStatus(parameter: Parameter, value: number, range: NumberRange): Status {
-  const displayedValue = isDerivedParameter(parameter)
-    ? roundToDecimals(value, PARAMETER_DEFINITIONS[parameter].decimals)
-    : value;
+  // Decimal rounding is slow on Hermes, and it can change the status only near a bound.
+  const displayedValue =
+    isDerivedParameter(parameter) && isNearBound(parameter, value, range)
+      ? roundToDecimals(value, PARAMETER_DEFINITIONS[parameter].decimals)
+      : value;
   if (displayedValue < range.min - TOLERANCE) return 'low';
   return displayedValue > range.max + TOLERANCE ? 'high' : 'ok';
 }
