@@ -1,10 +1,9 @@
+import { MAX_FC_FOR_PH_TEST } from '../../chemistry/dosing/phTestValidity';
 import { DAY_MS } from '../time';
 import { getComparableValue, getReadingsAsOf } from './timeline';
 import type { WaterHistory } from './waterHistory';
 
-/** Above these levels phenol red reads falsely high. */
-const MAX_RELIABLE_CHLORINE = 10;
-const MAX_RELIABLE_BROMINE = 20;
+const MAX_BROMINE_FOR_PH_TEST = 20;
 
 /** True when sanitizer was too high in the latest pH test, or last measured so in the day before. */
 export function isPhUnreliable({ pool, log, readings: { ph } }: WaterHistory): boolean {
@@ -14,6 +13,6 @@ export function isPhUnreliable({ pool, log, readings: { ph } }: WaterHistory): b
   const sanitizer = (isBromine ? [bromine] : [fc, tc]).find(
     (reading) => reading && ph.at - reading.at <= DAY_MS,
   );
-  const limit = isBromine ? MAX_RELIABLE_BROMINE : MAX_RELIABLE_CHLORINE;
+  const limit = isBromine ? MAX_BROMINE_FOR_PH_TEST : MAX_FC_FOR_PH_TEST;
   return sanitizer !== undefined && getComparableValue(sanitizer) > limit;
 }
