@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import type { Formatter } from './formatter';
-import { type NumberRule, type ValidatedNumber, validateNumber } from './parseNumber';
+import {
+  getValidNumber,
+  type NumberRule,
+  parseNumber,
+  type ValidatedNumber,
+  validateNumber,
+} from './parseNumber';
 
 /** The translated reason why `result` is not a usable number. */
 export function formatNumberError(
@@ -46,4 +52,15 @@ export function createOptionalNumberSchema(
     .string()
     .transform((text) => (text.trim() === '' ? null : text))
     .pipe(createNumberSchema(rule, format).nullable());
+}
+
+/** "Read as 3200" when `rule` resolved ambiguous text, so that none is accepted silently. */
+export function formatInterpretation(
+  text: string,
+  rule: NumberRule,
+  format: Formatter,
+): string | undefined {
+  const value = getValidNumber(text, rule);
+  if (value === undefined || parseNumber(text).kind !== 'ambiguous') return undefined;
+  return format.t('validation.readAs', { value: format.formatNumberInput(value) });
 }

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
+import type { Language } from '../logbook/records/settings';
 import { en } from './locales/en';
 import { es } from './locales/es';
 import { fr } from './locales/fr';
@@ -12,6 +13,13 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
+
+/** Each language's own name, which is never translated. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+};
 
 export const i18n = createInstance();
 

@@ -1,6 +1,6 @@
 export const pools = {
   newTitle: 'New pool or spa',
-  editTitle: 'Pool details',
+  editTitle: { pool: 'Pool details', spa: 'Spa details' },
   name: 'Name',
   namePlaceholder: 'For example, Back garden',
   kindLabel: 'Type',
@@ -26,6 +26,7 @@ export const pools = {
     fiberglass: 'Fiberglass',
     other: 'Other',
   },
+  spaShell: 'Acrylic or other',
   sanitizerLabel: 'Sanitizer',
   sanitizer: {
     chlorine: 'Chlorine',
@@ -52,7 +53,7 @@ export const pools = {
   },
   notes: 'Notes',
   delete: {
-    button: 'Delete this pool',
+    button: { pool: 'Delete this pool', spa: 'Delete this spa' },
     title: 'Delete {{name}}?',
     message:
       'All its tests, additions and maintenance records are deleted with it. This cannot be undone.',

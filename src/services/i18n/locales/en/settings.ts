@@ -34,5 +34,5 @@ export const settings = {
     metric: 'Metric',
     imperial: 'Imperial',
   },
-  data: 'Your data',
+  overridesHint: 'Some units are set individually. Choosing here resets them.',
 };

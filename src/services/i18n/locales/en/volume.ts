@@ -1,5 +1,4 @@
 export const volume = {
-  title: 'Volume',
   shapeLabel: 'Shape',
   shape: {
     rectangle: 'Rectangle',

@@ -2,7 +2,7 @@ import type { pools as english } from '../en/pools';
 
 export const pools: typeof english = {
   newTitle: 'Nueva piscina o spa',
-  editTitle: 'Datos de la piscina',
+  editTitle: { pool: 'Datos de la piscina', spa: 'Datos del spa' },
   name: 'Nombre',
   namePlaceholder: 'Por ejemplo, Jardín',
   kindLabel: 'Tipo',
@@ -28,6 +28,7 @@ export const pools: typeof english = {
     fiberglass: 'Poliéster',
     other: 'Otro',
   },
+  spaShell: 'Acrílico u otro',
   sanitizerLabel: 'Desinfectante',
   sanitizer: {
     chlorine: 'Cloro',
@@ -54,7 +55,7 @@ export const pools: typeof english = {
   },
   notes: 'Notas',
   delete: {
-    button: 'Eliminar esta piscina',
+    button: { pool: 'Eliminar esta piscina', spa: 'Eliminar este spa' },
     title: '¿Eliminar {{name}}?',
     message:
       'También se eliminan todos sus análisis, adiciones y mantenimientos. No se puede deshacer.',

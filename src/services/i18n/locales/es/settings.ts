@@ -36,5 +36,5 @@ export const settings: typeof english = {
     metric: 'Métrico',
     imperial: 'Imperial',
   },
-  data: 'Tus datos',
+  overridesHint: 'Has elegido algunas unidades por separado. Al elegir aquí se restablecen.',
 };

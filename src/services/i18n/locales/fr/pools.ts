@@ -2,7 +2,7 @@ import type { pools as english } from '../en/pools';
 
 export const pools: typeof english = {
   newTitle: 'Nouveau bassin',
-  editTitle: 'Fiche du bassin',
+  editTitle: { pool: 'Fiche du bassin', spa: 'Fiche du spa' },
   name: 'Nom',
   namePlaceholder: 'Par exemple, Jardin',
   kindLabel: 'Type',
@@ -28,6 +28,7 @@ export const pools: typeof english = {
     fiberglass: 'Coque polyester',
     other: 'Autre',
   },
+  spaShell: 'Acrylique ou autre',
   sanitizerLabel: 'Désinfectant',
   sanitizer: {
     chlorine: 'Chlore',
@@ -54,7 +55,7 @@ export const pools: typeof english = {
   },
   notes: 'Notes',
   delete: {
-    button: 'Supprimer ce bassin',
+    button: { pool: 'Supprimer ce bassin', spa: 'Supprimer ce spa' },
     title: 'Supprimer {{name}}\u00a0?',
     message:
       'Ses analyses, ajouts et entretiens seront tous supprimés. Cette action est définitive.',

@@ -36,5 +36,5 @@ export const settings: typeof english = {
     metric: 'Métrique',
     imperial: 'Impérial',
   },
-  data: 'Vos données',
+  overridesHint: 'Certaines unités sont réglées à part. Un choix ici les réinitialise.',
 };

@@ -1,7 +1,6 @@
 import type { volume as english } from '../en/volume';
 
 export const volume: typeof english = {
-  title: 'Volume',
   shapeLabel: 'Forme',
   shape: {
     rectangle: 'Rectangle',

@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components/ConfirmProvider';
+import { useExclusiveWrite } from './useWrite';
+
+interface FormExit {
+  isSaving: boolean;
+  /** Runs `write` once, then `exit`, which defaults to going back. A failure keeps the form open. */
+  saveAndExit: (write: () => Promise<unknown>, exit?: () => void) => Promise<void>;
+}
+
+/** Handles both ways out of a form: saving, and leaving, which asks first while `isDirty`. */
+export function useFormExit(isDirty: boolean): FormExit {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+  const { runWrite, isWriting } = useExclusiveWrite();
+  // The form stays tappable during its closing transition.
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      isSavedRef.current ||
+      (await requestConfirmation({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return {
+    isSaving: isWriting,
+    async saveAndExit(write, exit = navigation.goBack) {
+      if (isSavedRef.current || !(await runWrite(write))) return;
+      isSavedRef.current = true;
+      exit();
+    },
+  };
+}

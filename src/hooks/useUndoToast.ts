@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/toast/ToastProvider';
+import { useWrite } from './useWrite';
+
+/** Returns a function that shows `message` with an Undo button that runs `undoWrite`. */
+export function useUndoToast(): (message: string, undoWrite: () => Promise<unknown>) => void {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const runWrite = useWrite();
+  return useCallback(
+    (message, undoWrite) =>
+      showToast({
+        message,
+        action: { label: t('common.undo'), onPress: () => void runWrite(undoWrite) },
+      }),
+    [runWrite, showToast, t],
+  );
+}

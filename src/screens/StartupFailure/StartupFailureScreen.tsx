@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function StartupFailureScreen(_props: { error: unknown; onRestart: () => void }): ReactNode {
+  return null;
+}

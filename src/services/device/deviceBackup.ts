@@ -1,0 +1,5 @@
+import type { BackupPlatform } from '../platform/backup';
+
+export function createDeviceBackup(): BackupPlatform {
+  return {};
+}

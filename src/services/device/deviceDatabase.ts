@@ -1,0 +1,15 @@
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+
+import type { DatabaseProvider } from '../platform/database';
+import { migrations } from '../storage/migrations';
+import { schema } from '../storage/schema';
+
+export function createDeviceDatabase(): DatabaseProvider {
+  return {
+    async openAdapter() {
+      const adapter = new SQLiteAdapter({ dbName: 'limpid', schema, migrations, jsi: false });
+      await adapter.initializingPromise;
+      return adapter;
+    },
+  };
+}

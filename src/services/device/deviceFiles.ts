@@ -1,0 +1,5 @@
+import type { Files } from '../platform/files';
+
+export function createDeviceFiles(): Files {
+  return {} as Files;
+}

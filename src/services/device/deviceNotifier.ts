@@ -1,0 +1,5 @@
+import type { Notifier } from '../platform/notifier';
+
+export function createDeviceNotifier(): Notifier {
+  return {};
+}
