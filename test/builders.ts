@@ -1,3 +1,4 @@
+import { createFormatter, type FormatSettings } from '../src/services/i18n/formatter';
 import { EMPTY_POOL_LOG, mergeEntries, type PoolLog } from '../src/services/logbook/poolLog';
 import type {
   Addition,
@@ -5,9 +6,20 @@ import type {
   WaterTest,
 } from '../src/services/logbook/records/entries';
 import { type Pool, poolSchema } from '../src/services/logbook/records/pool';
+import type { RecordSet } from '../src/services/logbook/records/recordSet';
+import { type Settings, settingsSchema } from '../src/services/logbook/records/settings';
+import type { DeviceLocale } from '../src/services/platform/deviceLocale';
+import type { UserData } from '../src/services/storage/actions';
 
 export const NOW = Date.UTC(2026, 6, 15, 12);
 export const LITRES_IN_10K_GALLONS = 37_854.11784;
+
+export const US_LOCALE: DeviceLocale = {
+  languageCodes: ['en'],
+  regionCode: 'US',
+  measurementSystem: 'us',
+  decimalSeparator: '.',
+};
 
 const POOL_ID = 'pool-1';
 let entryCount = 0;
@@ -66,4 +78,25 @@ export function buildLog(entries: Partial<PoolLog> = {}): PoolLog {
     additions: mergeEntries([], additions),
     maintenanceEvents: mergeEntries([], maintenanceEvents),
   };
+}
+
+/** One default pool, unless `records` names others. */
+export function buildUserData(
+  records: Partial<RecordSet> = {},
+  settings: Partial<Settings> = {},
+): UserData {
+  return {
+    records: {
+      pools: [buildPool()],
+      chemicals: [],
+      maintenanceItems: [],
+      ...EMPTY_POOL_LOG,
+      ...records,
+    },
+    settings: settingsSchema.parse(settings),
+  };
+}
+
+export function buildFormatter(settings: Partial<FormatSettings> = {}, locale = US_LOCALE) {
+  return createFormatter(settingsSchema.parse(settings), locale);
 }

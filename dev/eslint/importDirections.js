@@ -27,6 +27,7 @@ function isScreenImportAllowed(importer, target) {
 }
 
 function isImportAllowed({ importer, target, isTypeOnly, allowedImports }) {
+  if (target === 'package.json') return true;
   if (isInside(target, 'dev') || isInside(target, 'test')) return false;
   if (isInside(importer, 'components')) return isInside(target, 'components');
   if (isInside(target, 'src/services/device')) {

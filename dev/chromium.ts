@@ -1,0 +1,17 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is unset, and PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`);
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): { executablePath: string; args: string[] } {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}

@@ -1,0 +1,5 @@
+import type { Files } from '../../src/services/platform/files';
+
+export function createBrowserFiles(): Files {
+  return {} as Files;
+}

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Limpid</title>
+    <style>
+      html {
+        height: 100%;
+        background: #66777e;
+      }
+      /* A phone-width frame. The transform keeps fixed-position sheets inside it. */
+      body {
+        height: 100%;
+        max-width: 414px;
+        margin: 0 auto;
+        overflow: hidden;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

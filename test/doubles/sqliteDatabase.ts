@@ -1,0 +1,37 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+
+import { migrations } from '../../src/services/storage/migrations';
+import { schema } from '../../src/services/storage/schema';
+
+const directory = mkdtempSync(path.join(tmpdir(), 'limpid-test-'));
+let databaseCount = 0;
+
+afterAll(() => rmSync(directory, { recursive: true, force: true }));
+
+/** A real SQLite file. Set `writeError` or `writeDelayMs` to make its writes fail or lag. */
+export function createSqliteDatabase() {
+  databaseCount += 1;
+  const database = {
+    filePath: path.join(directory, `${databaseCount}.db`),
+    writeError: null as Error | null,
+    writeDelayMs: 0,
+
+    async openAdapter() {
+      const adapter = new SQLiteAdapter({ dbName: database.filePath, schema, migrations });
+      await adapter.initializingPromise;
+      const runBatch = adapter.batch.bind(adapter);
+      adapter.batch = (operations, callback) => {
+        if (database.writeError) callback({ error: database.writeError });
+        else if (database.writeDelayMs)
+          setTimeout(runBatch, database.writeDelayMs, operations, callback);
+        else runBatch(operations, callback);
+      };
+      return adapter;
+    },
+  };
+  return database;
+}
