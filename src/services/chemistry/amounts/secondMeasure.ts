@@ -112,10 +112,11 @@ export function getSecondMeasure(
   amount: Amount,
   options: AmountOptions,
 ): SecondMeasure | null {
-  const [measureFirst, measureSecond] =
-    options.pool.kind === 'spa'
-      ? [measureByKitchenUnit, measureByOtherUnit]
-      : [measureByOtherUnit, measureByKitchenUnit];
+  const prefersKitchenUnits =
+    options.pool.kind === 'spa' || (options.doseSystem === 'us' && product.form === 'solid');
+  const [measureFirst, measureSecond] = prefersKitchenUnits
+    ? [measureByKitchenUnit, measureByOtherUnit]
+    : [measureByOtherUnit, measureByKitchenUnit];
   return (
     measureByContainer(product, amount, options) ??
     measureFirst(product, amount, options) ??

@@ -12,7 +12,7 @@ import {
 } from '../products/product';
 import { needsReplacement } from './adjustments';
 import type { Calculation, CalculationRefusal, CalculationRequest } from './calculation';
-import { predictOutcome } from './doseOutcome';
+import { listAssumptions, predictOutcome } from './doseOutcome';
 import { type PhCorrection, planAeration, planNeutralization } from './phCorrection';
 import { isPhTestValid } from './phTestValidity';
 import { solveReplacement } from './replacement';
@@ -110,7 +110,11 @@ function calculateReplacement(
   const changes = compareWaters(water, after, pool.sanitizer);
   // Dilution is proportional to the value, so its effect on an unmeasured one is unknown.
   const readings = changes.readings.filter((change) => change.kind === 'measured');
-  return { ...replacement, changes: { ...changes, readings }, assumptions: water.assumptions };
+  return {
+    ...replacement,
+    changes: { ...changes, readings },
+    assumptions: listAssumptions(water, pool),
+  };
 }
 
 /** What to add or replace to take one parameter to a target, or the reason that nothing will. */

@@ -3,6 +3,7 @@ import type { Assumption, Water } from '../model/water';
 import type { PoolTraits } from '../poolTraits';
 import { applyDose } from '../products/applyProduct';
 import { getRetestMinutes, type Product } from '../products/product';
+import { isAdvisedParameter } from '../targets/presets';
 import { compareWaters, type WaterChanges } from './waterChanges';
 
 export interface DoseOutcome {
@@ -12,15 +13,9 @@ export interface DoseOutcome {
   retestMinutes: number;
 }
 
-function listRelevantAssumptions(
-  water: Water,
-  product: Product,
-  changes: WaterChanges,
-): readonly Assumption[] {
-  if (isAcidOrBase(product.effect) || changes.csi.after.kind === 'value') return water.assumptions;
-  // The cap on liquid chlorine follows CYA.
-  const isLiquidChlorine = product.builtInId === 'sodium-hypochlorite';
-  return water.assumptions.filter(({ parameter }) => isLiquidChlorine && parameter === 'cya');
+/** Omits FC and CYA in a bromine pool, where they are not tested. */
+export function listAssumptions(water: Water, { sanitizer }: PoolTraits): Assumption[] {
+  return water.assumptions.filter(({ parameter }) => isAdvisedParameter(parameter, sanitizer));
 }
 
 export function predictOutcome(
@@ -30,9 +25,10 @@ export function predictOutcome(
   pool: PoolTraits,
 ): DoseOutcome {
   const changes = compareWaters(water, applyDose(water, product, mgPerL), pool.sanitizer);
-  return {
-    changes,
-    assumptions: listRelevantAssumptions(water, product, changes),
-    retestMinutes: getRetestMinutes(product, pool.kind),
-  };
+  const usesEquilibrium = isAcidOrBase(product.effect) || changes.csi.after.kind === 'value';
+  const isCappedByCya = product.builtInId === 'sodium-hypochlorite';
+  const assumptions = listAssumptions(water, pool).filter(
+    ({ parameter }) => usesEquilibrium || (isCappedByCya && parameter === 'cya'),
+  );
+  return { changes, assumptions, retestMinutes: getRetestMinutes(product, pool.kind) };
 }
