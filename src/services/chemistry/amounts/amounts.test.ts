@@ -1,7 +1,7 @@
 import { buildPool } from '../../../../test/builders';
 import { buildProduct } from '../../../../test/chemistry';
 import { listAmountUnits } from './amountUnits';
-import { roundDose } from './roundDose';
+import { getAmountDecimals, roundDose } from './roundDose';
 import { getSecondMeasure } from './secondMeasure';
 
 const US_POOL = { pool: buildPool(), doseSystem: 'us' };
@@ -91,4 +91,8 @@ describe('getSecondMeasure', () => {
 
 it("lists the dose system's own units first", () => {
   expect(listAmountUnits('liquid', 'imperial')).toEqual(['impFloz', 'impGal', 'ml', 'L']);
+});
+
+it('shows both significant figures of an amount', () => {
+  expect([0.001, 0.3, 1, 9.6, 38, 380].map(getAmountDecimals)).toEqual([4, 2, 1, 1, 0, 0]);
 });

@@ -32,6 +32,11 @@ export function roundAmount(
     .toNumber();
 }
 
+/** The decimals that show both significant figures of a rounded amount: 2 for 0.30. */
+export function getAmountDecimals(amount: number): number {
+  return Math.max(SIGNIFICANT_DIGITS - 1 - new Decimal(amount).e, 0);
+}
+
 export function exceedsLimit(mgPerL: number, maxMgPerL: number): boolean {
   return mgPerL > maxMgPerL * (1 + RELATIVE_TOLERANCE);
 }

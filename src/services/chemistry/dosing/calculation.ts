@@ -18,8 +18,8 @@ export interface CalculationRequest extends Adjustment, SplitOptions {
   acid?: Product;
   /** Assumed when a salt pool has no salt or TDS reading. */
   saltTarget?: number;
-  /** FC when pH was tested, if it differs from `readings.fc`. */
-  fcAtPhTest?: number;
+  /** Whether sanitizer was too high when pH was tested. Defaults to judging by `readings.fc`. */
+  isPhUnreliable?: boolean;
 }
 
 interface SolvedDose {

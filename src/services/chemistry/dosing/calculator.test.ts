@@ -87,10 +87,14 @@ describe('limits', () => {
   });
 
   it.each([
-    [false, 80],
-    [true, 100],
-  ])('with isFollowUp %s, adds %d kg of 100 kg of salt', (isFollowUp, amount) => {
-    const options = { pool: buildPool({ volumeLitres: 50_000 }), doseSystem: 'metric', isFollowUp };
+    [true, 80],
+    [false, 100],
+  ])('with isFirstDose %s, adds %d kg of 100 kg of salt', (isFirstDose, amount) => {
+    const options = {
+      pool: buildPool({ volumeLitres: 50_000 }),
+      doseSystem: 'metric',
+      isFirstDose,
+    };
     expect(calculateChange(buildProduct('salt'), ['salt', 1_000, 3_000], options).part.amount).toBe(
       amount,
     );
@@ -98,7 +102,7 @@ describe('limits', () => {
 
   it('adds half of every thiosulfate dose', () => {
     const calculation = calculateChange(buildProduct('sodium-thiosulfate'), ['fc', 15, 5], {
-      isFollowUp: true,
+      isFirstDose: false,
     });
     expect(calculation).toMatchObject({ whole: { amount: 24 }, part: { amount: 12 } });
   });
@@ -180,7 +184,7 @@ it.each([
   ['atTarget', acid, ['ph', 7.5, 7.5], {}],
   ['pastTarget', acid, ['ph', 7.2, 7.5], { direction: 'down' }],
   ['invalidPhTest', acid, ['ph', 8, 7.5], { readings: { fc: 10.5 } }],
-  ['invalidPhTest', acid, ['ta', 150, 100], { fcAtPhTest: 16 }],
+  ['invalidPhTest', acid, ['ta', 150, 100], { isPhUnreliable: true }],
   ['missingReading', acid, ['ph', 8, 7.5], { readings: { ta: undefined } }],
   ['unreachable', borax, ['ph', 7.5, 10], {}],
   ['unreachable', acid, ['ta', 80, 0], {}],

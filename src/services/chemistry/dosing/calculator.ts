@@ -14,7 +14,7 @@ import { needsReplacement } from './adjustments';
 import type { Calculation, CalculationRefusal, CalculationRequest } from './calculation';
 import { listAssumptions, predictOutcome } from './doseOutcome';
 import { type PhCorrection, planAeration, planNeutralization } from './phCorrection';
-import { isPhTestValid } from './phTestValidity';
+import { MAX_FC_FOR_PH_TEST } from './phTestValidity';
 import { solveReplacement } from './replacement';
 import { solveDose } from './solveDose';
 import { type SplitDose, splitDose } from './splitDose';
@@ -55,11 +55,12 @@ function checkProduct(request: CalculationRequest, product: Product): Calculatio
 
 /** A pH dose, and any amount of acid, needs a real pH and TA rather than assumed ones. */
 function checkPhInputs(request: CalculationRequest, product: Product): CalculationRefusal | null {
-  const { parameter, readings, fcAtPhTest = readings.fc } = request;
+  const { parameter, readings } = request;
   if (parameter !== 'ph' && !lowersAlkalinity(request) && !needsNeutralization(request, product))
     return null;
   if (readings.ph === undefined) return { kind: 'missingReading', parameter: 'ph' };
-  if (!isPhTestValid(fcAtPhTest)) return { kind: 'invalidPhTest' };
+  const isPhUnreliable = request.isPhUnreliable ?? (readings.fc ?? 0) > MAX_FC_FOR_PH_TEST;
+  if (isPhUnreliable) return { kind: 'invalidPhTest' };
   return readings.ta === undefined ? { kind: 'missingReading', parameter: 'ta' } : null;
 }
 

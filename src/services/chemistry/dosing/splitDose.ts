@@ -18,8 +18,8 @@ const MIN_PH_MARGIN = 0.05;
 export const RESTORED_PH = 7.6;
 
 export interface SplitOptions extends AmountOptions {
-  /** Set once a first, partial dose of salt or CYA has been added and retested. */
-  isFollowUp?: boolean;
+  /** Defaults to true. False once a partial dose of salt or CYA has been added and retested. */
+  isFirstDose?: boolean;
 }
 
 type PartLimit = DoseLimit | { kind: 'partialDose'; mgPerL: number; fraction: number };
@@ -47,11 +47,11 @@ function getPartLimit(
   water: Water,
   product: Product,
   mgPerL: number,
-  isFollowUp = false,
+  isFirstDose = true,
 ): PartLimit {
   const limit = getDoseLimit(water, product);
   const { partialDose } = product;
-  if (!partialDose || (isFollowUp && partialDose.appliesTo === 'firstDose')) return limit;
+  if (!partialDose || (!isFirstDose && partialDose.appliesTo === 'firstDose')) return limit;
   const { fraction } = partialDose;
   return fraction * mgPerL < limit.mgPerL
     ? { kind: 'partialDose', mgPerL: fraction * mgPerL, fraction }
@@ -77,7 +77,7 @@ export function splitDose(
   mgPerL: number,
   options: SplitOptions,
 ): SplitDose | BlockedDose {
-  const limit = getPartLimit(water, product, mgPerL, options.isFollowUp);
+  const limit = getPartLimit(water, product, mgPerL, options.isFirstDose);
   const maxWholeMgPerL = exceedsLimit(mgPerL, limit.mgPerL) ? Infinity : limit.mgPerL;
   const whole = roundDose(product, mgPerL, options, maxWholeMgPerL);
   if (!exceedsLimit(whole.mgPerL, limit.mgPerL)) {
