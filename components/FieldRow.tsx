@@ -10,7 +10,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row testID="field-row" wrap gap="md" align="flex-start">
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </Row>
   );

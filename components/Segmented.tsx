@@ -23,6 +23,8 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
   /** Smaller labels, to fit more options on one line. */
   isCompact?: boolean;
+  /** Two options a line. */
+  isGrid?: boolean;
 }
 
 /** A few mutually exclusive options, all visible. They wrap instead of truncating. */
@@ -32,6 +34,7 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   isCompact,
+  isGrid,
 }: SegmentedProps<Value>): ReactNode {
   const { colors } = useTheme();
   const selectedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
@@ -49,6 +52,7 @@ export function Segmented<Value extends string | number>({
             style={[
               styles.segment,
               isCompact && styles.compact,
+              isGrid && styles.gridCell,
               isSelected ? selectedColors : unselectedColors,
             ]}
           >
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     borderWidth: BORDER_WIDTH,
   },
+  gridCell: { minWidth: '48%' },
   compact: { paddingHorizontal: SPACING.xs },
 });

@@ -10,7 +10,7 @@ export function FormSegmentedField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormFieldProps<Values, Output> &
-  FieldProps & { options: readonly Option<string>[] }): ReactNode {
+  FieldProps & { options: readonly Option<string>[]; isGrid?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <SegmentedField<string>

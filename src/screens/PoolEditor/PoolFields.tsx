@@ -95,6 +95,7 @@ export function PoolFields({ form, isNewPool, onCalculateVolume }: PoolFieldsPro
       <FormSegmentedField
         control={control}
         name="liner"
+        isGrid
         label={t('pools.linerLabel')}
         options={LINERS.map((value) => ({
           value,
@@ -103,6 +104,7 @@ export function PoolFields({ form, isNewPool, onCalculateVolume }: PoolFieldsPro
         }))}
       />
       <SegmentedField
+        isGrid
         label={t('pools.sanitizerLabel')}
         options={SANITIZERS.map((value) => ({ value, label: t(`pools.sanitizer.${value}`) }))}
         value={sanitizer}
@@ -122,6 +124,7 @@ export function PoolFields({ form, isNewPool, onCalculateVolume }: PoolFieldsPro
       <FormSegmentedField
         control={control}
         name="presetId"
+        isGrid
         label={t('pools.presetLabel')}
         hint={t(`pools.presetDescription.${presetId}`)}
         options={listPresetIds({ kind, sanitizer }).map((value) => ({

@@ -17,6 +17,10 @@ export async function applyLargeText(page: Page) {
       element.style.fontSize = `${fontSize * scale}px`;
       element.style.lineHeight = `${lineHeight * scale}px`;
     }
+    // On a phone, FieldRow multiplies its minimum field width by the font scale.
+    for (const cell of document.querySelectorAll<HTMLElement>('[data-testid="field-row"] > *')) {
+      cell.style.flexBasis = `${parseFloat(cell.style.flexBasis) * 2}px`;
+    }
   }, FONT_SCALES);
 }
 
