@@ -1,3 +1,107 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  verdict: {
+    noTests: 'Pas encore d’analyse',
+    inRange: 'L’eau est dans les cibles',
+    waitingForRetest: 'Eau traitée, laissez agir',
+    retest: {
+      refilled: 'Eau neuve, à analyser',
+      oldTest: 'Analyse à refaire',
+      parameters: 'Mesurez {{names}}',
+    },
+    moreProblems_one: 'et {{count}} autre écart',
+    moreProblems_other: 'et {{count}} autres écarts',
+    low: {
+      fc: 'chlore bas',
+      bromine: 'brome bas',
+      ph: 'pH bas',
+      ta: 'alcalinité basse',
+      ch: 'dureté basse',
+      cya: 'stabilisant bas',
+      salt: 'manque de sel',
+      temperature: 'eau froide',
+      cc: 'chlore combiné bas',
+      tc: 'chlore total bas',
+      borate: 'borates bas',
+      phosphate: 'phosphates bas',
+      copper: 'cuivre bas',
+      tds: 'TDS bas',
+      orp: 'redox bas',
+      nitrate: 'nitrates bas',
+      turbidity: 'turbidité basse',
+      csi: 'eau agressive',
+      lsi: 'eau agressive',
+    },
+    high: {
+      fc: 'chlore élevé',
+      bromine: 'brome élevé',
+      ph: 'pH élevé',
+      ta: 'alcalinité élevée',
+      ch: 'dureté élevée',
+      cya: 'stabilisant élevé',
+      salt: 'trop de sel',
+      temperature: 'eau trop chaude',
+      cc: 'chlore combiné élevé',
+      tc: 'chlore total élevé',
+      borate: 'borates élevés',
+      phosphate: 'phosphates élevés',
+      copper: 'cuivre élevé',
+      tds: 'TDS élevé',
+      orp: 'redox élevé',
+      nitrate: 'nitrates élevés',
+      turbidity: 'eau trouble',
+      csi: 'eau entartrante',
+      lsi: 'eau entartrante',
+    },
+  },
+  guidance: {
+    raise: 'Montez {{name}} à {{target}}.',
+    lower: 'Baissez {{name}} à {{target}}.',
+    replaceWater: 'Renouvelez une partie de l’eau pour baisser {{name}}.',
+    waitForSun: 'N’en ajoutez plus. Le soleil fera baisser {{name}}.',
+    waitForDecay: 'N’en ajoutez plus et laissez l’eau découverte jusqu’à ce que {{name}} baisse.',
+    shock: 'Éliminez-le par une chloration choc.',
+    replaceWaterBeforeShock:
+      'Trop de stabilisant pour un traitement choc. Renouvelez d’abord une partie de l’eau.',
+    coolWater: 'Baissez le chauffage ou retirez la couverture.',
+    filterWater: 'Nettoyez le filtre et filtrez jusqu’à ce que l’eau soit claire.',
+    adjustIonizer: 'Réglez l’ioniseur pour amener le cuivre à {{target}}.',
+    rebalance:
+      'Ajustez le pH, l’alcalinité ou la dureté dans leurs plages pour le rapprocher de {{target}}.',
+    testMissing: 'Mesurez {{name}} pour obtenir un conseil.',
+    retestStale: 'Cette mesure est ancienne. Mesurez à nouveau {{name}}.',
+    retestAfterDose: 'Ajout\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+    retestAfterDoseDue: 'Ajout\u00a0: {{addedAt}}. Mesurez à nouveau avant d’en rajouter.',
+    retestAfterSideEffect:
+      'Votre dernier ajout devrait avoir corrigé cet écart. Mesurez pour le confirmer.',
+    checkTest:
+      'Vérifiez l’analyse\u00a0: le chlore total ne peut pas être inférieur au chlore libre.',
+    phUnreliable:
+      'Avec autant de désinfectant, la mesure du pH est faussée. Refaites-la quand il aura baissé.',
+    cleanupRunning: 'C’est normal pendant le rattrapage.',
+    followsChlorine: 'Dépend du chlore libre et du chlore combiné.',
+    followsBalance:
+      'Il évoluera quand le pH, l’alcalinité et la dureté seront corrigés ou remesurés.',
+    followsCsi: 'Fiez-vous au CSI, qui tient aussi compte du sel et des borates.',
+    harmlessLowIndex: 'Rien à ajouter\u00a0: un indice bas n’abîme que les enduits et les joints.',
+    noTreatment: 'Aucun produit à ajouter.',
+  },
+  noIndex: {
+    missingInput: 'Mesurez {{names}} pour obtenir cet indice.',
+    noCalcium:
+      'Pas d’indice, car l’eau ne contient pas de calcium. Une telle eau attaque les enduits et les joints.',
+    noCarbonateAlkalinity:
+      'Pas d’indice, car il ne reste aucune alcalinité une fois le stabilisant et les borates déduits. Montez l’alcalinité.',
+  },
+  testedAt: 'Analyse faite {{time}}',
+  firstTestHint: 'Saisissez une analyse de l’eau pour savoir exactement quoi ajouter.',
+  action: {
+    plan: 'Voir le plan',
+    test: 'Analyser l’eau',
+    retest: 'Refaire l’analyse',
+    calculator: 'Calcul',
+    addition: 'Ajout',
+    maintenance: 'Entretien',
+  },
+};

@@ -1,0 +1,104 @@
+import type { SaturationIndex } from '../chemistry/model/saturationIndex';
+import type { Parameter } from '../chemistry/parameters';
+import { createTimestamp, getDayIndex } from '../logbook/time';
+import type { Guidance } from '../logbook/water/guidanceKinds';
+import type { ParameterStates } from '../logbook/water/parameterStates';
+import type { PendingRetest } from '../logbook/water/pendingRetests';
+import type { Verdict } from '../logbook/water/verdict';
+import type { Formatter } from './formatter';
+
+const MAX_NAMED_PARAMETERS = 2;
+
+/** "free chlorine and pH", for use inside a sentence. */
+export function formatParameterList(parameters: readonly Parameter[], format: Formatter): string {
+  return format.formatList(
+    parameters.map((parameter) => format.t(`parameters.inSentence.${parameter}`)),
+  );
+}
+
+function capitalizeSentence(text: string): string {
+  return text.startsWith('pH') ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function formatProblems(
+  { problems }: Extract<Verdict, { kind: 'outOfRange' }>,
+  { t }: Formatter,
+  separator: string,
+): string {
+  const clauses = problems
+    .slice(0, MAX_NAMED_PARAMETERS)
+    .map(({ parameter, status }) => t(`dashboard.verdict.${status}.${parameter}`));
+  const text = capitalizeSentence(clauses.join(`,${separator}`));
+  const count = problems.length - clauses.length;
+  return count > 0 ? `${text} ${t('dashboard.verdict.moreProblems', { count })}` : text;
+}
+
+function formatRetest(
+  { reason, parameters }: Extract<Verdict, { kind: 'retest' }>,
+  format: Formatter,
+): string {
+  const { t } = format;
+  if (reason === 'refilled') return t('dashboard.verdict.retest.refilled');
+  return reason === 'oldTest' || parameters.length > MAX_NAMED_PARAMETERS
+    ? t('dashboard.verdict.retest.oldTest')
+    : t('dashboard.verdict.retest.parameters', { names: formatParameterList(parameters, format) });
+}
+
+/** "Chlorine is low, pH is high". `separator` follows the comma between two clauses. */
+export function formatVerdict(verdict: Verdict, format: Formatter, separator = ' '): string {
+  if (verdict.kind === 'outOfRange') return formatProblems(verdict, format, separator);
+  if (verdict.kind === 'retest') return formatRetest(verdict, format);
+  return format.t(`dashboard.verdict.${verdict.kind}`);
+}
+
+/** The time alone if `at` is today, and the date with it otherwise. */
+function formatShortTime(at: number, format: Formatter, now: number): string {
+  const timestamp = createTimestamp(at);
+  const time = format.formatTime(timestamp);
+  const isToday = getDayIndex(timestamp) === getDayIndex(createTimestamp(now));
+  return isToday ? time : `${format.formatShortDate(timestamp)}, ${time}`;
+}
+
+/** "Added 10:42, retest after 14:42." */
+export function formatPendingRetest(
+  { addedAt, retestAt, isDue }: PendingRetest,
+  format: Formatter,
+  now: number,
+): string {
+  return format.t(
+    isDue ? 'dashboard.guidance.retestAfterDoseDue' : 'dashboard.guidance.retestAfterDose',
+    {
+      addedAt: formatShortTime(addedAt, format, now),
+      retestAt: formatShortTime(retestAt, format, now),
+    },
+  );
+}
+
+/** "Raise free chlorine to 6 ppm." */
+export function formatGuidance(
+  { parameter, kind }: Guidance,
+  states: ParameterStates,
+  format: Formatter,
+  now: number,
+): string {
+  const { target, pendingRetest } = states[parameter];
+  if (kind === 'retestAfterDose' && pendingRetest) {
+    return formatPendingRetest(pendingRetest, format, now);
+  }
+  return format.t(`dashboard.guidance.${kind}`, {
+    name: format.t(`parameters.inSentence.${parameter}`),
+    target: format.appendUnit(parameter, format.formatBound(parameter, target.ideal)),
+  });
+}
+
+/** Why LSI or CSI has no value. */
+export function formatNoIndexReason(
+  index: Exclude<SaturationIndex, { kind: 'value' }>,
+  format: Formatter,
+): string {
+  return index.kind === 'missingInput'
+    ? format.t('dashboard.noIndex.missingInput', {
+        names: formatParameterList(index.parameters, format),
+      })
+    : format.t(`dashboard.noIndex.${index.kind}`);
+}
