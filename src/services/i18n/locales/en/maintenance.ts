@@ -1,1 +1,27 @@
-export const maintenance = {};
+export const maintenance = {
+  item: {
+    skim: 'Skim',
+    'empty-baskets': 'Empty baskets',
+    brush: 'Brush',
+    vacuum: 'Vacuum',
+    'clean-waterline': 'Clean waterline',
+    'top-up-water': 'Top up water',
+    backwash: 'Backwash',
+    'rinse-filter': 'Rinse filter',
+    'clean-filter': 'Clean filter',
+    'clean-cover': 'Clean cover',
+    'inspect-salt-cell': 'Inspect salt cell',
+    aerate: 'Aerate',
+    'replace-water': 'Replace water',
+    'purge-pipes': 'Purge pipes',
+    'check-drain-covers': 'Check drain covers',
+    'test-breaker': 'Test ground-fault breaker',
+    'replace-reagents': 'Replace test reagents',
+    'replace-filter': 'Replace filter cartridge',
+    'replace-sand': 'Replace filter sand',
+    'replace-salt-cell': 'Replace salt cell',
+    'replace-mineral-cartridge': 'Replace mineral cartridge',
+    'open-pool': 'Open for the season',
+    winterize: 'Winterize',
+  },
+};
