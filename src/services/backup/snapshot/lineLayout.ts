@@ -1,0 +1,85 @@
+// One JSON object, laid out so that it can be written and parsed in time slices:
+//
+//   {"format":"limpid-backup","version":1,"counts":{...},...
+//   ,"pools":[
+//   {...},
+//   {...}
+//   ]
+//   ...
+//   }
+import { type Collection, COLLECTIONS, type RecordSet } from '../../logbook/records/recordSet';
+import { mapInSlices } from '../../scheduling/timeSlicing';
+import { headerSchema, MAX_SNAPSHOT_RECORD_COUNT, sumCounts } from './snapshotFormat';
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
+
+/** ASCII survives a change of text encoding, and its length equals its size in bytes. */
+function stringifyAsAscii(value: unknown): string {
+  return JSON.stringify(value).replace(
+    NON_ASCII_PATTERN,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+function getOpeningLine(collection: Collection): string {
+  return `,"${collection}":[`;
+}
+
+export async function stringifyDocument(
+  header: object,
+  records: RecordSet,
+  signal?: AbortSignal,
+): Promise<string> {
+  const sections = [stringifyAsAscii(header).slice(0, -1)];
+  for (const collection of COLLECTIONS) {
+    const lines = await mapInSlices<unknown, string>(records[collection], stringifyAsAscii, {
+      signal,
+    });
+    sections.push(getOpeningLine(collection));
+    if (lines.length > 0) sections.push(lines.join(',\n'));
+    sections.push(']');
+  }
+  return [...sections, '}\n'].join('\n');
+}
+
+/** Throws a SyntaxError if `text` is not laid out as stringifyDocument writes it. */
+async function parseLines(text: string, signal?: AbortSignal): Promise<unknown> {
+  let offset = 0;
+
+  function readLine(): string {
+    const lineBreakIndex = text.indexOf('\n', offset);
+    const endIndex = lineBreakIndex === -1 ? text.length : lineBreakIndex;
+    const line = text.slice(offset, endIndex).trim();
+    offset = endIndex + 1;
+    return line.endsWith(',') ? line.slice(0, -1) : line;
+  }
+
+  function expectLine(expected: string): void {
+    if (readLine() !== expected) throw new SyntaxError(`Expected ${expected} before ${offset}`);
+  }
+
+  const root: Record<string, unknown> = JSON.parse(`${readLine()}}`);
+  const counts = headerSchema.safeParse(root).data?.counts;
+  if (!counts || sumCounts(counts) > MAX_SNAPSHOT_RECORD_COUNT) {
+    throw new SyntaxError('Expected counts within MAX_SNAPSHOT_RECORD_COUNT on the first line');
+  }
+  for (const collection of COLLECTIONS) {
+    expectLine(getOpeningLine(collection));
+    const slots = new Array<undefined>(counts[collection]);
+    root[collection] = await mapInSlices(slots, (): unknown => JSON.parse(readLine()), { signal });
+    expectLine(']');
+  }
+  if (text.slice(offset).trim() !== '}') throw new SyntaxError(`Expected } at offset ${offset}`);
+  return root;
+}
+
+/** Throws a SyntaxError if `text` is not JSON. A reformatted file is parsed in one blocking call. */
+export async function parseDocument(text: string, signal?: AbortSignal): Promise<unknown> {
+  try {
+    return await parseLines(text, signal);
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    // trim() also removes a byte order mark.
+    return JSON.parse(text.trim());
+  }
+}
