@@ -48,3 +48,17 @@ export function compareWaters(before: Water, after: Water, sanitizer: Sanitizer)
     lsi: { before: computeLsi(knownBefore), after: computeLsi(getKnownReadings(after)) },
   };
 }
+
+/** Nearly every product adds a little to these. */
+const BACKGROUND_PARAMETERS: readonly MeasuredParameter[] = ['tc', 'salt', 'tds'];
+
+/** The change in `parameter`, then its side effects other than the background ones. */
+export function listNotableChanges(
+  changes: readonly ReadingChange[],
+  parameter: MeasuredParameter,
+): ReadingChange[] {
+  const sideEffects = changes.filter(
+    (change) => change.parameter !== parameter && !BACKGROUND_PARAMETERS.includes(change.parameter),
+  );
+  return [...changes.filter((change) => change.parameter === parameter), ...sideEffects];
+}
