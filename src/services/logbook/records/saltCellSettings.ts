@@ -1,5 +1,20 @@
 import { z } from 'zod';
 
-export const saltCellSettingsSchema = z.object({});
+import { epochMsSchema, idSchema } from './fields';
+
+export const MAX_CELL_GRAMS_PER_HOUR = 1_000;
+
+export const saltCellSettingsSchema = z.object({
+  /** Null when the user typed the rated output. */
+  modelId: idSchema.nullable(),
+  /** Chlorine output at 100%. */
+  ratedGramsPerHour: z.number().positive().max(MAX_CELL_GRAMS_PER_HOUR),
+  pumpHours: z.number().positive().max(24),
+  outputPct: z.number().min(0).max(100),
+  /** Oldest first. The forecast needs what the cell made before each recent change. */
+  earlierOutputs: z
+    .array(z.object({ until: epochMsSchema, gramsPerDay: z.number().nonnegative() }))
+    .default([]),
+});
 
 export type SaltCellSettings = z.infer<typeof saltCellSettingsSchema>;

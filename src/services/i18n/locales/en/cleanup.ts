@@ -1,1 +1,15 @@
-export const cleanup = {};
+export const cleanup = {
+  summary: 'Algae clean-up, day {{day}}',
+  step: {
+    test: 'Test {{names}}',
+    dilutedTest: 'Retest with a diluted sample',
+    morningTest: 'Take the morning test',
+    replaceWater: 'Replace {{percent}} of the water',
+    up: 'Raise {{name}}',
+    down: 'Lower {{name}}',
+    wait: 'Wait until {{time}}',
+    holdLevel: 'Chlorine is at shock level',
+    waitOvernight: 'Add nothing until morning',
+    finish: 'The algae is gone',
+  },
+};

@@ -1,3 +1,16 @@
 import type { forecast as english } from '../en/forecast';
 
-export const forecast: typeof english = {};
+export const forecast: typeof english = {
+  unavailable: 'Aún no hay previsión de cloro',
+  needsSaltCell: 'Indica el ajuste de tu clorador para tenerla.',
+  tooFewTests_one: 'Analiza el cloro {{count}} día más.',
+  tooFewTests_other: 'Analiza el cloro {{count}} días más.',
+  summary: 'Unas {{fc}} ahora; gasta {{loss}} al día',
+  minimum: {
+    now: 'Es probable que ya falte cloro',
+    today: 'Puede faltar cloro hoy',
+    tomorrow: 'El cloro debería durar hasta mañana',
+    weekday: 'El cloro debería durar hasta el {{weekday}}',
+    notSoon: 'El cloro debería durar toda la semana',
+  },
+};
