@@ -1,0 +1,126 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { Chart } from '../../../components/chart/Chart';
+import { ChartLabel } from '../../../components/chart/ChartLabel';
+import { ChartBand, ChartLine } from '../../../components/chart/ChartSeries';
+import { estimateLabelWidth } from '../../../components/chart/ChartText';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../components/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import type { PoolTraits } from '../../services/chemistry/poolTraits';
+import { getChlorineRange, getShockFc } from '../../services/chemistry/targets/chlorineLevels';
+import type { Status } from '../../services/chemistry/targets/targetRange';
+import type { Formatter } from '../../services/i18n/formatter';
+import { ChartStatusMarkers, type StatusPoint } from '../ChartStatusMarkers';
+import { createChlorineCurveData, scaleFc } from './chlorineCurveData';
+
+const CHART_HEIGHT = 250;
+const MARKER_SIZE = 20;
+const DEFAULT_LIMITS = { cya: 100, fc: 60 };
+
+/** The two lower lines end close together, so their labels are moved apart. */
+const LINE_LABELS = [
+  { line: 'mustard', color: 'high', offsetY: 0 },
+  { line: 'slam', color: 'primary', offsetY: 0 },
+  { line: 'target', color: 'ok', offsetY: -3 },
+  { line: 'minimum', color: 'low', offsetY: 8 },
+] as const;
+
+interface ChlorineCurveProps {
+  pool: Pick<PoolTraits, 'kind' | 'sanitizer'>;
+  /** The latest values in ppm, and the status of `fc`. */
+  reading?: { cya: number; fc: number; status: Status };
+}
+
+function formatLevels({ pool, reading }: ChlorineCurveProps, format: Formatter): string {
+  if (!reading) return format.t('graphs.curve.noReading');
+  const range = getChlorineRange(reading.cya, pool);
+  return format.t('graphs.curve.levels', {
+    cya: format.formatReadingWithUnit('cya', reading.cya),
+    fc: format.formatReadingWithUnit('fc', reading.fc),
+    minimum: format.formatBound('fc', range.min),
+    ideal: format.formatBound('fc', range.ideal),
+    slam: format.formatBound('fc', getShockFc('slam', reading.cya)),
+    mustard: format.formatBound('fc', getShockFc('mustard', reading.cya)),
+  });
+}
+
+function ReadingMarker({ point, maxCya }: { point: StatusPoint; maxCya: number }): ReactNode {
+  const { t } = useFormat();
+  const isLabelOnLeft = point.x > maxCya / 2;
+  return (
+    <>
+      <ChartStatusMarkers points={[point]} size={MARKER_SIZE} />
+      <ChartLabel
+        point={point}
+        pixelOffset={{ x: isLabelOnLeft ? -SPACING.md : SPACING.md, y: 0 }}
+        anchor={isLabelOnLeft ? 'end' : 'start'}
+        color="text"
+      >
+        {t('graphs.curve.you')}
+      </ChartLabel>
+    </>
+  );
+}
+
+/** Free chlorine levels against CYA, with the pool's own position. */
+export function ChlorineCurve({ pool, reading }: ChlorineCurveProps): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { kind, sanitizer } = pool;
+  // An ordinary reading leaves the limits unchanged, so a new test redraws only the marker.
+  const maxCya = Math.max(reading?.cya ?? 0, DEFAULT_LIMITS.cya);
+  const maxFc = Math.max(reading?.fc ?? 0, DEFAULT_LIMITS.fc);
+  const { xAxis, yAxis, band, lines } = useMemo(
+    () => createChlorineCurveData({ kind, sanitizer }, maxCya, maxFc),
+    [kind, sanitizer, maxCya, maxFc],
+  );
+  const labels = LINE_LABELS.map((label) => ({
+    ...label,
+    text: t(`graphs.curve.line.${label.line}`),
+    point: { x: xAxis.max, y: lines[label.line].at(-1)?.y ?? 0 },
+  }));
+
+  return (
+    <Stack gap="md">
+      <Stack>
+        <Text variant="caption" color="textMuted">
+          {t('graphs.curve.fcAxis')}
+        </Text>
+        <Chart
+          summary={t('graphs.curve.summary')}
+          height={CHART_HEIGHT}
+          xAxis={xAxis}
+          yAxis={yAxis}
+          paddingRight={estimateLabelWidth(...labels.map(({ text }) => text)) + SPACING.md}
+        >
+          <ChartBand points={band} color="ok" />
+          <ChartLine points={lines.minimum} color="low" />
+          <ChartLine points={lines.slam} color="primary" dashPattern="7 4" />
+          <ChartLine points={lines.mustard} color="high" dashPattern="2 3" />
+          {labels.map(({ line, color, offsetY, text, point }) => (
+            <ChartLabel
+              key={line}
+              point={point}
+              pixelOffset={{ x: SPACING.sm, y: offsetY }}
+              color={color}
+            >
+              {text}
+            </ChartLabel>
+          ))}
+          {reading && (
+            <ReadingMarker
+              point={{ x: reading.cya, y: scaleFc(reading.fc), status: reading.status }}
+              maxCya={xAxis.max}
+            />
+          )}
+        </Chart>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('graphs.curve.cyaAxis')}
+        </Text>
+      </Stack>
+      <Text variant="caption">{formatLevels({ pool, reading }, format)}</Text>
+    </Stack>
+  );
+}
