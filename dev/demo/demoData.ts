@@ -1,5 +1,98 @@
+import type { Readings } from '../../src/services/chemistry/parameters';
+import { createEntry } from '../../src/services/logbook/records/entries';
+import { type Pool, poolSchema } from '../../src/services/logbook/records/pool';
+import { settingsSchema } from '../../src/services/logbook/records/settings';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import type { UserData } from '../../src/services/storage/actions';
+import { simulateLog } from './simulateLog';
 
-export function createDemoData(_now: number): UserData | undefined {
-  return undefined;
+interface DemoPool {
+  details: Pick<Pool, 'name' | 'kind' | 'volumeLitres' | 'liner' | 'sanitizer' | 'notes'>;
+  intervalMs: number;
+  latestTest: { ageMs: number; values: Readings };
+}
+
+const HISTORY_MS = 420 * DAY_MS;
+
+const DEMO_POOLS: DemoPool[] = [
+  {
+    details: {
+      name: 'Back garden',
+      kind: 'pool',
+      volumeLitres: 56_781.17676,
+      liner: 'plaster',
+      sanitizer: 'chlorine',
+      notes: 'Sand filter, clean at 12 psi.',
+    },
+    intervalMs: 2 * DAY_MS,
+    latestTest: {
+      ageMs: 10 * MINUTE_MS,
+      values: { fc: 2, cc: 0, ph: 8, ta: 80, ch: 300, cya: 40, temperature: 80 / 3 },
+    },
+  },
+  {
+    details: {
+      name: 'Deck spa',
+      kind: 'spa',
+      volumeLitres: 1_514.1647136,
+      liner: 'other',
+      sanitizer: 'bromine',
+      notes: '',
+    },
+    intervalMs: 3 * DAY_MS,
+    latestTest: {
+      ageMs: 20 * HOUR_MS,
+      values: { bromine: 5, ph: 7.5, ta: 100, ch: 175, temperature: 37.5 },
+    },
+  },
+  {
+    details: {
+      name: 'Lake house',
+      kind: 'pool',
+      volumeLitres: 83_279.059248,
+      liner: 'vinyl',
+      sanitizer: 'salt',
+      notes: 'Pump runs 8 to 6.',
+    },
+    intervalMs: 7 * DAY_MS,
+    latestTest: {
+      ageMs: 2 * DAY_MS,
+      values: { fc: 6, ph: 7.7, ta: 80, ch: 200, cya: 50, salt: 2_400, temperature: 25 },
+    },
+  },
+];
+
+export function createDemoData(now: number): UserData {
+  const poolData = DEMO_POOLS.map(({ details, intervalMs, latestTest }, index) => {
+    const pool = poolSchema.parse({
+      ...details,
+      id: `demo-${index}`,
+      presetId: 'standard',
+      createdAt: now - HISTORY_MS,
+      sortOrder: index,
+      unitSystemAtCreation: 'us',
+    });
+    const latestTime = now - latestTest.ageMs;
+    const log = simulateLog(pool, {
+      testCount: HISTORY_MS / intervalMs - 2,
+      intervalMs,
+      endTime: latestTime - intervalMs,
+    });
+    return {
+      ...log,
+      pool,
+      tests: [...log.tests, { ...createEntry(pool.id, latestTime), values: latestTest.values }],
+    };
+  });
+  return {
+    settings: settingsSchema.parse({}),
+    records: {
+      pools: poolData.map(({ pool }) => pool),
+      chemicals: [],
+      maintenanceItems: [],
+      tests: poolData.flatMap(({ tests }) => tests),
+      additions: poolData.flatMap(({ additions }) => additions),
+      maintenanceEvents: poolData.flatMap(({ maintenanceEvents }) => maintenanceEvents),
+    },
+  };
 }
