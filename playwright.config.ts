@@ -15,7 +15,7 @@ export default defineConfig({
   workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  reporter: 'list',
+  reporter: [['list'], ['json', { outputFile: 'test-results/playwright.json' }]],
   use: {
     baseURL: serverUrl ?? `http://127.0.0.1:${PORT}`,
     launchOptions: getLaunchOptions(),
