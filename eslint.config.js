@@ -1,6 +1,9 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const importDirections = require('./dev/eslint/importDirections');
+const workletCalls = require('./dev/eslint/workletCalls');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const SHIPPED_FILES = ['index.ts', 'components/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
 
@@ -65,7 +68,9 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'playwright-report/'] },
   expoConfig,
   {
-    plugins: { limpid: require('./dev/eslint/importDirections') },
+    plugins: {
+      limpid: { rules: { 'import-directions': importDirections, 'worklet-calls': workletCalls } },
+    },
     rules: {
       // TypeScript checks these, and the plugin would parse all of node_modules to repeat it.
       'import/namespace': 'off',
@@ -90,6 +95,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'limpid/import-directions': ['error', ALLOWED_IMPORTS],
+      'limpid/worklet-calls': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
@@ -105,6 +111,10 @@ module.exports = defineConfig([
         {
           selector: "BinaryExpression > Literal[value='web']",
           message: 'Browser stand-ins belong in dev/.',
+        },
+        {
+          selector: "JSXAttribute[name.name='numberOfLines']",
+          message: 'A line limit clips large text.',
         },
       ],
     },

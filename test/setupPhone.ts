@@ -4,6 +4,17 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Hermes lacks these, so app or library code that calls one must fail here too.
+delete Array.prototype.toSorted;
+delete Array.fromAsync;
+delete Object.groupBy;
+delete Map.groupBy;
+delete globalThis.crypto;
+delete Intl.NumberFormat.prototype.formatToParts;
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'DisplayNames']) {
+  delete Intl[name];
+}
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

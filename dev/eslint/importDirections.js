@@ -46,7 +46,7 @@ function isImportAllowed({ importer, target, isTypeOnly, allowedImports }) {
   return [directory, ...allowedImports[directory]].some((key) => isInside(target, `src/${key}`));
 }
 
-const importDirections = {
+module.exports = {
   meta: {
     type: 'problem',
     schema: [{ type: 'object' }],
@@ -74,5 +74,3 @@ const importDirections = {
     };
   },
 };
-
-module.exports = { rules: { 'import-directions': importDirections } };
