@@ -1,26 +1,55 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
+import { SPACING } from '../../../components/theme/tokens';
 import { PoolBar } from '../../components/PoolBar';
+import { useNow } from '../../hooks/useNow';
 import { useActivePool } from '../../hooks/usePools';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
 import type { TabScreenProps } from '../navigation/routes';
+import { Agenda } from './Agenda';
+import { DeferredSections } from './DeferredSections';
 import { QuickActions } from './QuickActions';
+import { SwimWarnings } from './SwimWarnings';
+import { UpperReadings } from './UpperReadings';
 import { VerdictHeader } from './VerdictHeader';
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactNode {
   const pool = useActivePool();
   const assessment = useWaterAssessment(pool);
+  const now = useNow();
+  const snapshot = useMemo(() => ({ pool, assessment, now }), [pool, assessment, now]);
+
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  // Another pool or a new test has a new verdict, which must be in view.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pool.id, assessment.latestTest?.id]);
+
   return (
     <Screen
-      layout="flush"
+      layout="fixed"
       header={<PoolBar pool={pool} onPress={() => navigation.navigate('PoolSwitcher')} />}
     >
-      <VerdictHeader pool={pool} assessment={assessment} />
-      <Stack padding="lg">
-        <QuickActions poolId={pool.id} />
-      </Stack>
+      {/* A bounce would open a gap between the pool bar and the verdict. */}
+      <ScrollView ref={scrollRef} bounces={false} contentContainerStyle={styles.content}>
+        <VerdictHeader snapshot={snapshot} />
+        <View style={styles.actions}>
+          <QuickActions poolId={pool.id} />
+          <SwimWarnings snapshot={snapshot} />
+        </View>
+        <Agenda snapshot={snapshot} />
+        <UpperReadings snapshot={snapshot} />
+        <DeferredSections snapshot={snapshot} />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+  actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
+});

@@ -7,20 +7,13 @@ import { Hero } from '../../../components/Hero';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
 import { formatVerdict } from '../../services/i18n/waterText';
-import type { Pool } from '../../services/logbook/records/pool';
-import type { WaterAssessment } from '../../services/logbook/water/assessWater';
+import type { DashboardSnapshot } from './snapshot';
 
-interface VerdictHeaderProps {
-  pool: Pool;
-  assessment: WaterAssessment;
-}
-
-export function VerdictHeader({ pool, assessment }: VerdictHeaderProps): ReactNode {
+export function VerdictHeader({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
+  const { pool, assessment, now } = snapshot;
   const format = useFormat();
   const { t } = format;
-  const now = useNow();
   const navigation = useNavigation();
   const { verdict, latestTest } = assessment;
   const hasPlan = verdict.kind === 'outOfRange' || verdict.kind === 'waitingForRetest';

@@ -1,5 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-export function PoolSwitcherScreen(): ReactNode {
-  return null;
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { StackScreen } from '../../components/StackScreen';
+import { useActions } from '../../hooks/useActions';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormExit } from '../../hooks/useFormExit';
+import { useActivePool, usePools } from '../../hooks/usePools';
+import { MAX_POOL_COUNT } from '../../services/logbook/records/pool';
+import type { StackScreenProps } from '../navigation/routes';
+import { PoolRow } from './PoolRow';
+
+export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitcher'>): ReactNode {
+  const { t } = useFormat();
+  const pools = usePools();
+  const activePoolId = useActivePool().id;
+  const actions = useActions();
+  const { saveAndExit } = useFormExit(false);
+  const isFull = pools.length >= MAX_POOL_COUNT;
+
+  const footer = (
+    <>
+      {isFull && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('switcher.limit', { limit: MAX_POOL_COUNT })}
+        </Text>
+      )}
+      <Button
+        icon={Plus}
+        label={t('switcher.add')}
+        isDisabled={isFull}
+        onPress={() => navigation.navigate('PoolEditor', {})}
+      />
+    </>
+  );
+  return (
+    <StackScreen
+      title={t('switcher.title')}
+      layout="fixed"
+      footer={footer}
+      onClose={navigation.goBack}
+    >
+      <FlashList
+        data={pools}
+        keyExtractor={(pool) => pool.id}
+        renderItem={({ item: pool }) => (
+          <PoolRow
+            pool={pool}
+            isActive={pool.id === activePoolId}
+            onSelect={() => saveAndExit(() => actions.updateSettings({ activePoolId: pool.id }))}
+            onEdit={() => navigation.navigate('PoolEditor', { poolId: pool.id })}
+          />
+        )}
+      />
+    </StackScreen>
+  );
 }

@@ -1,9 +1,10 @@
 import type { SaturationIndex } from '../chemistry/model/saturationIndex';
 import type { Parameter } from '../chemistry/parameters';
-import { createTimestamp, getDayIndex } from '../logbook/time';
+import { createTimestamp, getDayIndex, MINUTE_MS } from '../logbook/time';
 import type { Guidance } from '../logbook/water/guidanceKinds';
 import type { ParameterStates } from '../logbook/water/parameterStates';
 import type { PendingRetest } from '../logbook/water/pendingRetests';
+import type { SwimWarning } from '../logbook/water/swimWarnings';
 import type { Verdict } from '../logbook/water/verdict';
 import type { Formatter } from './formatter';
 
@@ -14,6 +15,15 @@ export function formatParameterList(parameters: readonly Parameter[], format: Fo
   return format.formatList(
     parameters.map((parameter) => format.t(`parameters.inSentence.${parameter}`)),
   );
+}
+
+/** A target or a limit: "6 ppm". */
+export function formatBoundWithUnit(
+  parameter: Parameter,
+  value: number,
+  format: Formatter,
+): string {
+  return format.appendUnit(parameter, format.formatBound(parameter, value));
 }
 
 function capitalizeSentence(text: string): string {
@@ -39,15 +49,27 @@ function formatRetest(
 ): string {
   const { t } = format;
   if (reason === 'refilled') return t('dashboard.verdict.retest.refilled');
-  return reason === 'oldTest' || parameters.length > MAX_NAMED_PARAMETERS
-    ? t('dashboard.verdict.retest.oldTest')
-    : t('dashboard.verdict.retest.parameters', { names: formatParameterList(parameters, format) });
+  if (reason === 'oldTest' || parameters.length > MAX_NAMED_PARAMETERS) {
+    return t('dashboard.verdict.retest.oldTest');
+  }
+  return t(`dashboard.verdict.retest.${reason}`, {
+    names: formatParameterList(parameters, format),
+  });
+}
+
+function formatWait(parameters: Parameter[], format: Formatter): string {
+  return parameters.length > MAX_NAMED_PARAMETERS
+    ? format.t('dashboard.verdict.wait')
+    : format.t('dashboard.verdict.waitForParameters', {
+        names: formatParameterList(parameters, format),
+      });
 }
 
 /** "Chlorine is low, pH is high". `separator` follows the comma between two clauses. */
 export function formatVerdict(verdict: Verdict, format: Formatter, separator = ' '): string {
   if (verdict.kind === 'outOfRange') return formatProblems(verdict, format, separator);
   if (verdict.kind === 'retest') return formatRetest(verdict, format);
+  if (verdict.kind === 'waitingForRetest') return formatWait(verdict.parameters, format);
   return format.t(`dashboard.verdict.${verdict.kind}`);
 }
 
@@ -87,8 +109,29 @@ export function formatGuidance(
   }
   return format.t(`dashboard.guidance.${kind}`, {
     name: format.t(`parameters.inSentence.${parameter}`),
-    target: format.appendUnit(parameter, format.formatBound(parameter, target.ideal)),
+    target: formatBoundWithUnit(parameter, target.ideal, format),
   });
+}
+
+/** The reason for a warning. Its level is not part of the sentence. */
+export function formatSwimWarning(warning: SwimWarning, format: Formatter, now: number): string {
+  const { t } = format;
+  switch (warning.kind) {
+    case 'low':
+    case 'high': {
+      const { parameter, basis, kind, limit } = warning;
+      return t(`dashboard.swim.limit.${basis}.${kind}`, {
+        name: t(`parameters.name.${parameter}`),
+        limit: formatBoundWithUnit(parameter, limit, format),
+      });
+    }
+    case 'doseMixing':
+      return t('dashboard.swim.doseMixing', {
+        duration: format.formatDuration((warning.until - now) / MINUTE_MS),
+      });
+    default:
+      return t(`dashboard.swim.${warning.kind}`);
+  }
 }
 
 /** Why LSI or CSI has no value. */

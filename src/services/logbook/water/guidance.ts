@@ -8,15 +8,11 @@ import {
 } from '../../chemistry/targets/presets';
 import type { Pool } from '../records/pool';
 import { type Guidance, GUIDANCE_CATEGORIES, type GuidanceKind } from './guidanceKinds';
-import {
-  getCurrentValue,
-  INDEX_INPUTS,
-  type ParameterState,
-  type ParameterStates,
-} from './parameterStates';
+import { getCurrentValue, type ParameterState, type ParameterStates } from './parameterStates';
 import { DILUTED_PARAMETERS } from './pendingRetests';
 import { MAX_SWIMMING_COPPER } from './swimWarnings';
 import { isTotalBelowFree } from './testValues';
+import { getComparableValue } from './timeline';
 
 interface GuidanceContext {
   pool: Pool;
@@ -43,8 +39,14 @@ const RAISED_PARAMETERS: readonly Parameter[] = [
   'borate',
 ];
 
+/** The inputs of LSI and CSI that a dose can correct. */
+const INDEX_INPUTS = ['ph', 'ta', 'ch'] as const;
+
 /** Below this pH, one pH step precedes the sanitizer. */
 const URGENT_PH = 7;
+
+/** One drop of a titration kit, in ppm. */
+const MIN_DETECTABLE_FC = 0.2;
 
 /** The water is never reported as in range without a fresh value of these. */
 export function isEssentialParameter(parameter: Parameter, pool: Pool): boolean {
@@ -85,6 +87,12 @@ function getHighGuidance(
   }
 }
 
+/** FC cannot exceed total chlorine, so a later, low total outdates an FC that was not low. */
+function isFcOutdated({ fc, tc }: ParameterStates): boolean {
+  if (!fc.measured || !tc.measured || fc.measured.status === 'low') return false;
+  return tc.measured.at > fc.measured.at && tc.measured.value < fc.target.min;
+}
+
 function getReadingGuidance(
   state: ParameterState,
   context: GuidanceContext,
@@ -93,6 +101,7 @@ function getReadingGuidance(
   if (pendingRetest) return 'retestAfterDose';
   if (!measured) return isEssentialParameter(parameter, context.pool) ? 'testMissing' : undefined;
   if (measured.isStale) return 'retestStale';
+  if (parameter === 'fc' && isFcOutdated(context.states)) return 'retestStale';
   if (parameter === 'ph' && context.isPhUnreliable) return 'phUnreliable';
 
   const { value, status } = expected ?? measured;
@@ -115,7 +124,7 @@ function getIndexGuidance(
   if (!measured || measured.status === 'ok') return undefined;
   if (measured.status === 'low' && !hasCementSurface(pool)) return 'harmlessLowIndex';
   const hasInputGuidance = INDEX_INPUTS.some((input) => getReadingGuidance(states[input], context));
-  if (hasInputGuidance || expected?.status === 'ok') return 'followsBalance';
+  if (measured.isStale || hasInputGuidance || expected?.status === 'ok') return 'followsBalance';
   const hasCsi = states.csi.target.enabled && states.csi.measured !== undefined;
   return parameter === 'lsi' && hasCsi ? 'followsCsi' : 'rebalance';
 }
@@ -149,4 +158,12 @@ export function listGuidance(context: GuidanceContext): Guidance[] {
     const kind = getGuidanceKind(states[parameter], context);
     return kind ? [{ parameter, kind, category: GUIDANCE_CATEGORIES[kind] }] : [];
   }).sort((left, right) => getRank(left, states) - getRank(right, states));
+}
+
+/** True when a chlorinated pool was last measured with no FC, and no clean-up is running. */
+export function isAlgaeLikely(pool: Pool, { fc: { measured, target } }: ParameterStates): boolean {
+  if (pool.cleanup || !target.enabled || !isAdvisedParameter('fc', pool.sanitizer)) return false;
+  return (
+    measured !== undefined && !measured.isStale && getComparableValue(measured) < MIN_DETECTABLE_FC
+  );
 }

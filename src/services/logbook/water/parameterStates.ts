@@ -1,4 +1,4 @@
-import type { SaturationIndex } from '../../chemistry/model/saturationIndex';
+import { REQUIRED_INDEX_INPUTS, type SaturationIndex } from '../../chemistry/model/saturationIndex';
 import {
   type DerivedParameter,
   type MeasuredParameter,
@@ -38,9 +38,6 @@ export type ParameterStates = Record<Parameter, ParameterState>;
 /** A smaller side effect is well within a test kit's error. */
 const MIN_RELATIVE_CHANGE = 0.05;
 const MIN_INDEX_CHANGE = 0.05;
-
-/** The inputs of LSI and CSI that a dose can correct. */
-export const INDEX_INPUTS = ['ph', 'ta', 'ch'] as const;
 
 function createExpectedValue(
   { parameter, target, measured, pendingRetest }: ParameterState,
@@ -82,7 +79,9 @@ export function createIndexState(
   expectedIndex: SaturationIndex,
 ): ParameterState {
   const target = targets[parameter];
-  const staleInput = INDEX_INPUTS.find((input) => isStale(input, readings[input]?.at ?? now, now));
+  const staleInput = REQUIRED_INDEX_INPUTS.find((input) =>
+    isStale(input, readings[input]?.at ?? now, now),
+  );
   const reading = readings[staleInput ?? 'ph'];
   if (index.kind !== 'value' || !reading) return { parameter, target };
 

@@ -51,12 +51,15 @@ function getSanitizerLimits({ pool, readings, targets }: WaterHistory): LimitTab
   if (pool.sanitizer === 'bromine')
     return { bromine: { doNotSwim: { min: isSpa ? 3 : 2, max: 8 } } };
   const isStabilized = (readings.cya?.value ?? targets.cya.ideal) >= MIN_STABILIZING_CYA;
+  const chlorineLimits = {
+    doNotSwim: { min: isSpa ? 3 : 1, max: 10 },
+    caution: isStabilized ? {} : { max: 5 },
+  };
+  // An OTO kit measures only total chlorine.
+  const isTotalNewer = (readings.tc?.at ?? -Infinity) > (readings.fc?.at ?? -Infinity);
   return {
-    // An OTO kit measures only total chlorine.
-    [readings.tc && !readings.fc ? 'tc' : 'fc']: {
-      doNotSwim: { min: isSpa ? 3 : 1, max: 10 },
-      caution: isStabilized ? {} : { max: 5 },
-    },
+    fc: readings.fc || !isTotalNewer ? chlorineLimits : undefined,
+    tc: isTotalNewer ? chlorineLimits : undefined,
     cc: { doNotSwim: { max: 3 }, caution: { max: 1 } },
     cya: { caution: { max: 150 } },
   };

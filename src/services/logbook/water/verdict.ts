@@ -21,6 +21,8 @@ export type Verdict =
   | { kind: 'waitingForRetest'; retestAt: number; parameters: Parameter[] }
   /** Most urgent first. Omits parameters that are information only or await a retest. */
   | { kind: 'outOfRange'; problems: { parameter: Parameter; status: 'low' | 'high' }[] }
+  /** The water is at the targets of a clean-up, which are not fit for everyday use. */
+  | { kind: 'cleanup' }
   | { kind: 'inRange' };
 
 const MAX_TEST_AGE_MS = 7 * DAY_MS;
@@ -56,7 +58,9 @@ function getSettledVerdict(
 
   const unconfirmed = guidance.filter((item) => isUnconfirmed(item, history, states));
   if (unconfirmed.length > 0) return createRetestVerdict('unconfirmed', unconfirmed);
-  if (pending.length === 0) return { kind: 'inRange' };
+  if (pending.length === 0) {
+    return { kind: history.targets.fc.source.kind === 'cleanup' ? 'cleanup' : 'inRange' };
+  }
 
   const parameters = listParameters(pending);
   const retestTimes = parameters.flatMap(

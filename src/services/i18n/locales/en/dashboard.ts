@@ -2,11 +2,14 @@ export const dashboard = {
   verdict: {
     noTests: 'No tests yet',
     inRange: 'Water is in range',
-    waitingForRetest: 'Treated, now let it mix',
+    cleanup: 'Algae clean-up under way',
+    wait: 'Wait, then retest',
+    waitForParameters: 'Wait, then retest {{names}}',
     retest: {
       refilled: 'Fresh water, time to test',
       oldTest: 'Time to retest',
-      parameters: 'Time to test {{names}}',
+      unconfirmed: 'Time to test {{names}}',
+      afterDose: 'Time to retest {{names}}',
     },
     moreProblems_one: 'and {{count}} more',
     moreProblems_other: 'and {{count}} more',
@@ -59,7 +62,7 @@ export const dashboard = {
     replaceWater: 'Replace some water to lower {{name}}.',
     waitForSun: 'Add no more. The sun will lower {{name}}.',
     waitForDecay: 'Add no more, and leave the cover off until {{name}} falls.',
-    shock: 'Shock with chlorine to clear it.',
+    shock: 'Algae or waste is using up the chlorine. Clear it with a clean-up (shock).',
     replaceWaterBeforeShock: 'Stabilizer is too high to shock. Replace some water first.',
     coolWater: 'Turn the heater down or take the cover off.',
     filterWater: 'Clean the filter and run the pump until the water clears.',
@@ -74,7 +77,7 @@ export const dashboard = {
     phUnreliable: 'This much sanitizer makes the pH test read false. Retest once it has fallen.',
     cleanupRunning: 'Expected during the clean-up.',
     followsChlorine: 'Follows free and combined chlorine.',
-    followsBalance: 'This will move as you correct or retest pH, alkalinity and calcium.',
+    followsBalance: 'This will move as you correct or retest the other readings.',
     followsCsi: 'Go by the CSI, which also counts salt and borate.',
     harmlessLowIndex: 'Nothing to add: a low index harms only plaster and grout.',
     noTreatment: 'Nothing to add for this.',
@@ -94,5 +97,65 @@ export const dashboard = {
     calculator: 'Calculator',
     addition: 'Addition',
     maintenance: 'Maintenance',
+    planSteps_one: 'See plan · {{count}} step',
+    planSteps_other: 'See plan · {{count}} steps',
+  },
+  swim: {
+    level: {
+      doNotSwim: 'Do not swim',
+      caution: 'Caution',
+    },
+    limit: {
+      measured: {
+        low: '{{name}} is under {{limit}}.',
+        high: '{{name}} is over {{limit}}.',
+      },
+      expected: {
+        low: '{{name}} is probably under {{limit}} after what you added.',
+        high: '{{name}} is probably over {{limit}} after what you added.',
+      },
+      stale: {
+        low: '{{name}} was under {{limit}} when last tested.',
+        high: '{{name}} was over {{limit}} when last tested.',
+      },
+    },
+    lowChlorineForCya: 'There is too little chlorine for this much stabilizer.',
+    cleanup: 'The algae clean-up is not finished.',
+    doseMixing: 'The last dose needs another {{duration}} to mix.',
+  },
+  pendingRetest: 'Retest {{names}}',
+  reading: {
+    expected: 'Measured {{measured}}, expected about {{expected}}.',
+    retestFirst: 'Retest before adding more.',
+    about: 'About {{name}}',
+    cleanupOffer: 'Water green or cloudy?',
+    cleanupOfferHint: 'Without chlorine, algae grow fast. Start a clean-up.',
+    unmeasured: 'Not tested yet',
+  },
+  targetsTitle: 'Your targets',
+  quality: {
+    title: 'Water quality',
+  },
+  insight: {
+    title: 'A closer look',
+    footnote: 'Estimated from your latest readings.',
+    activeChlorine: {
+      title: 'Active chlorine',
+      text: 'The part of your free chlorine that is killing germs and algae right now. At your ideal chlorine level it would be {{ideal}}.',
+    },
+    phCeiling: {
+      title: 'pH ceiling',
+      aboveRange:
+        'Left alone, pH drifts towards this, so expect to add acid now and then. Lower alkalinity slows the climb.',
+      notAboveRange: 'Left alone, pH settles near this, so it should not climb past your range.',
+    },
+    csiSpan: {
+      title: 'CSI, coldest to warmest',
+      harmless:
+        'From {{coldest}} to {{warmest}}, this water should neither form scale nor harm your surface.',
+      corrosive:
+        'At {{coldest}} this water would attack plaster and grout. Let pH run higher when it is cold.',
+      scaling: 'At {{warmest}} this water would form scale. Keep pH lower when it is warm.',
+    },
   },
 };

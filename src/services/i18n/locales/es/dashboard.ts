@@ -4,11 +4,14 @@ export const dashboard: typeof english = {
   verdict: {
     noTests: 'Aún no hay análisis',
     inRange: 'El agua está en rango',
-    waitingForRetest: 'Agua tratada, deja que se mezcle',
+    cleanup: 'Eliminando las algas',
+    wait: 'Espera y vuelve a medir',
+    waitForParameters: 'Espera y vuelve a medir {{names}}',
     retest: {
       refilled: 'Agua nueva, toca analizarla',
       oldTest: 'Toca repetir el análisis',
-      parameters: 'Toca medir {{names}}',
+      unconfirmed: 'Toca medir {{names}}',
+      afterDose: 'Vuelve a medir {{names}}',
     },
     moreProblems_one: 'y {{count}} más',
     moreProblems_other: 'y {{count}} más',
@@ -61,7 +64,7 @@ export const dashboard: typeof english = {
     replaceWater: 'Renueva parte del agua para bajar {{name}}.',
     waitForSun: 'No añadas más. El sol bajará {{name}}.',
     waitForDecay: 'No añadas más y deja el agua destapada hasta que baje {{name}}.',
-    shock: 'Elimínalo con una cloración de choque.',
+    shock: 'Las algas o la suciedad están gastando el cloro. Haz una cloración de choque guiada.',
     replaceWaterBeforeShock:
       'Hay demasiado estabilizante para un choque. Renueva antes parte del agua.',
     coolWater: 'Baja la calefacción o quita la cubierta.',
@@ -79,7 +82,7 @@ export const dashboard: typeof english = {
     phUnreliable: 'Con tanto desinfectante, la lectura de pH es falsa. Vuelve a medir cuando baje.',
     cleanupRunning: 'Es normal mientras eliminas las algas.',
     followsChlorine: 'Depende del cloro libre y del combinado.',
-    followsBalance: 'Cambiará al corregir o volver a medir el pH, la alcalinidad y la dureza.',
+    followsBalance: 'Cambiará al corregir o repetir las demás lecturas.',
     followsCsi: 'Guíate por el CSI, que también cuenta la sal y los boratos.',
     harmlessLowIndex: 'No añadas nada: un índice bajo solo daña el cemento y las juntas.',
     noTreatment: 'No hace falta añadir nada.',
@@ -100,5 +103,66 @@ export const dashboard: typeof english = {
     calculator: 'Calculadora',
     addition: 'Adición',
     maintenance: 'Mantenimiento',
+    planSteps_one: 'Ver plan · {{count}} paso',
+    planSteps_other: 'Ver plan · {{count}} pasos',
+  },
+  swim: {
+    level: {
+      doNotSwim: 'No te bañes',
+      caution: 'Precaución',
+    },
+    limit: {
+      measured: {
+        low: '{{name}} por debajo de {{limit}}.',
+        high: '{{name}} por encima de {{limit}}.',
+      },
+      expected: {
+        low: '{{name}}: probablemente por debajo de {{limit}} tras lo añadido.',
+        high: '{{name}}: probablemente por encima de {{limit}} tras lo añadido.',
+      },
+      stale: {
+        low: '{{name}}: por debajo de {{limit}} en su última medición.',
+        high: '{{name}}: por encima de {{limit}} en su última medición.',
+      },
+    },
+    lowChlorineForCya: 'Hay muy poco cloro para tanto estabilizante.',
+    cleanup: 'El tratamiento contra las algas no ha terminado.',
+    doseMixing: 'La última dosis necesita {{duration}} más para mezclarse.',
+  },
+  pendingRetest: 'Vuelve a medir {{names}}',
+  reading: {
+    expected: 'Medido: {{measured}}. Previsto: cerca de {{expected}}.',
+    retestFirst: 'Vuelve a medir antes de añadir más.',
+    about: 'Sobre {{name}}',
+    cleanupOffer: '¿Agua verde o turbia?',
+    cleanupOfferHint: 'Sin cloro, las algas crecen rápido. Empieza a eliminarlas.',
+    unmeasured: 'Aún sin medir',
+  },
+  targetsTitle: 'Tus objetivos',
+  quality: {
+    title: 'Calidad del agua',
+  },
+  insight: {
+    title: 'Más a fondo',
+    footnote: 'Estimado a partir de tus últimas lecturas.',
+    activeChlorine: {
+      title: 'Cloro activo (HOCl)',
+      text: 'Es la parte del cloro libre que está matando gérmenes y algas ahora mismo. Con tu nivel ideal de cloro sería {{ideal}}.',
+    },
+    phCeiling: {
+      title: 'Techo de pH',
+      aboveRange:
+        'Por sí solo, el pH tiende a este valor, así que necesitarás ácido de vez en cuando. Con menos alcalinidad sube más despacio.',
+      notAboveRange:
+        'Por sí solo, el pH se queda cerca de este valor, así que no debería superar tu rango.',
+    },
+    csiSpan: {
+      title: 'CSI, de agua fría a caliente',
+      harmless:
+        'Entre {{coldest}} y {{warmest}}, esta agua no debería formar cal ni dañar el revestimiento.',
+      corrosive:
+        'A {{coldest}}, esta agua atacaría el cemento y las juntas. Deja el pH más alto cuando esté fría.',
+      scaling: 'A {{warmest}}, esta agua formaría cal. Mantén el pH más bajo cuando esté caliente.',
+    },
   },
 };

@@ -4,11 +4,14 @@ export const dashboard: typeof english = {
   verdict: {
     noTests: 'Pas encore d’analyse',
     inRange: 'L’eau est dans les cibles',
-    waitingForRetest: 'Eau traitée, laissez agir',
+    cleanup: 'Rattrapage en cours',
+    wait: 'Attendez, puis remesurez',
+    waitForParameters: 'Attendez, puis remesurez {{names}}',
     retest: {
       refilled: 'Eau neuve, à analyser',
       oldTest: 'Analyse à refaire',
-      parameters: 'Mesurez {{names}}',
+      unconfirmed: 'Mesurez {{names}}',
+      afterDose: 'Remesurez {{names}}',
     },
     moreProblems_one: 'et {{count}} autre écart',
     moreProblems_other: 'et {{count}} autres écarts',
@@ -61,7 +64,8 @@ export const dashboard: typeof english = {
     replaceWater: 'Renouvelez une partie de l’eau pour baisser {{name}}.',
     waitForSun: 'N’en ajoutez plus. Le soleil fera baisser {{name}}.',
     waitForDecay: 'N’en ajoutez plus et laissez l’eau découverte jusqu’à ce que {{name}} baisse.',
-    shock: 'Éliminez-le par une chloration choc.',
+    shock:
+      'Des algues ou des impuretés consomment le chlore. Lancez un rattrapage (traitement choc).',
     replaceWaterBeforeShock:
       'Trop de stabilisant pour un traitement choc. Renouvelez d’abord une partie de l’eau.',
     coolWater: 'Baissez le chauffage ou retirez la couverture.',
@@ -81,8 +85,7 @@ export const dashboard: typeof english = {
       'Avec autant de désinfectant, la mesure du pH est faussée. Refaites-la quand il aura baissé.',
     cleanupRunning: 'C’est normal pendant le rattrapage.',
     followsChlorine: 'Dépend du chlore libre et du chlore combiné.',
-    followsBalance:
-      'Il évoluera quand le pH, l’alcalinité et la dureté seront corrigés ou remesurés.',
+    followsBalance: 'Il évoluera quand les autres mesures seront corrigées ou refaites.',
     followsCsi: 'Fiez-vous au CSI, qui tient aussi compte du sel et des borates.',
     harmlessLowIndex: 'Rien à ajouter\u00a0: un indice bas n’abîme que les enduits et les joints.',
     noTreatment: 'Aucun produit à ajouter.',
@@ -103,5 +106,67 @@ export const dashboard: typeof english = {
     calculator: 'Calcul',
     addition: 'Ajout',
     maintenance: 'Entretien',
+    planSteps_one: 'Voir le plan · {{count}} étape',
+    planSteps_other: 'Voir le plan · {{count}} étapes',
+  },
+  swim: {
+    level: {
+      doNotSwim: 'Ne vous baignez pas',
+      caution: 'Prudence',
+    },
+    limit: {
+      measured: {
+        low: '{{name}} sous {{limit}}.',
+        high: '{{name}} au-dessus de {{limit}}.',
+      },
+      expected: {
+        low: '{{name}}\u00a0: sans doute sous {{limit}} après vos ajouts.',
+        high: '{{name}}\u00a0: sans doute au-dessus de {{limit}} après vos ajouts.',
+      },
+      stale: {
+        low: '{{name}}\u00a0: sous {{limit}} à la dernière mesure.',
+        high: '{{name}}\u00a0: au-dessus de {{limit}} à la dernière mesure.',
+      },
+    },
+    lowChlorineForCya: 'Il y a trop peu de chlore pour autant de stabilisant.',
+    cleanup: 'Le rattrapage n’est pas terminé.',
+    doseMixing: 'La dernière dose doit encore se mélanger pendant {{duration}}.',
+  },
+  pendingRetest: 'Remesurez {{names}}',
+  reading: {
+    expected: 'Mesuré\u00a0: {{measured}}. Attendu\u00a0: environ {{expected}}.',
+    retestFirst: 'Remesurez avant d’en rajouter.',
+    about: 'Comprendre {{name}}',
+    cleanupOffer: 'Eau verte ou trouble\u00a0?',
+    cleanupOfferHint: 'Sans chlore, les algues poussent vite. Lancez un rattrapage.',
+    unmeasured: 'Pas encore mesuré',
+  },
+  targetsTitle: 'Vos cibles',
+  quality: {
+    title: 'Qualité de l’eau',
+  },
+  insight: {
+    title: 'Pour aller plus loin',
+    footnote: 'Estimé d’après vos dernières mesures.',
+    activeChlorine: {
+      title: 'Chlore actif (HOCl)',
+      text: 'C’est la part du chlore libre qui tue germes et algues en ce moment. À votre taux de chlore idéal, elle serait de {{ideal}}.',
+    },
+    phCeiling: {
+      title: 'Plafond de pH',
+      aboveRange:
+        'Livré à lui-même, le pH tend vers cette valeur\u00a0: prévoyez de l’acide de temps en temps. Une alcalinité plus basse ralentit la montée.',
+      notAboveRange:
+        'Livré à lui-même, le pH se stabilise vers cette valeur\u00a0: il ne devrait pas dépasser votre plage.',
+    },
+    csiSpan: {
+      title: 'CSI, du plus froid au plus chaud',
+      harmless:
+        'De {{coldest}} à {{warmest}}, cette eau ne devrait ni entartrer ni abîmer votre revêtement.',
+      corrosive:
+        'À {{coldest}}, cette eau attaquerait enduits et joints. Gardez un pH plus haut quand elle est froide.',
+      scaling:
+        'À {{warmest}}, cette eau formerait du tartre. Gardez un pH plus bas quand elle est chaude.',
+    },
   },
 };

@@ -1,0 +1,21 @@
+import { memo, type ReactNode, useDeferredValue } from 'react';
+
+import { Insights } from './Insights';
+import { LowerReadings } from './LowerReadings';
+import type { DashboardSnapshot } from './snapshot';
+
+const Sections = memo(function Sections({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
+  return (
+    <>
+      <LowerReadings snapshot={snapshot} />
+      <Insights snapshot={snapshot} />
+    </>
+  );
+});
+
+/** Everything below the first screenful, rendered after the rest has painted. */
+export function DeferredSections({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
+  const deferredSnapshot = useDeferredValue<DashboardSnapshot | null>(snapshot, null);
+  // One pool's values must never appear under another's name.
+  return deferredSnapshot?.pool.id === snapshot.pool.id && <Sections snapshot={deferredSnapshot} />;
+}
