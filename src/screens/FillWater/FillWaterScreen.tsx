@@ -1,5 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 
-export function FillWaterScreen(): ReactNode {
-  return null;
+import { Button } from '../../../components/Button';
+import { FieldRow } from '../../../components/FieldRow';
+import { Text } from '../../../components/Text';
+import { FormNumberField } from '../../components/form/FormNumberField';
+import { StackScreen } from '../../components/StackScreen';
+import { useActions } from '../../hooks/useActions';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormExit } from '../../hooks/useFormExit';
+import { usePool } from '../../hooks/usePools';
+import type { MeasuredParameter, Readings } from '../../services/chemistry/parameters';
+import { resolveFillWater } from '../../services/chemistry/targets/fillWater';
+import type { Formatter } from '../../services/i18n/formatter';
+import { getReadingRule } from '../../services/i18n/numberRules';
+import type { StackScreenProps } from '../navigation/routes';
+import {
+  createFillWaterSchema,
+  FILL_WATER_PARAMETERS,
+  type FillWaterFormValues,
+  getInitialValues,
+} from './fillWaterForm';
+
+function formatAssumedValue(parameter: MeasuredParameter, format: Formatter): string {
+  if (parameter === 'tds') return format.t('targets.fillWater.estimated');
+  const value = format.formatBound(parameter, resolveFillWater({})[parameter] ?? 0);
+  return format.t('targets.fillWater.assumed', { value });
+}
+
+export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWater'>): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const pool = usePool(route.params.poolId);
+  const { updatePool } = useActions();
+  const { control, handleSubmit, formState } = useForm<FillWaterFormValues, unknown, Readings>({
+    defaultValues: getInitialValues(pool.fillWater, format),
+    mode: 'onTouched',
+    resolver: zodResolver(createFillWaterSchema(pool.fillWater, format)),
+  });
+  const { isSaving, saveAndExit } = useFormExit(formState.isDirty);
+  const saveFillWater = handleSubmit((fillWater) =>
+    saveAndExit(() => updatePool(pool.id, () => ({ fillWater }))),
+  );
+
+  return (
+    <StackScreen
+      title={t('targets.fillWater.title')}
+      pool={pool}
+      onClose={navigation.goBack}
+      footer={
+        <Button
+          variant="action"
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={saveFillWater}
+        />
+      }
+    >
+      <Text color="textMuted">{t('targets.fillWater.introduction')}</Text>
+      <FieldRow>
+        {FILL_WATER_PARAMETERS.map((parameter) => (
+          <FormNumberField
+            key={parameter}
+            control={control}
+            name={parameter}
+            rule={getReadingRule(parameter, format.units)}
+            label={t(`parameters.name.${parameter}`)}
+            unit={format.formatParameterUnit(parameter)}
+            hint={formatAssumedValue(parameter, format)}
+          />
+        ))}
+      </FieldRow>
+    </StackScreen>
+  );
 }
