@@ -6,6 +6,7 @@ import { countDaysSince } from '../logbook/schedule/maintenanceSchedule';
 import { createTimestamp } from '../logbook/time';
 import type { Formatter } from './formatter';
 import { formatMaintenanceEvent } from './maintenanceText';
+import { formatAdjustment } from './productText';
 import { formatParameterList } from './waterText';
 
 interface CareText {
@@ -58,9 +59,7 @@ export function formatCleanupStep(step: CleanupStep, format: Formatter): string 
       return t('cleanup.step.replaceWater', { percent: format.formatPercent(step.replacedPct) });
     case 'dose':
     case 'noDose':
-      return t(`cleanup.step.${step.direction}`, {
-        name: formatParameterList([step.parameter], format),
-      });
+      return formatAdjustment(step, format);
     case 'waitForRetest':
     case 'waitBetweenDoses':
       return t('cleanup.step.wait', { time: format.formatTime(createTimestamp(step.until)) });

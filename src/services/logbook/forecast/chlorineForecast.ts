@@ -1,7 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { isStale } from '../water/timeline';
 import type { WaterHistory } from '../water/waterHistory';
-import { createDecayModel, type DecayModel, listSegments, simulateDecay } from './decayModel';
+import {
+  computeDailyLoss,
+  createDecayModel,
+  type DecayModel,
+  listSegments,
+  simulateDecay,
+} from './decayModel';
 import { estimateLoss } from './estimateLoss';
 
 export type ChlorineForecast =
@@ -48,4 +54,12 @@ export function getChlorineForecast(history: WaterHistory): ChlorineForecast | u
   const currentFc = simulateDecay(readings.fc.value, segments, loss.decayRate).fc;
   const minimumAt = findMinimumTime(history, { ...model, doses: [] }, currentFc, loss.decayRate);
   return { kind: 'forecast', dailyLoss: loss.dailyLoss, currentFc, minimumAt };
+}
+
+/** The ppm per day that a salt cell must make to hold the ideal FC, once the log shows it. */
+export function estimateCellDemand(history: WaterHistory): number | undefined {
+  if (!history.pool.saltCell || history.pool.cleanup) return undefined;
+  const loss = estimateLoss(history, createDecayModel(history));
+  if (loss.kind === 'tooFewTests') return undefined;
+  return computeDailyLoss(loss.decayRate, history.targets.fc.ideal);
 }

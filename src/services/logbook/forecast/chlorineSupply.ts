@@ -1,5 +1,5 @@
 import type { Pool } from '../records/pool';
-import { computeGramsPerDay, convertGramsToFc } from '../saltCell/cellOutput';
+import { computeFullOutputHours, convertGramsToFc } from '../saltCell/cellOutput';
 import { DAY_MS } from '../time';
 import type { WaterHistory } from '../water/waterHistory';
 
@@ -30,12 +30,12 @@ function listCellFeeds({ sanitizer, saltCell, volumeLitres }: Pool): Feed[] {
   if (sanitizer !== 'salt' || !saltCell) return [];
   const outputs = [
     ...saltCell.earlierOutputs,
-    { until: Infinity, gramsPerDay: computeGramsPerDay(saltCell) },
+    { until: Infinity, fullOutputHours: computeFullOutputHours(saltCell) },
   ];
-  return outputs.map(({ until, gramsPerDay }, index) => ({
+  return outputs.map(({ until, fullOutputHours }, index) => ({
     startTime: outputs[index - 1]?.until ?? -Infinity,
     endTime: until,
-    fcPerDay: convertGramsToFc(gramsPerDay, volumeLitres),
+    fcPerDay: convertGramsToFc(fullOutputHours * saltCell.ratedGramsPerHour, volumeLitres),
   }));
 }
 

@@ -13,7 +13,7 @@ export const saltCellSettingsSchema = z.object({
   outputPct: z.number().min(0).max(100),
   /** Oldest first. The forecast needs what the cell made before each recent change. */
   earlierOutputs: z
-    .array(z.object({ until: epochMsSchema, gramsPerDay: z.number().nonnegative() }))
+    .array(z.object({ until: epochMsSchema, fullOutputHours: z.number().nonnegative() }))
     .default([]),
 });
 

@@ -15,8 +15,9 @@ const HOURS_PER_DAY = 24;
 const OUTPUT_STEP_PCT = 5;
 const MAX_EARLIER_OUTPUT_COUNT = 20;
 
-export function computeGramsPerDay(cell: Omit<CellSetup, 'modelId'>): number {
-  return (cell.ratedGramsPerHour * cell.pumpHours * cell.outputPct) / 100;
+/** The hours per day at 100% that make as much chlorine as the setup does. */
+export function computeFullOutputHours({ pumpHours, outputPct }: CellSetup): number {
+  return (pumpHours * outputPct) / 100;
 }
 
 export function convertGramsToFc(grams: number, volumeLitres: number): number {
@@ -46,13 +47,13 @@ export function getCellAdvice(
 
 /** The settings to store when the cell changes from `previous` to `setup` at `now`. */
 export function applyCellSetup(
-  previous: SaltCellSettings | null,
+  previous: SaltCellSettings,
   setup: CellSetup,
   now: number,
 ): SaltCellSettings {
-  const earlierOutputs = [...(previous?.earlierOutputs ?? [])];
-  if (previous && computeGramsPerDay(previous) !== computeGramsPerDay(setup)) {
-    earlierOutputs.push({ until: now, gramsPerDay: computeGramsPerDay(previous) });
+  const earlierOutputs = [...previous.earlierOutputs];
+  if (computeFullOutputHours(previous) !== computeFullOutputHours(setup)) {
+    earlierOutputs.push({ until: now, fullOutputHours: computeFullOutputHours(previous) });
   }
   return { ...setup, earlierOutputs: earlierOutputs.slice(-MAX_EARLIER_OUTPUT_COUNT) };
 }

@@ -5,8 +5,6 @@ export const cleanup = {
     dilutedTest: 'Retest with a diluted sample',
     morningTest: 'Take the morning test',
     replaceWater: 'Replace {{percent}} of the water',
-    up: 'Raise {{name}}',
-    down: 'Lower {{name}}',
     wait: 'Wait until {{time}}',
     holdLevel: 'Chlorine is at shock level',
     waitOvernight: 'Add nothing until morning',

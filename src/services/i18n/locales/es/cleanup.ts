@@ -7,8 +7,6 @@ export const cleanup: typeof english = {
     dilutedTest: 'Repite con una muestra diluida',
     morningTest: 'Haz el análisis de la mañana',
     replaceWater: 'Renueva el {{percent}} del agua',
-    up: 'Sube {{name}}',
-    down: 'Baja {{name}}',
     wait: 'Espera hasta las {{time}}',
     holdLevel: 'El cloro está en nivel de choque',
     waitOvernight: 'No añadas nada hasta la mañana',

@@ -7,8 +7,6 @@ export const cleanup: typeof english = {
     dilutedTest: 'Refaites l’analyse en diluant',
     morningTest: 'Faites l’analyse du matin',
     replaceWater: 'Renouvelez {{percent}} de l’eau',
-    up: 'Augmentez {{name}}',
-    down: 'Baissez {{name}}',
     wait: 'Attendez jusqu’à {{time}}',
     holdLevel: 'Le chlore est au niveau choc',
     waitOvernight: 'N’ajoutez rien jusqu’au matin',
