@@ -2,6 +2,7 @@ import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
 import type { Direction } from '../../chemistry/parameters';
 import type { Adjustment, HazardClass, Product } from '../../chemistry/products/product';
+import type { CatalogProduct } from '../products/productCatalog';
 import { getDefaultProduct } from '../products/productSelection';
 import { MINUTE_MS } from '../time';
 import type { CleanupContext, CleanupParameter, CleanupStep } from './cleanupStep';
@@ -13,7 +14,10 @@ const CONFLICTING_CLASSES: Partial<Record<HazardClass, HazardClass>> = {
 };
 
 /** Stabilized chlorine would raise CYA, and with it the shock level, in every round. */
-function selectProduct({ catalog }: CleanupContext, adjustment: Adjustment): Product | undefined {
+function selectProduct(
+  { catalog }: CleanupContext,
+  adjustment: Adjustment,
+): CatalogProduct | undefined {
   const product = getDefaultProduct(catalog, adjustment, {});
   const isStabilizedChlorine = adjustment.parameter === 'fc' && product?.effect.yields.cya;
   return isStabilizedChlorine ? catalog.productsById.get('sodium-hypochlorite') : product;
@@ -35,13 +39,14 @@ export function createAdjustmentStep(
   target: number,
 ): CleanupStep {
   const { history, assessment, doseSystem } = context;
+  const product = selectProduct(context, adjustment);
   const calculation = calculateAdjustment({
     ...adjustment,
     target,
     doseSystem,
     pool: history.pool,
     readings: getKnownReadings(assessment.expectedWater),
-    product: selectProduct(context, adjustment),
+    product,
     saltTarget: history.pool.sanitizer === 'salt' ? history.targets.salt.ideal : undefined,
     isPhUnreliable: assessment.isPhUnreliable,
     // The CYA target is a minimum, so no share of the dose is held back against an overshoot.
@@ -50,11 +55,11 @@ export function createAdjustmentStep(
   if (calculation.kind === 'replacement') {
     return { kind: 'replaceWater', replacedPct: calculation.roundPct };
   }
-  if (calculation.kind !== 'dose') return { kind: 'noDose', ...adjustment };
-  const until = getEarliestDoseTime(context, calculation.product);
+  if (calculation.kind !== 'dose' || !product) return { kind: 'noDose', ...adjustment };
+  const until = getEarliestDoseTime(context, product);
   return until > history.now
     ? { kind: 'waitBetweenDoses', until }
-    : { kind: 'dose', ...adjustment, dose: calculation };
+    : { kind: 'dose', ...adjustment, product, dose: calculation };
 }
 
 /** While a dose of `parameter` awaits its retest: the wait, and then `testStep`. */

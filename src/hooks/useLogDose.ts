@@ -1,0 +1,41 @@
+import type { Amount } from '../services/chemistry/units';
+import { formatDoseAmount, formatProductName } from '../services/i18n/productText';
+import { createAddition } from '../services/logbook/products/additions';
+import type { CatalogProduct } from '../services/logbook/products/productCatalog';
+import { createEntry } from '../services/logbook/records/entries';
+import { useFormat } from './useFormat';
+import { useServices } from './useServices';
+import { useUndoToast } from './useUndoToast';
+import { useExclusiveWrite } from './useWrite';
+
+/** The next dose appears under the same finger, so a double tap must not log it too. */
+const DOUBLE_TAP_MS = 600;
+
+interface DoseLogger {
+  logDose: (product: CatalogProduct, amount: Amount) => Promise<boolean>;
+  isLogging: boolean;
+}
+
+/** Logs a rounded dose as an addition in one tap, with an undo toast. */
+export function useLogDose(poolId: string): DoseLogger {
+  const { actions, clock } = useServices();
+  const format = useFormat();
+  const showUndoToast = useUndoToast();
+  const { runWrite, isWriting } = useExclusiveWrite();
+
+  async function saveDose(product: CatalogProduct, amount: Amount): Promise<void> {
+    const name = formatProductName(product, format);
+    const addition = createAddition(createEntry(poolId, clock.getTime()), product, amount, name);
+    await actions.saveRecords({ additions: [addition] });
+    showUndoToast(
+      format.t('cleanup.doseLogged', { name, amount: formatDoseAmount(amount, format) }),
+      () => actions.deleteRecords({ additions: [addition.id] }),
+    );
+    await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+  }
+
+  return {
+    logDose: (product, amount) => runWrite(() => saveDose(product, amount)),
+    isLogging: isWriting,
+  };
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '../../../components/ListRow';
+import { SPACING } from '../../../components/theme/tokens';
+import { RangeBar } from '../../components/RangeBar/RangeBar';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import type { ParameterState } from '../../services/logbook/water/parameterStates';
+
+interface ShockLevelRowProps {
+  fc: ParameterState;
+  onPress: () => void;
+}
+
+export function ShockLevelRow({
+  fc: { target, measured, expected },
+  onPress,
+}: ShockLevelRowProps): ReactNode {
+  const { t, appendUnit, formatBound, formatReadingWithUnit, formatTimePhrase } = useFormat();
+  const now = useNow();
+  return (
+    <ListRow
+      title={t('cleanup.level.title', { fc: appendUnit('fc', formatBound('fc', target.ideal)) })}
+      description={
+        measured &&
+        t('cleanup.level.lastTest', {
+          fc: formatReadingWithUnit('fc', measured.value),
+          time: formatTimePhrase(measured, now),
+        })
+      }
+      onPress={onPress}
+    >
+      <View style={styles.bar}>
+        <RangeBar
+          parameter="fc"
+          range={target}
+          value={measured?.value}
+          expectedValue={expected?.value}
+        />
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingTop: SPACING.sm } });

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { DoseAmount } from '../../components/dose/DoseAmount';
+import { DoseChanges } from '../../components/dose/DoseChanges';
+import { DoseSafety } from '../../components/dose/DoseSafety';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { formatCleanupStep } from '../../services/i18n/careText';
+import type { Formatter } from '../../services/i18n/formatter';
+import type { CleanupProgress } from '../../services/logbook/cleanup/cleanupProgress';
+import {
+  type CleanupStep,
+  getSkippableParameter,
+} from '../../services/logbook/cleanup/cleanupStep';
+import type { Pool } from '../../services/logbook/records/pool';
+import { createTimestamp } from '../../services/logbook/time';
+import { useCleanupActions } from './useCleanupActions';
+
+type DoseStep = Extract<CleanupStep, { kind: 'dose' }>;
+
+function formatPhase(
+  { phase, dayNumber, mustardEndsAt }: CleanupProgress,
+  format: Formatter,
+  now: number,
+): string {
+  return mustardEndsAt !== undefined && mustardEndsAt > now
+    ? format.t('cleanup.mustard.endsAt', {
+        time: format.formatTimePhrase(createTimestamp(mustardEndsAt), now),
+      })
+    : format.t(`cleanup.phase.${phase}`, { day: dayNumber });
+}
+
+function DoseDetails({
+  pool,
+  step: { product, dose, parameter },
+}: {
+  pool: Pool;
+  step: DoseStep;
+}): ReactNode {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  return (
+    <>
+      <DoseAmount
+        product={product}
+        amount={dose.part}
+        pool={pool}
+        onChangeProduct={() => navigation.navigate('Chemicals', { poolId: pool.id })}
+      />
+      <DoseChanges changes={dose.changes.readings} parameter={parameter} />
+      {dose.limit && <Text>{t('cleanup.limitedDose')}</Text>}
+      <DoseSafety product={product} poolKind={pool.kind} />
+    </>
+  );
+}
+
+export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProgress }): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useNavigation();
+  const now = useNow();
+  const { skipParameter, startMustardDay } = useCleanupActions(pool);
+  const { step, phase } = progress;
+  const skippableParameter = getSkippableParameter(step);
+
+  function changeAmount({ product, dose: { part } }: DoseStep): void {
+    const prefill = { chemicalId: product.id, amount: part.amount, unit: part.unit };
+    navigation.navigate('AdditionEditor', { poolId: pool.id, prefill });
+  }
+
+  return (
+    <Card>
+      <Stack aria-live="polite">
+        <Text variant="caption" color="textMuted">
+          {formatPhase(progress, format, now)}
+        </Text>
+        <Text role="heading" variant="title">
+          {formatCleanupStep(step, format)}
+        </Text>
+      </Stack>
+      {step.kind === 'dose' ? (
+        <DoseDetails pool={pool} step={step} />
+      ) : (
+        <Text>{t(`cleanup.instruction.${step.kind}`)}</Text>
+      )}
+      {(step.kind === 'dose' || skippableParameter) && (
+        <ButtonRow>
+          {step.kind === 'dose' && (
+            <Button
+              isCompact
+              label={t('cleanup.action.changeAmount')}
+              onPress={() => changeAmount(step)}
+            />
+          )}
+          {skippableParameter && (
+            <Button
+              isCompact
+              label={t('cleanup.action.skip')}
+              onPress={() => skipParameter(skippableParameter)}
+            />
+          )}
+        </ButtonRow>
+      )}
+      {step.kind === 'finish' && phase === 'slam' && (
+        <Notice title={t('cleanup.mustard.question')} message={t('cleanup.mustard.explanation')}>
+          <Button label={t('cleanup.mustard.start')} onPress={startMustardDay} />
+        </Notice>
+      )}
+    </Card>
+  );
+}
