@@ -89,7 +89,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {
       <Section title={t('more.section.tools')}>
         {renderPoolLink('Calculator')}
         {renderPoolLink('VolumeCalculator')}
-        {pool.sanitizer !== 'bromine' && renderPoolLink('Cleanup')}
+        {renderPoolLink('Cleanup')}
         {renderPoolLink('Guide')}
         {renderPoolLink('Report')}
         {renderPoolLink('Usage')}
