@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure } from '../../../components/Figure';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../components/theme/tokens';
@@ -38,27 +39,22 @@ export function ProductLabel({ product, onChangeProduct }: ProductLabelProps): R
   );
 }
 
-interface DoseAmountProps extends ProductLabelProps {
+interface DoseFigureProps {
+  product: Product;
   /** Already rounded. */
   amount: Amount;
   pool: Pick<PoolTraits, 'kind' | 'volumeLitres'>;
 }
 
-/** The amount with its second measure, above the product and its strength. */
-export function DoseAmount({ product, amount, pool, onChangeProduct }: DoseAmountProps): ReactNode {
+/** The amount in the largest type, with its second measure. */
+export function DoseFigure({ product, amount, pool }: DoseFigureProps): ReactNode {
   const format = useFormat();
-  const secondMeasure = formatSecondMeasure(product, amount, pool, format);
   return (
     <View>
-      <View style={styles.amounts}>
-        <Text variant="display">{formatDoseAmount(amount, format)}</Text>
-        {secondMeasure !== undefined && (
-          <Text variant="title" color="textMuted">
-            {secondMeasure}
-          </Text>
-        )}
-      </View>
-      <ProductLabel product={product} onChangeProduct={onChangeProduct} />
+      <Figure
+        value={formatDoseAmount(amount, format)}
+        detail={formatSecondMeasure(product, amount, pool, format)}
+      />
       {isApproximate(product) && (
         <Text variant="caption" color="textMuted">
           {format.t('doses.approximate')}
@@ -68,13 +64,20 @@ export function DoseAmount({ product, amount, pool, onChangeProduct }: DoseAmoun
   );
 }
 
+/** The amount above the product and its strength. */
+export function DoseAmount({
+  onChangeProduct,
+  ...figureProps
+}: DoseFigureProps & ProductLabelProps): ReactNode {
+  return (
+    <View>
+      <DoseFigure {...figureProps} />
+      <ProductLabel product={figureProps.product} onChangeProduct={onChangeProduct} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  amounts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.md,
-  },
   productButton: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

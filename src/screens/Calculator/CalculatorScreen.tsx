@@ -1,5 +1,116 @@
-import type { ReactNode } from 'react';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Droplets from 'lucide-react-native/icons/droplets';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function CalculatorScreen(): ReactNode {
-  return null;
+import { Divider } from '../../../components/Divider';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { Segmented } from '../../../components/Segmented';
+import { SPACING } from '../../../components/theme/tokens';
+import { StackScreen } from '../../components/StackScreen';
+import { useFormat } from '../../hooks/useFormat';
+import { usePool } from '../../hooks/usePools';
+import { useProductCatalog } from '../../hooks/useProductCatalog';
+import { needsReplacement } from '../../services/chemistry/dosing/adjustments';
+import { getInitialAdjustment } from '../../services/logbook/calculator/calculatorAdjustments';
+import { listWaterInputs } from '../../services/logbook/calculator/calculatorWater';
+import type { StackScreenProps } from '../navigation/routes';
+import { DoseMode } from './DoseMode';
+import { type DoseChoices, resolveDoseState } from './doseState';
+import { IndexCard } from './IndexCard';
+import { LogAdditionButton, LogDoseButton } from './LogButton';
+import { useWaterInputs } from './useWaterInputs';
+import { useWhatIf } from './useWhatIf';
+import { WaterFields } from './WaterFields';
+import { WhatIfMode } from './WhatIfMode';
+
+const MODES = ['dose', 'whatIf', 'indices'] as const;
+type Mode = (typeof MODES)[number];
+
+export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calculator'>): ReactNode {
+  const { poolId } = route.params;
+  const format = useFormat();
+  const { t } = format;
+  const pool = usePool(poolId);
+  const catalog = useProductCatalog(pool);
+  const water = useWaterInputs(pool);
+  const [mode, setMode] = useState<Mode>('dose');
+  const [choices, setChoices] = useState<DoseChoices>(() =>
+    getInitialAdjustment(catalog, water.assessment, route.params),
+  );
+  const dose = resolveDoseState(choices, water, catalog, format);
+  const whatIf = useWhatIf(catalog, water, dose.catalogProduct);
+
+  const shownInputs = mode === 'dose' ? [dose.parameter, ...dose.requestedInputs] : [];
+  const otherInputs = listWaterInputs(pool).filter((parameter) => !shownInputs.includes(parameter));
+  const topic = ({ dose: dose.parameter, whatIf: 'safety', indices: 'csi' } as const)[mode];
+  const footers = {
+    dose: <LogDoseButton poolId={poolId} dose={dose} />,
+    whatIf: <LogAdditionButton poolId={poolId} addition={whatIf.result?.addition} />,
+    indices: null,
+  };
+
+  return (
+    <StackScreen
+      title={t('calculator.title')}
+      pool={pool}
+      onBack={navigation.goBack}
+      layout="flush"
+      footer={footers[mode]}
+    >
+      <View style={styles.modes}>
+        <Segmented
+          isCompact
+          label={t('calculator.modeLabel')}
+          options={MODES.map((value) => ({ value, label: t(`calculator.mode.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+        {mode === 'indices' && <IndexCard water={water} />}
+      </View>
+      {mode === 'dose' && (
+        <DoseMode
+          catalog={catalog}
+          water={water}
+          choices={choices}
+          dose={dose}
+          onChange={setChoices}
+        />
+      )}
+      {mode === 'whatIf' && <WhatIfMode catalog={catalog} water={water} whatIf={whatIf} />}
+
+      <SectionTitle>
+        {t(mode === 'dose' ? 'calculator.restOfWater' : 'calculator.water')}
+      </SectionTitle>
+      <View style={styles.water}>
+        <WaterFields water={water} parameters={otherInputs} />
+      </View>
+      <Divider />
+      <Section>
+        {mode === 'dose' && needsReplacement(dose) && (
+          <ListRow
+            icon={Droplets}
+            title={t('calculator.fillWater')}
+            onPress={() => navigation.navigate('FillWater', { poolId })}
+          />
+        )}
+        <ListRow
+          icon={BookOpen}
+          title={
+            topic === 'safety'
+              ? t('calculator.safetyGuide')
+              : t('calculator.guide', { name: t(`parameters.inSentence.${topic}`) })
+          }
+          onPress={() => navigation.navigate('GuideArticle', { poolId, topic })}
+        />
+      </Section>
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  modes: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.lg },
+  water: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl, gap: SPACING.md },
+});

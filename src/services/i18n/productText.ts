@@ -2,7 +2,7 @@ import { getAmountDecimals } from '../chemistry/amounts/roundDose';
 import { getSecondMeasure, type SecondMeasure } from '../chemistry/amounts/secondMeasure';
 import type { ReadingChange } from '../chemistry/dosing/waterChanges';
 import type { PoolKind, PoolTraits } from '../chemistry/poolTraits';
-import type { AdditionMethod, Adjustment, Product } from '../chemistry/products/product';
+import type { AdditionMethod, Adjustment, Container, Product } from '../chemistry/products/product';
 import { isBuiltInProductId } from '../chemistry/products/productIds';
 import { convertToLabelStrength, type StrengthScale } from '../chemistry/products/strengthScales';
 import type { Amount } from '../chemistry/units';
@@ -103,6 +103,11 @@ export function formatSecondMeasure(
   return isSizeAssumed
     ? format.t('doses.countWithSize', { measure, size: format.formatAmount(size) })
     : measure;
+}
+
+/** "8 oz per tablet". */
+export function formatContainer({ kind, size }: Container, format: Formatter): string {
+  return format.t(`doses.containerSize.${kind}`, { size: format.formatAmount(size) });
 }
 
 /** How to add the product. */

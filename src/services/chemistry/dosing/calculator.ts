@@ -54,10 +54,17 @@ function checkProduct(request: CalculationRequest, product: Product): Calculatio
 }
 
 /** A pH dose, and any amount of acid, needs a real pH and TA rather than assumed ones. */
+export function needsPhInputs(adjustment: Adjustment, product: Product): boolean {
+  return (
+    adjustment.parameter === 'ph' ||
+    lowersAlkalinity(adjustment) ||
+    needsNeutralization(adjustment, product)
+  );
+}
+
 function checkPhInputs(request: CalculationRequest, product: Product): CalculationRefusal | null {
-  const { parameter, readings } = request;
-  if (parameter !== 'ph' && !lowersAlkalinity(request) && !needsNeutralization(request, product))
-    return null;
+  const { readings } = request;
+  if (!needsPhInputs(request, product)) return null;
   if (readings.ph === undefined) return { kind: 'missingReading', parameter: 'ph' };
   const isPhUnreliable = request.isPhUnreliable ?? (readings.fc ?? 0) > MAX_FC_FOR_PH_TEST;
   if (isPhUnreliable) return { kind: 'invalidPhTest' };

@@ -11,6 +11,14 @@ export const DEFAULT_PHOSPHATE_LABEL_RATE: LabelRate = {
   volumeLitres: convertUnit(10_000, 'gal', 'L'),
 };
 
+/** The same rate as a metric label would print it. */
+export const METRIC_PHOSPHATE_LABEL_RATE: LabelRate = {
+  amount: 250,
+  unit: 'ml',
+  change: 9,
+  volumeLitres: 10_000,
+};
+
 const STRENGTH_PCT = 100;
 
 export function createPhosphateRemover(confirmedRate?: LabelRate): Product {

@@ -88,6 +88,11 @@ export function isSuitableFor(product: Product, poolKind: PoolKind): boolean {
   return poolKind !== 'spa' || product.builtInId !== 'trichlor';
 }
 
+/** A phosphate remover's label rate already includes its strength. */
+export function hasEditableStrength({ builtInId }: Pick<Product, 'builtInId'>): boolean {
+  return builtInId !== 'phosphate-remover';
+}
+
 /** A fixed pH change per amount ignores the water's buffering. */
 export function isApproximate(product: Product): boolean {
   return product.effect.yields.ph !== undefined;

@@ -1,6 +1,7 @@
 import { trimFloatError } from '../units';
 import { BUILT_IN_PRODUCTS } from './builtInProducts';
 import type { BuiltInProductId } from './productIds';
+import { convertToLabelStrength, type StrengthScale } from './strengthScales';
 
 /** A valid but unlikely strength, with what the label probably meant. */
 export interface StrengthQuery {
@@ -9,13 +10,19 @@ export interface StrengthQuery {
     | 'baumeDegrees'
     | 'chlorometricDegrees'
     | 'gramsPerLitre'
+    | 'percentAsGramsPerLitre'
     | 'anhydrousPct'
     | 'strongerThanSold';
   likelyPct: number;
 }
 
+const MAX_LIQUID_CHLORINE_PCT = 16;
+
+/** 150 g/L, the usual grade where labels print g/L. */
+const POOL_GRADE_G_PER_L_PCT = 15;
+
 const MAX_SOLD_PCT: Partial<Record<BuiltInProductId, number>> = {
-  'sodium-hypochlorite': 16,
+  'sodium-hypochlorite': MAX_LIQUID_CHLORINE_PCT,
   'calcium-hypochlorite': 80,
   dichlor: 64,
   'lithium-hypochlorite': 40,
@@ -52,4 +59,19 @@ export function queryStrength(
   }
   const cause = DUAL_LABEL_IDS.includes(id) ? 'compoundPct' : 'strongerThanSold';
   return { cause, likelyPct: BUILT_IN_PRODUCTS[id].strengthPct };
+}
+
+/** As `queryStrength`, for a `strengthPct` that was typed in `scale`. */
+export function queryLabelStrength(
+  id: BuiltInProductId | null,
+  strengthPct: number,
+  scale: StrengthScale,
+): StrengthQuery | null {
+  const labelValue = convertToLabelStrength(strengthPct, scale);
+  if (scale !== 'gPerL') return queryStrength(id, labelValue);
+  if (labelValue <= MAX_LIQUID_CHLORINE_PCT)
+    return { cause: 'percentAsGramsPerLitre', likelyPct: labelValue };
+  return strengthPct > MAX_LIQUID_CHLORINE_PCT
+    ? { cause: 'strongerThanSold', likelyPct: POOL_GRADE_G_PER_L_PCT }
+    : null;
 }

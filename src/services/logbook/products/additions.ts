@@ -5,6 +5,9 @@ import type { Amount } from '../../chemistry/units';
 import type { Addition, Entry } from '../records/entries';
 import type { CatalogProduct, ProductCatalog } from './productCatalog';
 
+const RECENT_SEARCH_COUNT = 30;
+const MAX_RECENT_COUNT = 3;
+
 /** The addition's product at its logged strength, or undefined for an unknown `chemicalId`. */
 export function resolveAdditionProduct(
   catalog: ProductCatalog,
@@ -38,4 +41,31 @@ export function createAddition(
     unit: amount.unit,
     cost: computeCost(product, amount),
   };
+}
+
+/** Scales the cost of `original` to an edited `amount`, so that it keeps the price of its day. */
+export function rescaleCost(
+  original: Addition,
+  product: CatalogProduct | undefined,
+  amount: Amount,
+): number | undefined {
+  if (original.cost === undefined) return product && computeCost(product, amount);
+  if (!product && amount.unit !== original.unit) return undefined;
+  const amountInOriginalUnit = product
+    ? convertAmount(product, amount, original.unit)
+    : amount.amount;
+  return new Decimal(amountInOriginalUnit).div(original.amount).times(original.cost).toNumber();
+}
+
+/** The latest addition of each of the few most recently used `products`, newest first. */
+export function listRecentAdditions(
+  additions: readonly Addition[],
+  products: readonly CatalogProduct[],
+): Addition[] {
+  const remainingIds = new Set(products.map(({ id }) => id));
+  const recentAdditions: Addition[] = [];
+  for (const addition of additions.slice(-RECENT_SEARCH_COUNT).reverse()) {
+    if (remainingIds.delete(addition.chemicalId)) recentAdditions.push(addition);
+  }
+  return recentAdditions.slice(0, MAX_RECENT_COUNT);
 }

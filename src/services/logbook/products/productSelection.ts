@@ -44,6 +44,11 @@ export function canBePreferredFor(product: Product, adjustment: Adjustment): boo
   return canAdjust(product, adjustment) && !(raisesPh && adjustment.parameter === 'ta');
 }
 
+/** A feeder product takes days to dissolve, so it is never the default for a dose. */
+export function canBePreferred(product: Product): boolean {
+  return product.adjustments.length > 0 && product.method !== 'feeder';
+}
+
 /** The products that a picker offers in this pool. */
 export function listOfferedProducts(catalog: ProductCatalog): CatalogProduct[] {
   return listProducts(catalog).filter(
@@ -58,7 +63,6 @@ export function listProductsFor(catalog: ProductCatalog, adjustment: Adjustment)
 
 /**
  * The user's preferred product, else the usual one for this pool, else any that is offered.
- * Never a feeder product, which takes days to dissolve.
  * `readings.cya` decides whether a spa still takes dichlor.
  */
 export function getDefaultProduct(
@@ -66,9 +70,7 @@ export function getDefaultProduct(
   adjustment: Adjustment,
   readings: Readings,
 ): CatalogProduct | undefined {
-  const products = listProductsFor(catalog, adjustment).filter(
-    (product) => product.method !== 'feeder',
-  );
+  const products = listProductsFor(catalog, adjustment).filter(canBePreferred);
   const defaultId = getDefaultProductId(catalog.pool, adjustment, readings);
   return (
     products.find(

@@ -1,1 +1,29 @@
-export const additions = {};
+export const additions = {
+  newTitle: 'Log addition',
+  editTitle: 'Edit addition',
+  amount: 'Amount',
+  unit: 'Unit',
+  unitName: {
+    g: 'Grams',
+    kg: 'Kilograms',
+    oz: 'Ounces, by weight',
+    lb: 'Pounds',
+    ml: 'Millilitres',
+    L: 'Litres',
+    floz: 'US fluid ounces',
+    gal: 'US gallons',
+    impFloz: 'Imperial fluid ounces',
+    impGal: 'Imperial gallons',
+  },
+  containerUnit: {
+    jug: 'Jugs',
+    bag: 'Bags',
+    tablet: 'Tablets',
+    scoop: 'Scoops',
+  },
+  recent: 'Same as before',
+  logOnly: '{{description}}. Dose it by its label.',
+  largeAmount: 'That is more than one usual dose for {{volume}}. Check the amount and the unit.',
+  logged: 'Addition logged',
+  delete: 'Delete this addition',
+};

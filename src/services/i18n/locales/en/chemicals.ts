@@ -1,1 +1,66 @@
-export const chemicals = {};
+export const chemicals = {
+  yourOwn: 'Your own',
+  hiddenSection: 'Hidden',
+  add: 'Add a chemical',
+  strengthHint: 'As printed on the label.',
+  availableChlorineHint: 'The label’s available chlorine.',
+  scaleLabel: 'The label gives strength as',
+  scale: {
+    tradePct: 'Trade percent',
+    weightPct: 'Percent by weight',
+    activeChlorinePct: 'Percent active chlorine',
+    gPerL: 'Grams per litre',
+  },
+  scaleDescription: {
+    tradePct: 'US pool chlorine, such as 10% or 12.5%',
+    weightPct: 'US laundry bleach, such as 6% or 7.5%',
+    activeChlorinePct: 'French labels, such as 9.6% c.a.',
+    gPerL: 'Spanish labels, such as 150 g/L',
+  },
+  phosphateRate:
+    'Some brands are 15 times stronger than others. Make these three values match your label.',
+  confirmAndSave: 'Confirm and save',
+  rate: {
+    amount: 'This amount',
+    change: {
+      up: 'Raises {{name}} by',
+      down: 'Lowers {{name}} by',
+    },
+    volume: 'In this volume',
+  },
+  preferred: 'Preferred',
+  preferredHint: 'Plans and the calculator choose it first.',
+  hide: 'Hide',
+  hideHint: 'It is never offered here. Its additions stay.',
+  containerLabel: 'Also count doses in',
+  noContainer: 'Nothing',
+  containerSize: {
+    jug: 'One jug',
+    bag: 'One bag',
+    tablet: 'One tablet',
+    scoop: 'One scoop',
+  },
+  packSize: 'Pack size',
+  packPrice: 'Pack price',
+  packHint: 'Optional. Gives the cost of what you add from now on.',
+  editDefinition: 'Rename, edit or delete',
+  newTitle: 'New chemical',
+  editTitle: 'Edit chemical',
+  name: 'Name',
+  sharedHint: 'All your pools and spas can use it.',
+  kindLabel: 'Describe it by its',
+  kind: {
+    builtInCopy: 'Ingredient',
+    labelRate: 'Label dose',
+  },
+  kindHint: {
+    builtInCopy:
+      'The same as a built-in chemical, at your strength. This gives the best doses and side effects.',
+    labelRate: 'Copy the dosing line from its label.',
+  },
+  ingredient: 'Same as',
+  purpose: 'Use it to',
+  rateStrengthHint: 'Leave it if the label gives none. The dose above already allows for it.',
+  delete: 'Delete this chemical',
+  deleted: 'Chemical deleted. Its additions are kept.',
+};

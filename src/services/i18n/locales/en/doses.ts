@@ -60,4 +60,10 @@ export const doses = {
   },
   labelWins: 'If the product’s label says otherwise, follow the label.',
   approximate: 'Approximate: a label’s pH rate ignores your alkalinity.',
+  containerSize: {
+    jug: '{{size}} per jug',
+    bag: '{{size}} per bag',
+    tablet: '{{size}} per tablet',
+    scoop: '{{size}} per scoop',
+  },
 };

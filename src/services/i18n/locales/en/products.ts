@@ -70,4 +70,17 @@ export const products = {
   },
   choose: 'Choose a chemical',
   change: '{{label}}, change chemical',
+  chemical: 'Chemical',
+  required: 'Choose a chemical.',
+  strength: 'Strength',
+  useValue: 'Use {{value}}',
+  strengthQuery: {
+    compoundPct: 'That looks like the share of the ingredient. Use the label’s available chlorine.',
+    baumeDegrees: 'If the label says degrees Baumé, that is not the percentage.',
+    chlorometricDegrees: 'That looks like chlorometric degrees, not a percentage.',
+    gramsPerLitre: 'Liquid chlorine is not sold this strong. Does the label say g/L?',
+    percentAsGramsPerLitre: 'That is very weak in g/L. Does the label give a percentage?',
+    anhydrousPct: 'Flakes labelled about 77% are pure dihydrate: the rest is its water.',
+    strongerThanSold: 'This chemical is not usually sold this strong. Check the label.',
+  },
 };

@@ -1,3 +1,31 @@
 import type { additions as english } from '../en/additions';
 
-export const additions: typeof english = {};
+export const additions: typeof english = {
+  newTitle: 'Registrar adición',
+  editTitle: 'Editar adición',
+  amount: 'Cantidad',
+  unit: 'Unidad',
+  unitName: {
+    g: 'Gramos',
+    kg: 'Kilogramos',
+    oz: 'Onzas, en peso',
+    lb: 'Libras',
+    ml: 'Mililitros',
+    L: 'Litros',
+    floz: 'Onzas líquidas de EE. UU.',
+    gal: 'Galones de EE. UU.',
+    impFloz: 'Onzas líquidas imperiales',
+    impGal: 'Galones imperiales',
+  },
+  containerUnit: {
+    jug: 'Garrafas',
+    bag: 'Sacos',
+    tablet: 'Pastillas',
+    scoop: 'Medidas',
+  },
+  recent: 'Igual que antes',
+  logOnly: '{{description}}. Dosifícalo según su etiqueta.',
+  largeAmount: 'Es más de una dosis habitual para {{volume}}. Revisa la cantidad y la unidad.',
+  logged: 'Adición registrada',
+  delete: 'Eliminar esta adición',
+};

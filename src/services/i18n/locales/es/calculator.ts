@@ -1,3 +1,135 @@
 import type { calculator as english } from '../en/calculator';
 
-export const calculator: typeof english = {};
+export const calculator: typeof english = {
+  title: 'Calculadora',
+  modeLabel: 'Tipo de cálculo',
+  mode: {
+    dose: 'Dosis',
+    whatIf: 'Simular',
+    indices: 'LSI y CSI',
+  },
+  chooseAdjustment: '¿Qué quieres cambiar?',
+  changeAdjustment: '{{label}}, cambiar de cálculo',
+  direction: {
+    up: 'Subir',
+    down: 'Bajar',
+  },
+  now: 'Ahora',
+  target: 'Objetivo',
+  chlorineLevels: 'Nivel de cloro',
+  level: {
+    maintenance: 'Mantenimiento',
+    ideal: 'Ideal',
+    slam: 'Choque',
+    mustard: 'Mostaza',
+  },
+  source: {
+    tested: 'Medido {{age}}',
+    expected: 'Previsto, sin medir',
+    untested: 'Sin medir',
+    typed: 'Escrito, sin guardar',
+  },
+  water: 'El agua',
+  restOfWater: 'El resto del agua',
+  beforeAndAfter: 'Antes y después',
+  assumed: 'Valores supuestos, sin medir: {{list}}.',
+  assumption: '{{name}} en {{value}}',
+  indexMeaning:
+    'Con un índice bajo el agua ataca el revestimiento de obra, y con uno alto deja cal. El CSI cuenta también la sal y los boratos.',
+  firstPart: 'Añade esto ahora. Hacen falta {{whole}} en total, en unas {{partCount}} tandas.',
+  split: {
+    cap: 'El total es demasiado para una sola vez. Calcula cada tanda con un análisis nuevo.',
+    ph: 'Más de golpe llevaría el pH más allá de {{limit}}. Calcula cada tanda con un análisis nuevo.',
+    partialDose:
+      'Pasarse es difícil de corregir, así que añade el resto solo si un nuevo análisis lo pide.',
+  },
+  thenAerate:
+    'Después airea, con las boquillas hacia arriba o los chorros en marcha, hasta que el pH vuelva a cerca de {{ph}}. El ácido baja la alcalinidad y el aire solo recupera el pH. Puede llevar días.',
+  thenAcid: '{{wait}} después, devuelve el pH a {{ph}}',
+  acidInAll: 'Cerca de {{amount}} entre todas las tandas.',
+  retest: 'Vuelve a analizar al cabo de {{retest}}.',
+  waitAndRetest:
+    'Vuelve a analizar al cabo de {{retest}}. No te bañes durante al menos {{wait}}, ni hasta que el desinfectante y el pH estén en rango.',
+  alreadyTreated: 'Ya tratado',
+  mixing: {
+    title: 'Espera hasta las {{time}}',
+    message:
+      'Aún se está mezclando: {{name}}. El ácido y el desinfectante juntos liberan un gas tóxico.',
+  },
+  caution: {
+    staleReading: 'Esta lectura es antigua. Vuelve a analizar antes de añadir nada.',
+    offScaleReading:
+      'La lectura estaba al límite de la escala, así que quizá no baste. Vuelve a analizar después.',
+    waitForSun:
+      'Prueba antes con el sol. Deja de dosificar y quita la cubierta: bajará solo en unos días.',
+    waitForDecay: 'Prueba antes a esperar. Deja de dosificar y abre la cubierta: bajará solo.',
+    cleanupRunning: 'Hay un tratamiento de algas en curso, y necesita el cloro alto.',
+    replaceWaterBeforeShock: 'Con tanto estabilizante, cambia parte del agua antes de un choque.',
+  },
+  noDose: {
+    awaitingRetest: 'Analiza antes de añadir más',
+    invalidInput: 'Revisa los valores',
+    missingTarget: 'Escribe un objetivo',
+    missingReading: 'Escribe una lectura',
+    atTarget: 'Nada que añadir',
+    pastTarget: 'Nada que añadir',
+    invalidPhTest: 'Esta lectura de pH no es fiable',
+    noProduct: 'Ningún producto para esto',
+    unsuitableForSpa: 'No apto para un spa',
+    unconfirmedLabelRate: 'Mira antes tu envase',
+    unreachable: 'Fuera de alcance',
+    fillWaterTooHigh: 'Fuera de alcance',
+    blockedByPh: 'Corrige antes el pH',
+  },
+  reason: {
+    invalidInput: 'Corrige el campo marcado.',
+    missingTarget: 'La cantidad aparece mientras escribes.',
+    missingReading: 'Para calcularlo hace falta {{name}}.',
+    atTarget: 'El agua ya está en el objetivo.',
+    pastTarget: {
+      up: 'El valor ya supera el objetivo.',
+      down: 'El valor ya está por debajo del objetivo.',
+    },
+    invalidPhTest:
+      'Con {{name}} por encima de {{limit}}, el pH se lee demasiado alto. Deja que baje y vuelve a medir ambos.',
+    noProduct:
+      'Todos los productos que sirven están ocultos. Vuelve a mostrar uno en Más, Productos.',
+    unsuitableForSpa: 'Demasiado ácido para un spa.',
+    unconfirmedLabelRate: 'Los antifosfatos varían mucho, así que la dosis sale de tu etiqueta.',
+    unreachable:
+      'Este producto no puede llevar el agua a ese objetivo. Prueba uno más cercano u otro producto.',
+    fillWaterTooHigh:
+      'Con el agua de llenado a {{value}}, cambiar agua no permite bajar tanto. Elige un objetivo más alto.',
+    blockedByPh: {
+      up: 'Este producto dejaría el pH por debajo de {{limit}}.',
+      down: 'Este producto dejaría el pH por encima de {{limit}}.',
+    },
+  },
+  confirmRate: 'Confirmar la dosis de la etiqueta',
+  replacement: {
+    label: {
+      pool: 'Vacía esta cantidad y rellena',
+      spa: 'Vacía y rellena el spa',
+    },
+    spaShare: 'Cambiar el {{total}} bastaría, pero un spa es mejor vaciarlo entero.',
+    rounds:
+      'Hazlo {{roundCount}} veces, mezclando y analizando entre una y otra. Equivale al {{total}} de una vez, que podría dañar la piscina.',
+    safety: {
+      pool: 'Apaga la bomba y el calentador. Nunca vacíes con el terreno empapado.',
+      spa: 'Corta la corriente hasta que el spa vuelva a estar lleno.',
+    },
+    fillValue: 'Calculado para un agua de llenado a {{value}}.',
+  },
+  whatIf: {
+    prompt: 'Escribe una cantidad para ver qué le haría al agua.',
+    overCap: 'Es demasiado para añadirlo de una vez.',
+    phUnsafe: 'Esa cantidad movería demasiado el pH. Añade menos y vuelve a analizar.',
+  },
+  remember: 'Usar siempre este',
+  remembered: 'Guardado en Productos',
+  fillWater: 'Tu agua de llenado',
+  guide: 'Más sobre {{name}}',
+  safetyGuide: 'Manejar los productos con seguridad',
+  logAddition: 'Registrar esta adición',
+  logReplacement: 'Registrar este cambio de agua',
+};

@@ -63,4 +63,10 @@ export const doses: typeof english = {
   },
   labelWins: 'Si la etiqueta del producto dice otra cosa, sigue la etiqueta.',
   approximate: 'Aproximado: la dosis de pH de una etiqueta no tiene en cuenta tu alcalinidad.',
+  containerSize: {
+    jug: '{{size}} por garrafa',
+    bag: '{{size}} por saco',
+    tablet: '{{size}} por pastilla',
+    scoop: '{{size}} por medida',
+  },
 };

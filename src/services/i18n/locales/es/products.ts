@@ -72,4 +72,17 @@ export const products: typeof english = {
   },
   choose: 'Elige un producto',
   change: '{{label}}, cambiar de producto',
+  chemical: 'Producto',
+  required: 'Elige un producto.',
+  strength: 'Riqueza',
+  useValue: 'Usar {{value}}',
+  strengthQuery: {
+    compoundPct: 'Parece el porcentaje del ingrediente. Usa el cloro activo de la etiqueta.',
+    baumeDegrees: 'Si la etiqueta indica grados Baumé, no es el porcentaje.',
+    chlorometricDegrees: 'Parecen grados clorométricos, no un porcentaje.',
+    gramsPerLitre: 'El cloro líquido no se vende tan concentrado. ¿La etiqueta indica g/L?',
+    percentAsGramsPerLitre: 'Es muy poco en g/L. ¿La etiqueta indica un porcentaje?',
+    anhydrousPct: 'Las escamas con cerca del 77\u00a0% son dihidrato puro: el resto es su agua.',
+    strongerThanSold: 'Este producto no suele venderse tan concentrado. Revisa la etiqueta.',
+  },
 };

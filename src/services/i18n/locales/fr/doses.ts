@@ -64,4 +64,10 @@ export const doses: typeof english = {
   },
   labelWins: 'Si l’étiquette du produit dit autre chose, suivez l’étiquette.',
   approximate: 'Approximatif\u00a0: le dosage pH d’une étiquette ignore votre alcalinité.',
+  containerSize: {
+    jug: '{{size}} par bidon',
+    bag: '{{size}} par sac',
+    tablet: '{{size}} par galet',
+    scoop: '{{size}} par dosette',
+  },
 };

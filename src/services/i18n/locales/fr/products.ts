@@ -72,4 +72,21 @@ export const products: typeof english = {
   },
   choose: 'Choisissez un produit',
   change: '{{label}}, changer de produit',
+  chemical: 'Produit',
+  required: 'Choisissez un produit.',
+  strength: 'Teneur',
+  useValue: 'Utiliser {{value}}',
+  strengthQuery: {
+    compoundPct:
+      'Cela ressemble à la part de l’ingrédient. Utilisez le chlore actif de l’étiquette.',
+    baumeDegrees: 'Si l’étiquette indique des degrés Baumé, ce n’est pas le pourcentage.',
+    chlorometricDegrees: 'Cela ressemble à des degrés chlorométriques, pas à un pourcentage.',
+    gramsPerLitre:
+      'Le chlore liquide n’est pas vendu aussi concentré. L’étiquette indique-t-elle des g/L\u00a0?',
+    percentAsGramsPerLitre:
+      'C’est très faible en g/L. L’étiquette indique-t-elle un pourcentage\u00a0?',
+    anhydrousPct:
+      'Des paillettes à environ 77\u00a0% sont du dihydrate pur\u00a0: le reste est son eau.',
+    strongerThanSold: 'Ce produit est rarement vendu aussi concentré. Vérifiez l’étiquette.',
+  },
 };

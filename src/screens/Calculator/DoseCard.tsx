@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Segmented } from '../../../components/Segmented';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { listUnitOptions } from '../../components/dose/amountForm';
+import { DoseFigure } from '../../components/dose/DoseAmount';
+import { ProductFields } from '../../components/dose/ProductFields';
+import { useFormat } from '../../hooks/useFormat';
+import { formatDoseAmount } from '../../services/i18n/productText';
+import type { ProductCatalog } from '../../services/logbook/products/productCatalog';
+import { listProductsFor } from '../../services/logbook/products/productSelection';
+import { DoseInstructions } from './DoseInstructions';
+import { DoseNotices } from './DoseNotices';
+import type { DoseChoices, DoseState } from './doseState';
+import { NoDoseResult } from './NoDoseResult';
+import { RememberProductButton } from './RememberProductButton';
+import { ReplacementResult } from './ReplacementResult';
+import type { WaterInputs } from './useWaterInputs';
+
+interface DoseCardProps {
+  catalog: ProductCatalog;
+  water: WaterInputs;
+  choices: DoseChoices;
+  dose: DoseState;
+  onChange: (choices: DoseChoices) => void;
+}
+
+function DoseAnswer({ water, dose, onChange }: DoseCardProps): ReactNode {
+  const format = useFormat();
+  const { result, parameter } = dose;
+  if (result.kind === 'replacement')
+    return <ReplacementResult result={result} parameter={parameter} pool={water.pool} />;
+  if (result.kind !== 'dose')
+    return <NoDoseResult result={result} dose={dose} water={water} onChange={onChange} />;
+  const { product, part, partCount, whole } = result;
+  return (
+    <View>
+      <DoseFigure product={product} amount={part} pool={water.pool} />
+      {partCount > 1 && (
+        <Text color="textMuted">
+          {format.t('calculator.firstPart', { partCount, whole: formatDoseAmount(whole, format) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The answer above its product fields, which stay mounted whatever the answer is. */
+export function DoseCard(props: DoseCardProps): ReactNode {
+  const format = useFormat();
+  const { catalog, water, choices, dose, onChange } = props;
+  const { result, catalogProduct } = dose;
+  return (
+    <Card>
+      <DoseNotices catalog={catalog} water={water} dose={dose} />
+      <Stack gap="md" aria-live="polite" testID="calculator-answer">
+        <DoseAnswer {...props} />
+      </Stack>
+      {catalogProduct && result.kind !== 'awaitingRetest' && (
+        <ProductFields
+          label={format.t('products.chemical')}
+          products={listProductsFor(catalog, choices)}
+          product={catalogProduct}
+          onChangeProduct={({ id }) =>
+            onChange({ ...choices, productId: id, strengthText: undefined })
+          }
+          strengthText={dose.strengthText}
+          // A spa's default product follows CYA, so a typed strength also fixes its product.
+          onChangeStrength={(strengthText) =>
+            onChange({ ...choices, productId: catalogProduct.id, strengthText })
+          }
+        />
+      )}
+      <RememberProductButton catalog={catalog} dose={dose} readings={water.readings} />
+      {result.kind === 'dose' && (
+        <>
+          <Segmented
+            isCompact
+            label={format.t('additions.unit')}
+            options={listUnitOptions(result.product.form, format)}
+            value={result.part.unit}
+            onChange={(unit) => onChange({ ...choices, unit })}
+          />
+          <DoseInstructions result={result} pool={water.pool} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+
+import { FieldRow } from '../../../components/FieldRow';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import type { MeasuredParameter } from '../../services/chemistry/parameters';
+import type { Formatter } from '../../services/i18n/formatter';
+import type { ParameterState } from '../../services/logbook/water/parameterStates';
+import { ReadingField, ReadingQueryNotice } from './ReadingField';
+import type { WaterInputs } from './useWaterInputs';
+
+interface WaterFieldProps {
+  water: WaterInputs;
+  parameter: MeasuredParameter;
+  label: string;
+}
+
+function formatValueSource(
+  { measured, expected }: ParameterState,
+  format: Formatter,
+  now: number,
+): string {
+  if (!measured) return format.t('calculator.source.untested');
+  return expected
+    ? format.t('calculator.source.expected')
+    : format.t('calculator.source.tested', { age: format.formatAge(measured, now) });
+}
+
+/** A reading that is prefilled from the log, with its age, until the user edits it. */
+export function WaterField({ water, parameter, label }: WaterFieldProps): ReactNode {
+  const format = useFormat();
+  const now = useNow();
+  const typedText = water.typedTexts[parameter];
+  const value = water.readings[parameter];
+  return (
+    <ReadingField
+      parameter={parameter}
+      label={label}
+      text={typedText ?? (value === undefined ? '' : format.formatReadingInput(parameter, value))}
+      onChangeText={(text) => water.changeText(parameter, text)}
+      hint={
+        typedText === undefined
+          ? formatValueSource(water.assessment.states[parameter], format, now)
+          : format.t('calculator.source.typed')
+      }
+    />
+  );
+}
+
+export function WaterQueryNotice({ water, parameter, label }: WaterFieldProps): ReactNode {
+  return (
+    <ReadingQueryNotice
+      parameter={parameter}
+      label={label}
+      readings={water.readings}
+      text={water.typedTexts[parameter] ?? ''}
+      onChangeText={(text) => water.changeText(parameter, text)}
+    />
+  );
+}
+
+export function WaterFields({
+  water,
+  parameters,
+}: {
+  water: WaterInputs;
+  parameters: readonly MeasuredParameter[];
+}): ReactNode {
+  const { t } = useFormat();
+  if (parameters.length === 0) return null;
+  const fields = parameters.map((parameter) => ({
+    water,
+    parameter,
+    label: t(`parameters.name.${parameter}`),
+  }));
+  return (
+    <>
+      <FieldRow>
+        {fields.map((field) => (
+          <WaterField key={field.parameter} {...field} />
+        ))}
+      </FieldRow>
+      {fields.map((field) => (
+        <WaterQueryNotice key={field.parameter} {...field} />
+      ))}
+    </>
+  );
+}
