@@ -62,8 +62,10 @@ function createTestStep(parameters: MeasuredParameter[]): CleanupStep {
 function findDilutionStep(context: CleanupContext): CleanupStep | undefined {
   const { fc, cya } = context.assessment.states;
   if (!isCyaTooHigh(cya.measured)) return undefined;
-  if (getCurrentValue(fc)?.status === 'low' && !fc.pendingRetest && !fc.measured?.isStale) {
-    return createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, fc.target.ideal);
+  const { min, ideal } = fc.target.recommended;
+  const isFcLow = (getCurrentValue(fc)?.value ?? min) < min;
+  if (isFcLow && !fc.pendingRetest && !fc.measured?.isStale) {
+    return createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, ideal);
   }
   return (
     findRetestStep(context, 'cya', createTestStep(['fc', 'ph', 'cya'])) ??

@@ -5,7 +5,7 @@ import type { WaterHistory } from '../water/waterHistory';
 import { type DecayModel, listSegments, type Segment, simulateDecay } from './decayModel';
 
 export type LossEstimate =
-  /** `dailyLoss` is the mean in ppm, at the FC levels that the pool really had. */
+  /** `dailyLoss` is the median in ppm, at the FC levels that the pool really had. */
   | { kind: 'estimate'; decayRate: number; dailyLoss: number }
   | { kind: 'tooFewTests'; missingTestCount: number };
 
@@ -27,6 +27,9 @@ const INTERVAL_RANGE_MS = { min: 16 * HOUR_MS, max: 10 * DAY_MS };
 
 /** One drop of a drop kit, in ppm. */
 const KIT_ERROR = 0.5;
+
+/** A larger miss, in ppm, is a typo or an unlogged dose. */
+const MAX_RESIDUAL = 4;
 
 /** Per day, from 0.002 to about 3 in steps of 6%. */
 const CANDIDATE_RATES = Array.from({ length: 126 }, (_, index) => 0.002 * 1.06 ** index);
@@ -58,20 +61,27 @@ function listIntervals(history: WaterHistory, model: DecayModel): Interval[] {
   return intervals;
 }
 
-function sumWeighted(intervals: Interval[], getValue: (interval: Interval) => number): number {
-  return intervals.reduce((sum, interval) => sum + interval.weight * getValue(interval), 0);
-}
-
-/** Pseudo-Huber loss: linear past the kit's error, so one party or unlogged dose counts little. */
+/** Pseudo-Huber loss: linear past the kit's error, so that one unusual day counts little. */
 function computeFitError(intervals: Interval[], decayRate: number): number {
-  return sumWeighted(intervals, ({ startFc, endFc, segments }) =>
-    Math.hypot(KIT_ERROR, simulateDecay(startFc, segments, decayRate).fc - endFc),
-  );
+  return intervals.reduce((sum, { startFc, endFc, segments, weight }) => {
+    const residual = simulateDecay(startFc, segments, decayRate).fc - endFc;
+    return sum + weight * Math.hypot(KIT_ERROR, Math.min(Math.abs(residual), MAX_RESIDUAL));
+  }, 0);
 }
 
 function fitDecayRate(intervals: Interval[]): number {
   const fits = CANDIDATE_RATES.map((rate) => ({ rate, error: computeFitError(intervals, rate) }));
   return fits.reduce((best, fit) => (fit.error < best.error ? fit : best)).rate;
+}
+
+function computeMedianLoss(intervals: Interval[], decayRate: number): number {
+  const dailyLosses = intervals
+    .map(({ startFc, segments }) => {
+      const dayCount = segments.reduce((sum, { exposureDays }) => sum + exposureDays, 0);
+      return simulateDecay(startFc, segments, decayRate).lostFc / dayCount;
+    })
+    .sort((left, right) => left - right);
+  return dailyLosses[Math.floor(dailyLosses.length / 2)] ?? 0;
 }
 
 /** The decay rate that best predicts each recent FC test from the one before it. */
@@ -82,12 +92,5 @@ export function estimateLoss(history: WaterHistory, model: DecayModel): LossEsti
   if (missingTestCount > 0) return { kind: 'tooFewTests', missingTestCount };
 
   const decayRate = fitDecayRate(intervals);
-  const lostFc = sumWeighted(
-    intervals,
-    ({ startFc, segments }) => simulateDecay(startFc, segments, decayRate).lostFc,
-  );
-  const dayCount = sumWeighted(intervals, ({ segments }) =>
-    segments.reduce((sum, { exposureDays }) => sum + exposureDays, 0),
-  );
-  return { kind: 'estimate', decayRate, dailyLoss: lostFc / dayCount };
+  return { kind: 'estimate', decayRate, dailyLoss: computeMedianLoss(intervals, decayRate) };
 }
