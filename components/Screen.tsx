@@ -15,6 +15,8 @@ export interface ScreenProps {
   header?: ReactNode;
   /** Pinned under the content, within reach of a thumb. */
   footer?: ReactNode;
+  /** Pinned edge to edge under the toast, so that its keys never move. */
+  keypad?: ReactNode;
   /**
    * `padded` scrolls with margins and gaps; `flush` scrolls edge to edge, for Sections;
    * `fixed` does not scroll, for content that has its own list.
@@ -24,7 +26,13 @@ export interface ScreenProps {
 }
 
 /** Owns the safe area, scrolling, keyboard avoidance and the toast position. */
-export function Screen({ header, footer, layout = 'padded', children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  keypad,
+  layout = 'padded',
+  children,
+}: ScreenProps): ReactNode {
   const { colors, divider } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -65,10 +73,11 @@ export function Screen({ header, footer, layout = 'padded', children }: ScreenPr
           {footer}
         </View>
       ) : null}
+      {keypad}
       {!isAboveTabBar && (
         <View
           testID="bottom-inset"
-          style={{ height: insets.bottom, backgroundColor: footerColor }}
+          style={{ height: insets.bottom, backgroundColor: keypad ? colors.sunken : footerColor }}
         />
       )}
     </View>

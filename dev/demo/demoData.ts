@@ -1,13 +1,15 @@
+import type { z } from 'zod';
+
 import type { Readings } from '../../src/services/chemistry/parameters';
 import { createEntry } from '../../src/services/logbook/records/entries';
-import { type Pool, poolSchema } from '../../src/services/logbook/records/pool';
+import { poolSchema } from '../../src/services/logbook/records/pool';
 import { settingsSchema } from '../../src/services/logbook/records/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import type { UserData } from '../../src/services/storage/actions';
 import { simulateLog } from './simulateLog';
 
 interface DemoPool {
-  details: Pick<Pool, 'name' | 'kind' | 'volumeLitres' | 'liner' | 'sanitizer' | 'notes'>;
+  details: Partial<z.input<typeof poolSchema>>;
   intervalMs: number;
   latestTest: { ageMs: number; values: Readings };
 }
@@ -53,6 +55,12 @@ const DEMO_POOLS: DemoPool[] = [
       liner: 'vinyl',
       sanitizer: 'salt',
       notes: 'Pump runs 8 to 6.',
+      saltCell: { modelId: 'pentair-ic40', ratedGramsPerHour: 26.46, pumpHours: 10, outputPct: 50 },
+      reminders: {
+        maintenance: {
+          'inspect-salt-cell': { intervalDays: 90, startedAt: Date.now() - 91 * DAY_MS },
+        },
+      },
     },
     intervalMs: 7 * DAY_MS,
     latestTest: {

@@ -12,7 +12,7 @@ interface FormExit {
 }
 
 /** Handles both ways out of a form: saving, and leaving, which asks first while `isDirty`. */
-export function useFormExit(isDirty: boolean): FormExit {
+export function useFormExit(isDirty: boolean, onDiscard?: () => void): FormExit {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
@@ -30,7 +30,9 @@ export function useFormExit(isDirty: boolean): FormExit {
         cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
       }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (!canLeave) return;
+    if (!isSavedRef.current) onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   return {
