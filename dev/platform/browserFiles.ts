@@ -27,6 +27,7 @@ function createPickedFile(file: File): PickedFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readText: () => file.text(),
   };
 }
 

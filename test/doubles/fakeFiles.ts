@@ -18,7 +18,12 @@ interface FakeFiles extends Files {
 
 export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
   const bytes = new Uint8Array(Buffer.from(content));
-  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+  return {
+    name,
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+    readText: async () => Buffer.from(bytes).toString(),
+  };
 }
 
 export function createFakeFiles(): FakeFiles {

@@ -71,7 +71,12 @@ async function pickFile(): Promise<PickedFile | null> {
   const asset = result.assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  return {
+    name: asset.name,
+    sizeBytes: file.size,
+    readBytes: () => file.bytes(),
+    readText: () => file.text(),
+  };
 }
 
 export function createDeviceFiles(): Files {

@@ -17,8 +17,11 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Only for files known to be UTF-8. It decodes off the JavaScript thread. */
+  readText: () => Promise<string>;
 }
 
+/** A share rejects when its file cannot be written. */
 export interface Files {
   shareFile: (file: TextFile) => Promise<ShareResult>;
   sharePdf: (pdfDocument: PdfDocument) => Promise<ShareResult>;
