@@ -1,5 +1,102 @@
-import type { ReactNode } from 'react';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function GraphsScreen(): ReactNode {
-  return null;
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { Segmented } from '../../../components/Segmented';
+import { SPACING } from '../../../components/theme/tokens';
+import { PoolBar } from '../../components/PoolBar';
+import { useNow } from '../../hooks/useNow';
+import { useActivePool, usePoolLog } from '../../hooks/usePools';
+import { REQUIRED_INDEX_INPUTS } from '../../services/chemistry/model/saturationIndex';
+import { isDerivedParameter } from '../../services/chemistry/parameters';
+import {
+  getPeriodSpan,
+  GRAPH_PERIODS,
+  type GraphPeriod,
+} from '../../services/logbook/series/periods';
+import { createSeries } from '../../services/logbook/series/series';
+import type { TabScreenProps } from '../navigation/routes';
+import { GraphHeader } from './GraphHeader';
+import { SeriesView } from './SeriesView';
+
+const MIN_READING_COUNT = 2;
+
+export function GraphsScreen({ navigation, route }: TabScreenProps<'Graphs'>): ReactNode {
+  const { t } = useTranslation();
+  const pool = useActivePool();
+  const log = usePoolLog(pool.id);
+  const [period, setPeriod] = useState<GraphPeriod>('month');
+  const parameter = route.params?.parameter ?? (pool.sanitizer === 'bromine' ? 'bromine' : 'fc');
+  const { startTime, endTime } = getPeriodSpan(period, useNow());
+  const series = useMemo(
+    () => createSeries(pool, log, parameter, { startTime, endTime }),
+    [pool, log, parameter, startTime, endTime],
+  );
+
+  function renderEmptyState(): ReactNode {
+    const isIndex = isDerivedParameter(parameter);
+    const parameters = isIndex ? [...REQUIRED_INDEX_INPUTS] : [parameter];
+    const hasOlderTests = (log.tests[0]?.at ?? Infinity) < startTime;
+    return (
+      <EmptyState
+        icon={ChartLine}
+        title={series ? t('graphs.empty.oneReading') : t('graphs.empty.noReadings')}
+        message={isIndex ? t('graphs.empty.indexMessage') : t('graphs.empty.message')}
+      >
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={t('graphs.empty.testNow')}
+          onPress={() => navigation.navigate('TestEditor', { poolId: pool.id, parameters })}
+        />
+        {hasOlderTests && (
+          <Button label={t('graphs.empty.showAll')} onPress={() => setPeriod('all')} />
+        )}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      layout="flush"
+      header={<PoolBar pool={pool} onPress={() => navigation.navigate('PoolSwitcher')} />}
+    >
+      <GraphHeader
+        pool={pool}
+        parameter={parameter}
+        series={series}
+        onChangeParameter={(value) => navigation.setParams({ parameter: value })}
+      />
+      <View style={styles.periods}>
+        <Segmented
+          isCompact
+          label={t('graphs.periodLabel')}
+          options={GRAPH_PERIODS.map((value) => ({ value, label: t(`graphs.period.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </View>
+      <Divider />
+      {series && series.readings.length >= MIN_READING_COUNT ? (
+        <SeriesView
+          pool={pool}
+          log={log}
+          series={series}
+          onEditTest={(testId) => navigation.navigate('TestEditor', { poolId: pool.id, testId })}
+        />
+      ) : (
+        renderEmptyState()
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  periods: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,166 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useCallback, useLayoutEffect, useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme/ThemeProvider';
+import { MIN_TOUCH_TARGET, TOUCH_TARGET } from './theme/tokens';
+import { Touchable } from './Touchable';
+
+/** Fits a one-word label at 200% text size. */
+const ACTION_WIDTH = 148;
+/** A touch becomes a swipe or a scroll, whichever moves this far first. */
+const DRAG_THRESHOLD = 14;
+/** A released row settles by where its velocity would take it in this time. */
+const PROJECTION_SECONDS = 0.1;
+const TIMING = { duration: 160 };
+
+// One element for all rows, so that recycling a row does not render the icon again.
+const REVEAL_ICON = <Icon source={Trash} color="outline" size={20} />;
+
+interface Swipe {
+  /** True from the start of a drag until the row has closed again. */
+  isOpen: boolean;
+  offset: SharedValue<number>;
+  gesture: PanGesture;
+  settleRow: (shouldOpen: boolean) => void;
+}
+
+function useSwipe(itemId: string): Swipe {
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
+  const offset = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    if (!isOpen) offset.set(0);
+  }, [isOpen, offset]);
+
+  const settleRow = useCallback(
+    (shouldOpen: boolean) => {
+      if (shouldOpen) setIsOpen(true);
+      offset.set(
+        withTiming(shouldOpen ? -ACTION_WIDTH : 0, TIMING, (isFinished) => {
+          if (isFinished && !shouldOpen) scheduleOnRN(setIsOpen, false);
+        }),
+      );
+    },
+    [offset, setIsOpen],
+  );
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .onStart(() => {
+          scheduleOnRN(setIsOpen, true);
+        })
+        .onChange(({ changeX }) => {
+          offset.set(Math.min(Math.max(offset.get() + changeX, -ACTION_WIDTH), 0));
+        })
+        .onEnd(({ velocityX }) => {
+          const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
+          scheduleOnRN(settleRow, projectedOffset < -ACTION_WIDTH / 2);
+        }),
+    [offset, setIsOpen, settleRow],
+  );
+
+  return { isOpen, offset, gesture, settleRow };
+}
+
+interface SwipeRowProps {
+  /** When a list recycles the row for another item, this changes and the row closes. */
+  itemId: string;
+  /** The row's accessible name. */
+  label: string;
+  deleteLabel: string;
+  /** The accessible name of the icon that reveals the delete button without a swipe. */
+  revealLabel: string;
+  onPress: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A pressable row over a delete button. The icon only reveals that button: if it deleted, a double
+ * tap would also delete the row that moves up under the finger.
+ */
+export function SwipeRow(props: SwipeRowProps): ReactNode {
+  const { itemId, label, deleteLabel, revealLabel, onPress, onDelete, children } = props;
+  const { colors, divider } = useTheme();
+  const { isOpen, offset, gesture, settleRow } = useSwipe(itemId);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={[styles.row, { borderBottomColor: divider.color, borderBottomWidth: divider.width }]}
+      >
+        {isOpen && (
+          <Touchable
+            onPress={() => onDelete()}
+            style={[styles.action, { backgroundColor: colors.danger }]}
+          >
+            <Text variant="captionBold" color="surface" align="center">
+              {deleteLabel}
+            </Text>
+          </Touchable>
+        )}
+        <Animated.View style={[styles.front, { backgroundColor: colors.surface }, animatedStyle]}>
+          <Touchable
+            aria-label={label}
+            accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') onDelete();
+            }}
+            onPress={isOpen ? undefined : () => onPress()}
+            style={styles.content}
+          >
+            {children}
+          </Touchable>
+          <Touchable
+            aria-label={revealLabel}
+            aria-expanded={isOpen}
+            onPress={() => settleRow(!isOpen)}
+            style={styles.reveal}
+          >
+            {REVEAL_ICON}
+          </Touchable>
+          {isOpen && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => settleRow(false)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+    justifyContent: 'center',
+  },
+  front: { minHeight: TOUCH_TARGET, flexDirection: 'row' },
+  content: { flex: 1, justifyContent: 'center' },
+  reveal: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { useTheme } from '../../../components/theme/ThemeProvider';
+import { SPACING } from '../../../components/theme/tokens';
+import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useExclusiveWrite } from '../../hooks/useWrite';
+import type { HistoryItem, LogEntry } from '../../services/logbook/history/historyItems';
+import type { PoolLog } from '../../services/logbook/poolLog';
+import type { Pool } from '../../services/logbook/records/pool';
+import type { EntryCollection } from '../../services/logbook/records/recordSet';
+import { DayHeading } from './DayHeading';
+import { EntryRow } from './EntryRow';
+import { useHistoryItems } from './useHistoryItems';
+
+/** In screen heights, so that a fling does not reach the end of a page. */
+const END_REACHED_THRESHOLD = 4;
+/** With FlashList's default, a new or restored top row would land above the viewport. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface HistoryListProps {
+  pool: Pool;
+  log: PoolLog;
+  collection: EntryCollection;
+  query: string;
+  /** Whether older entries are still being read from the database. */
+  isLoading: boolean;
+  header: ReactElement;
+  onEdit: (entry: LogEntry) => void;
+}
+
+function getItemKey({ key }: HistoryItem): string {
+  return key;
+}
+
+function getItemKind({ kind }: HistoryItem): string {
+  return kind;
+}
+
+export function HistoryList(props: HistoryListProps): ReactNode {
+  const { pool, log, collection, query, isLoading, header, onEdit } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { items, loadMore } = useHistoryItems(log[collection], useDeferredValue(query));
+  const deleteEntry = useDeleteEntry();
+  const { runWrite } = useExclusiveWrite();
+
+  const onDelete = useCallback(
+    (entry: LogEntry) => void runWrite(() => deleteEntry(collection, entry)),
+    [collection, deleteEntry, runWrite],
+  );
+  const renderItem = useCallback(
+    ({ item: { kind, entry } }: { item: HistoryItem }) =>
+      kind === 'day' ? (
+        <DayHeading day={entry} />
+      ) : (
+        <EntryRow entry={entry} pool={pool} log={log} onEdit={onEdit} onDelete={onDelete} />
+      ),
+    [pool, log, onEdit, onDelete],
+  );
+
+  return (
+    <FlashList
+      testID="history-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemKind}
+      onEndReached={loadMore}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        isLoading ? null : (
+          <EmptyState
+            icon={SearchX}
+            title={t('history.noResults.title')}
+            message={t('history.noResults.message')}
+          />
+        )
+      }
+      ListFooterComponent={
+        isLoading ? (
+          <ActivityIndicator
+            aria-label={t('history.loading')}
+            color={colors.primary}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.xl } });

@@ -1,0 +1,34 @@
+import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
+import type { ProductCatalog } from '../products/productCatalog';
+import type { Addition } from '../records/entries';
+import { BUCKET_COUNT, type Series } from './series';
+import { splitIntoBuckets } from './thinning';
+
+const INDEX_ADJUSTMENTS: readonly Parameter[] = ['ph', 'ta', 'ch'];
+
+export interface AdditionMark {
+  at: number;
+  /** A `related` product is one that is dosed for the graph's parameter. */
+  kind: 'related' | 'other';
+}
+
+function getRelatedProductIds(catalog: ProductCatalog, parameter: Parameter): Set<string> {
+  const parameters = isDerivedParameter(parameter) ? INDEX_ADJUSTMENTS : [parameter];
+  const products = [...catalog.productsById.values()].filter(({ adjustments }) =>
+    adjustments.some((adjustment) => parameters.includes(adjustment.parameter)),
+  );
+  return new Set(products.map(({ id }) => id));
+}
+
+/** At most one mark a bucket, which shows a related addition if the bucket has one. */
+export function listAdditionMarks(
+  additions: readonly Addition[],
+  catalog: ProductCatalog,
+  { parameter, span }: Pick<Series, 'parameter' | 'span'>,
+): AdditionMark[] {
+  const relatedIds = getRelatedProductIds(catalog, parameter);
+  return splitIntoBuckets(additions, span, BUCKET_COUNT).map((bucket) => {
+    const related = bucket.find(({ chemicalId }) => relatedIds.has(chemicalId));
+    return { at: (related ?? bucket[0]).at, kind: related ? 'related' : 'other' };
+  });
+}
