@@ -3,7 +3,7 @@ import { type MaintenanceItem, REPLACE_WATER_ID } from '../logbook/maintenanceIt
 import type { Entry, MaintenanceEvent } from '../logbook/records/entries';
 import type { Formatter } from './formatter';
 
-type ItemReference = Pick<MaintenanceItem, 'itemId' | 'name'>;
+export type ItemReference = Pick<MaintenanceItem, 'itemId' | 'name'>;
 
 interface MaintenanceWork {
   items: readonly ItemReference[];

@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { createEntry, type Entry } from './records/entries';
 import { epochMsSchema, idSchema, noteSchema } from './records/fields';
 
+export const timestampSchema = z.object({ at: epochMsSchema, utcOffsetMinutes: z.number().int() });
+
 /** The form values that tests, additions and maintenance events share. */
 export const entryDetailsSchema = z.object({
   poolId: idSchema,
   /** Null until the user picks a time: the entry is then dated when it is saved. */
-  timestamp: z.object({ at: epochMsSchema, utcOffsetMinutes: z.number().int() }).nullable(),
+  timestamp: timestampSchema.nullable(),
   note: noteSchema,
 });
 

@@ -2,8 +2,11 @@ import {
   BUILT_IN_MAINTENANCE_ITEMS,
   type BuiltInMaintenanceItemId,
 } from './builtInMaintenanceItems';
+import { sliceByTime } from './poolLog';
 import type { CustomMaintenanceItem } from './records/customMaintenanceItem';
+import type { MaintenanceEvent } from './records/entries';
 import type { Pool } from './records/pool';
+import { DAY_MS, getDayIndex } from './time';
 
 export interface MaintenanceItem {
   itemId: string;
@@ -18,6 +21,12 @@ export const REPLACE_WATER_ID: BuiltInMaintenanceItemId = 'replace-water';
 const SALT_CELL_ITEM_IDS: readonly string[] = [
   'inspect-salt-cell',
   'replace-salt-cell',
+] satisfies BuiltInMaintenanceItemId[];
+
+/** These change the water's chemistry, so they are never repeated as routine. */
+const TREATMENT_ITEM_IDS: readonly string[] = [
+  REPLACE_WATER_ID,
+  'aerate',
 ] satisfies BuiltInMaintenanceItemId[];
 
 /** The built-in items that apply to `pool`, then the custom items that are not deleted. */
@@ -37,4 +46,22 @@ export function listMaintenanceItems(
       .filter(({ isDeleted }) => !isDeleted)
       .map(({ id, name }) => ({ itemId: id, name, intervalDays: null })),
   ];
+}
+
+/** Those of `items` that were done on the last day with any routine work. */
+export function listLastRoutineItems(
+  items: readonly MaintenanceItem[],
+  events: readonly MaintenanceEvent[],
+): MaintenanceItem[] {
+  const routineItems = items.filter(({ itemId }) => !TREATMENT_ITEM_IDS.includes(itemId));
+  const routineIds = new Set(routineItems.map(({ itemId }) => itemId));
+  const lastEvent = events.findLast((event) =>
+    event.items.some(({ itemId }) => routineIds.has(itemId)),
+  );
+  if (!lastEvent) return [];
+
+  const doneIds = sliceByTime(events, lastEvent.at - DAY_MS, lastEvent.at)
+    .filter((event) => getDayIndex(event) === getDayIndex(lastEvent))
+    .flatMap((event) => event.items.map(({ itemId }) => itemId));
+  return routineItems.filter(({ itemId }) => doneIds.includes(itemId));
 }

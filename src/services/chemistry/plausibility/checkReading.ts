@@ -27,7 +27,7 @@ type ReadingCause =
 
 export type ReadingIssue = ValueIssue<ReadingCause>;
 
-interface ReadingContext {
+export interface ReadingContext {
   units: UnitPreferences;
   /** The other values of the same test. */
   testValues: Readings;

@@ -1,4 +1,31 @@
 export const maintenance = {
+  newTitle: 'Log maintenance',
+  editTitle: 'Edit maintenance',
+  delete: 'Delete this entry',
+  repeat: 'Same as last time',
+  empty: 'Tick at least one task.',
+  saveAndReport: 'Save and see report',
+  skipToReport: 'Skip to report',
+  replacement: {
+    share: 'Share of the water replaced',
+    commonShares: 'Common shares',
+    fullDrain: 'Full drain',
+    hint: 'A full drain retires the old readings, so test the new water.',
+  },
+  tasks: {
+    title: 'Maintenance tasks',
+    custom: 'Your own',
+    customHint:
+      'Your own tasks are offered for every pool and spa. Past entries keep the name that they were logged with.',
+    noneTitle: 'None yet',
+    noneHint: 'Add any job that the list below lacks.',
+    builtIn: 'Built in',
+    add: 'Add a task',
+    edit: 'Edit task',
+    name: 'Name',
+    duplicate: 'There is already a task with this name.',
+    deleted: 'Task deleted',
+  },
   item: {
     skim: 'Skim',
     'empty-baskets': 'Empty baskets',

@@ -1,4 +1,46 @@
 export const testEditor = {
+  editTitle: 'Edit test',
+  delete: 'Delete this test',
+  empty: 'Enter at least one reading.',
+  lastReading: 'Last {{value}} · {{age}}',
+  target: 'Target {{range}}',
+  addReading: 'Add another reading',
+  addReadingHint: 'To list one in every test, turn it on in Targets.',
+  stripHardness: 'Strips read total hardness. Calcium is usually lower.',
+  methodLabel: 'How you tested',
+  method: {
+    number: 'Number',
+    strip: 'Strip',
+    drops: 'Drops',
+  },
+  keys: {
+    next: 'Next',
+    erase: 'Erase',
+    negative: 'negative',
+  },
+  offScale: {
+    above: 'or more',
+    below: 'or less',
+    hint: 'For a reading at the end of your kit’s scale.',
+  },
+  drops: {
+    unit: 'drops',
+    result_one: '{{count}} drop in {{sample}} = {{value}}',
+    result_other: '{{count}} drops in {{sample}} = {{value}}',
+    changeSample: 'Change sample size, now {{sample}}',
+    invalid: 'Enter a whole number of drops, up to {{max}}.',
+  },
+  draft: {
+    recent: 'Here is the test that you had not saved.',
+    dated: 'You had not saved this test. It will be logged as taken {{time}}.',
+    startOver: 'Start over',
+  },
+  query: {
+    title: '{{name}} {{value}}?',
+    use: 'Use {{value}}',
+    keep: 'Keep {{value}}',
+    change: 'Change it',
+  },
   entry: {
     dateTime: 'Date and time',
     now: 'Now',

@@ -1,6 +1,33 @@
 import type { maintenance as english } from '../en/maintenance';
 
 export const maintenance: typeof english = {
+  newTitle: 'Mantenimiento',
+  editTitle: 'Editar mantenimiento',
+  delete: 'Eliminar este registro',
+  repeat: 'Igual que la última vez',
+  empty: 'Marca al menos una tarea.',
+  saveAndReport: 'Guardar y ver el informe',
+  skipToReport: 'Pasar al informe',
+  replacement: {
+    share: 'Parte del agua renovada',
+    commonShares: 'Proporciones habituales',
+    fullDrain: 'Vaciado total',
+    hint: 'Tras un vaciado total, las lecturas anteriores dejan de contar: analiza el agua nueva.',
+  },
+  tasks: {
+    title: 'Tareas de mantenimiento',
+    custom: 'Tus tareas',
+    customHint:
+      'Tus tareas aparecen en todas tus piscinas y spas. Los registros anteriores conservan su nombre.',
+    noneTitle: 'Todavía no hay ninguna',
+    noneHint: 'Añade cualquier trabajo que falte en la lista.',
+    builtIn: 'Incluidas',
+    add: 'Añadir una tarea',
+    edit: 'Editar tarea',
+    name: 'Nombre',
+    duplicate: 'Ya hay una tarea con este nombre.',
+    deleted: 'Tarea eliminada',
+  },
   item: {
     skim: 'Pasar el recogehojas',
     'empty-baskets': 'Vaciar los cestos',

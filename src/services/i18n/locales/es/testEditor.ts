@@ -1,6 +1,48 @@
 import type { testEditor as english } from '../en/testEditor';
 
 export const testEditor: typeof english = {
+  editTitle: 'Editar análisis',
+  delete: 'Eliminar este análisis',
+  empty: 'Introduce al menos una lectura.',
+  lastReading: 'Antes {{value}} · {{age}}',
+  target: 'Objetivo de {{range}}',
+  addReading: 'Añadir otra lectura',
+  addReadingHint: 'Para que una lectura aparezca siempre, actívala en Objetivos.',
+  stripHardness: 'Las tiras miden la dureza total. La cálcica suele ser menor.',
+  methodLabel: 'Método de análisis',
+  method: {
+    number: 'Número',
+    strip: 'Tira',
+    drops: 'Gotas',
+  },
+  keys: {
+    next: 'Siguiente',
+    erase: 'Borrar',
+    negative: 'negativo',
+  },
+  offScale: {
+    above: 'o más',
+    below: 'o menos',
+    hint: 'Para una lectura en el extremo de la escala de tu kit.',
+  },
+  drops: {
+    unit: 'gotas',
+    result_one: '{{count}} gota en {{sample}} = {{value}}',
+    result_other: '{{count}} gotas en {{sample}} = {{value}}',
+    changeSample: 'Cambiar el tamaño de la muestra, ahora {{sample}}',
+    invalid: 'Introduce un número entero de gotas, hasta {{max}}.',
+  },
+  draft: {
+    recent: 'Aquí tienes el análisis que no habías guardado.',
+    dated: 'No habías guardado este análisis. Se registrará como hecho {{time}}.',
+    startOver: 'Empezar de nuevo',
+  },
+  query: {
+    title: '¿{{name}} {{value}}?',
+    use: 'Usar {{value}}',
+    keep: 'Mantener {{value}}',
+    change: 'Corregir',
+  },
   entry: {
     dateTime: 'Fecha y hora',
     now: 'Ahora',

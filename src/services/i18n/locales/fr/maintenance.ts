@@ -1,6 +1,33 @@
 import type { maintenance as english } from '../en/maintenance';
 
 export const maintenance: typeof english = {
+  newTitle: 'Noter un entretien',
+  editTitle: 'Modifier l’entretien',
+  delete: 'Supprimer cette entrée',
+  repeat: 'Comme la dernière fois',
+  empty: 'Cochez au moins une tâche.',
+  saveAndReport: 'Enregistrer et voir le rapport',
+  skipToReport: 'Passer au rapport',
+  replacement: {
+    share: 'Part de l’eau renouvelée',
+    commonShares: 'Parts courantes',
+    fullDrain: 'Vidange totale',
+    hint: 'Après une vidange totale, les anciennes mesures ne comptent plus\u00a0: analysez l’eau neuve.',
+  },
+  tasks: {
+    title: 'Tâches d’entretien',
+    custom: 'Vos tâches',
+    customHint:
+      'Vos tâches sont proposées pour tous vos bassins. Les entrées passées gardent leur nom d’origine.',
+    noneTitle: 'Aucune pour l’instant',
+    noneHint: 'Ajoutez ce qui manque à la liste ci-dessous.',
+    builtIn: 'Tâches courantes',
+    add: 'Ajouter une tâche',
+    edit: 'Modifier la tâche',
+    name: 'Nom',
+    duplicate: 'Une tâche porte déjà ce nom.',
+    deleted: 'Tâche supprimée',
+  },
   item: {
     skim: 'Passer l’épuisette',
     'empty-baskets': 'Vider les paniers',

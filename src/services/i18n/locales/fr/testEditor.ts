@@ -1,6 +1,48 @@
 import type { testEditor as english } from '../en/testEditor';
 
 export const testEditor: typeof english = {
+  editTitle: 'Modifier l’analyse',
+  delete: 'Supprimer cette analyse',
+  empty: 'Saisissez au moins une mesure.',
+  lastReading: '{{value}} {{age}}',
+  target: 'Cible de {{range}}',
+  addReading: 'Ajouter une mesure',
+  addReadingHint: 'Pour qu’une mesure figure dans chaque analyse, activez-la dans Cibles.',
+  stripHardness: 'Les bandelettes donnent le TH total. La dureté calcique est souvent plus basse.',
+  methodLabel: 'Méthode d’analyse',
+  method: {
+    number: 'Valeur',
+    strip: 'Bandelette',
+    drops: 'Gouttes',
+  },
+  keys: {
+    next: 'Suivant',
+    erase: 'Effacer',
+    negative: 'négatif',
+  },
+  offScale: {
+    above: 'ou plus',
+    below: 'ou moins',
+    hint: 'Pour une mesure en bout d’échelle de votre trousse.',
+  },
+  drops: {
+    unit: 'gouttes',
+    result_one: '{{count}} goutte dans {{sample}} = {{value}}',
+    result_other: '{{count}} gouttes dans {{sample}} = {{value}}',
+    changeSample: 'Changer le volume de l’échantillon, actuellement {{sample}}',
+    invalid: 'Saisissez un nombre entier de gouttes, {{max}} au plus.',
+  },
+  draft: {
+    recent: 'Voici l’analyse que vous n’aviez pas enregistrée.',
+    dated: 'Cette analyse n’était pas enregistrée. Elle sera notée comme faite {{time}}.',
+    startOver: 'Recommencer',
+  },
+  query: {
+    title: '{{name}} {{value}}\u00a0?',
+    use: 'Utiliser {{value}}',
+    keep: 'Garder {{value}}',
+    change: 'Corriger',
+  },
   entry: {
     dateTime: 'Date et heure',
     now: 'Maintenant',

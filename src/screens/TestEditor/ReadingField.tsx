@@ -1,0 +1,51 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Input, type InputHandle, type InputProps } from '../../../components/Input';
+import { MAX_FONT_SCALES } from '../../../components/theme/typography';
+
+const FIELD_WIDTH = 96;
+const MAX_HEADLINE_LENGTH = 4;
+const MAX_PASTED_LENGTH = 20;
+
+interface ReadingFieldProps extends InputProps {
+  value: string;
+  isActive: boolean;
+  onActivate: () => void;
+}
+
+/** A real input behind the keypad, for screen readers and hardware keyboards. */
+export function ReadingField({ isActive, onActivate, ...props }: ReadingFieldProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const inputRef = useRef<InputHandle>(null);
+  // A requested focus event arrives asynchronously, possibly after Next has left this row.
+  const isFocusRequestedRef = useRef(false);
+
+  useEffect(() => {
+    if (!isActive || inputRef.current?.isFocused()) return;
+    isFocusRequestedRef.current = true;
+    inputRef.current?.focus();
+  }, [isActive]);
+
+  return (
+    <Input
+      {...props}
+      ref={inputRef}
+      isCentered
+      variant={props.value.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+      // `inputMode` would override showSoftInputOnFocus.
+      keyboardType="decimal-pad"
+      showSoftInputOnFocus={false}
+      autoCorrect={false}
+      selectTextOnFocus
+      maxLength={MAX_PASTED_LENGTH}
+      submitBehavior="submit"
+      onPress={onActivate}
+      onFocus={() => {
+        if (!isFocusRequestedRef.current) onActivate();
+        isFocusRequestedRef.current = false;
+      }}
+      style={{ width: FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.headline) }}
+    />
+  );
+}

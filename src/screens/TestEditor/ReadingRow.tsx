@@ -1,0 +1,143 @@
+import { memo, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { type LayoutRectangle, Pressable, StyleSheet, View } from 'react-native';
+
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../components/theme/ThemeProvider';
+import { BORDER_WIDTH, SPACING } from '../../../components/theme/tokens';
+import { RangeBar } from '../../components/RangeBar/RangeBar';
+import { StatusBadge } from '../../components/StatusBadge';
+import { useFormat } from '../../hooks/useFormat';
+import type { MeasuredParameter } from '../../services/chemistry/parameters';
+import { getStatus, type TargetRange } from '../../services/chemistry/targets/targetRange';
+import type { TestEntrySettings } from '../../services/logbook/records/testEntrySettings';
+import { getComparableValue } from '../../services/logbook/water/timeline';
+import type { ReadingFeedback } from './readingFeedback';
+import { ReadingField } from './ReadingField';
+import { createConfirmedInput, formatInputMeaning, getSampleSize } from './readingInput';
+import { ReadingProblem } from './ReadingProblem';
+import type { TestForm } from './testForm';
+import type { ReadingCommands } from './useReadingEditor';
+
+const MemoizedRangeBar = memo(RangeBar);
+
+interface ReadingRowProps extends ReadingFeedback {
+  control: TestForm['control'];
+  commands: ReadingCommands;
+  parameter: MeasuredParameter;
+  nextParameter: MeasuredParameter | null;
+  caption: string;
+  range: TargetRange;
+  settings: TestEntrySettings;
+  isActive: boolean;
+  /** The text that the feedback describes. The feedback is hidden while the text differs. */
+  settledText: string;
+  onActiveLayout: (layout: LayoutRectangle) => void;
+}
+
+export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactNode {
+  const { control, commands, parameter, range, settings, isActive } = props;
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { field, fieldState } = useController({ control, name: `readings.${parameter}` });
+  const input = field.value;
+
+  const feedback: ReadingFeedback = input.text === props.settledText ? props : {};
+  const error = feedback.error ?? fieldState.error?.message;
+  const problem = error ?? feedback.query;
+  const value =
+    feedback.value === undefined
+      ? undefined
+      : getComparableValue({ value: feedback.value, offScale: input.offScale ?? undefined });
+  const name = format.t(`parameters.name.${parameter}`);
+  const isBlank = input.text === '';
+  const sampleSizeMl = isBlank ? getSampleSize(parameter, settings) : input.sampleSizeMl;
+  const unit = sampleSizeMl
+    ? format.t('testEditor.drops.unit')
+    : format.formatParameterUnit(parameter);
+  const meaning =
+    isActive || !isBlank
+      ? formatInputMeaning(parameter, { ...input, sampleSizeMl }, format)
+      : undefined;
+
+  function activateRow(): void {
+    if (!isActive) commands.activateRow(parameter);
+  }
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => isActive && props.onActiveLayout(nativeEvent.layout)}
+      style={[
+        styles.row,
+        isActive && styles.activeRow,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isActive ? colors.primary : colors.surface,
+        },
+      ]}
+    >
+      <Row>
+        {/* Enlarges the field's touch target. Screen readers use the field itself. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={activateRow} style={styles.labels}>
+          <View style={styles.nameLine}>
+            <Text variant="label">{name}</Text>
+            {value !== undefined && <StatusBadge status={getStatus(parameter, value, range)} />}
+          </View>
+          <Text variant="caption" color="textMuted">
+            {props.caption}
+          </Text>
+        </Pressable>
+        <ReadingField
+          label={unit ? `${name}, ${unit}` : name}
+          accessibilityHint={problem ?? meaning}
+          value={input.text}
+          isActive={isActive}
+          isInvalid={error !== undefined}
+          onActivate={activateRow}
+          onChangeText={(text) => commands.editText(parameter, () => text)}
+          onSubmitEditing={() => commands.activateRow(props.nextParameter)}
+        />
+      </Row>
+      {meaning !== undefined && (
+        <Text variant="captionBold" color="primary" align="right">
+          {meaning}
+        </Text>
+      )}
+      {isActive && parameter === 'ch' && settings.method === 'strip' && (
+        <Text variant="caption">{format.t('testEditor.stripHardness')}</Text>
+      )}
+      {problem !== undefined && (
+        <ReadingProblem
+          parameter={parameter}
+          message={problem}
+          isError={error !== undefined}
+          likelyValue={feedback.likelyValue}
+          onAccept={(likelyValue) =>
+            commands.updateInput(parameter, createConfirmedInput(parameter, likelyValue, format))
+          }
+        />
+      )}
+      {isActive && problem === undefined && (
+        <MemoizedRangeBar parameter={parameter} range={range} value={value} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: SPACING.lg - BORDER_WIDTH,
+    paddingVertical: SPACING.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    gap: 2,
+  },
+  activeRow: { paddingTop: SPACING.xs },
+  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { buildPool, buildUserData, NOW } from '../../../test/builders';
+import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
+import { createServices } from '../../services/createServices';
+import { DAY_MS, MINUTE_MS } from '../../services/logbook/time';
+
+async function openNewTest(data = buildUserData()) {
+  const platform = await renderApp(data);
+  await pressButton('New test');
+  return platform;
+}
+
+async function pressKeys(...labels) {
+  for (const label of labels) {
+    const key = within(screen.getByTestId('keypad')).getByText(label);
+    await act(async () => fireEvent.press(key));
+  }
+}
+
+async function readState(platform) {
+  return (await createServices(platform)).store.getState();
+}
+
+async function readTestsAfterExit(platform) {
+  await screen.findByRole('tab', { name: 'Water', selected: true });
+  return (await readState(platform)).logs['pool-1'].tests;
+}
+
+function waitForDraftCount(platform, expectedCount) {
+  return waitFor(async () => {
+    const { testDrafts } = (await readState(platform)).deviceState;
+    expect(Object.keys(testDrafts)).toHaveLength(expectedCount);
+  });
+}
+
+test('the readings never open the system keyboard', async () => {
+  await openNewTest();
+  expect(screen.getByLabelText('pH').props).toMatchObject({ showSoftInputOnFocus: false });
+  expect(screen.getByLabelText('pH').props.inputMode).toBeUndefined();
+});
+
+test('a negative value can be typed with the keypad alone', async () => {
+  const platform = await openNewTest(buildUserData({}, { unitSystem: 'metric' }));
+  fireEvent(screen.getByLabelText('Temperature, °C'), 'focus');
+  await pressKeys('negative', '.', '3', 'Save');
+  await pressButton(/Keep −0.3/);
+  expect(await readTestsAfterExit(platform)).toMatchObject([{ values: { temperature: -0.3 } }]);
+});
+
+test('a late focus event does not return to a row that Next has left', async () => {
+  await openNewTest();
+  await pressKeys('Next', 'Next', '9');
+  fireEvent(screen.getByLabelText('pH'), 'focus');
+  fireEvent(screen.getByLabelText('Alkalinity, ppm'), 'focus');
+  await pressKeys('0');
+  expect(screen.getByLabelText('Alkalinity, ppm')).toHaveDisplayValue('90');
+});
+
+test('a test with an untouched time is dated when it is saved', async () => {
+  const platform = await openNewTest();
+  platform.clock.time += 12 * MINUTE_MS;
+  await pressKeys('5', 'Save');
+  expect(await readTestsAfterExit(platform)).toMatchObject([{ at: NOW + 12 * MINUTE_MS }]);
+});
+
+test('a double tap during a slow write stores one test and no draft', async () => {
+  const platform = await openNewTest();
+  platform.database.writeDelayMs = 600;
+  await pressKeys('5', 'Save', 'Save');
+  expect(await readTestsAfterExit(platform)).toHaveLength(1);
+  await act(
+    () => new Promise((resolve) => setTimeout(resolve, 2 * platform.database.writeDelayMs)),
+  );
+  await waitForDraftCount(platform, 0);
+});
+
+test('a failed save keeps the form and says so', async () => {
+  const platform = await openNewTest();
+  platform.database.writeError = new Error('SQLITE_FULL');
+  await pressKeys('5', 'Save');
+  await screen.findByText(/Could not save/);
+  expect(screen.getByLabelText('Free chlorine, ppm')).toHaveDisplayValue('5');
+});
+
+test('a draft survives the app being closed, and keeps its time', async () => {
+  const platform = await openNewTest();
+  await pressKeys('5', '.', '5');
+  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  act(() => handleAppStateChange('background'));
+  await waitForDraftCount(platform, 1);
+  screen.unmount();
+
+  platform.clock.time += DAY_MS;
+  await launchApp(platform);
+  await pressButton('New test');
+  await pressButton('Save');
+  expect(await readTestsAfterExit(platform)).toMatchObject([{ at: NOW, values: { fc: 5.5 } }]);
+});
+
+test('discarding a changed form deletes its draft', async () => {
+  const platform = await openNewTest();
+  await pressKeys('5');
+  await waitForDraftCount(platform, 1);
+  await pressButton('Close');
+  await pressButton('Discard');
+  await waitForDraftCount(platform, 0);
+});
+
+test('drops, sample size and "or more" are stored as readings', async () => {
+  const platform = await openNewTest(
+    buildUserData({ pools: [buildPool({ testEntry: { method: 'drops' } })] }),
+  );
+  await pressKeys('1', '7', '10 mL', 'Next', '8', '.', '2', 'or more', 'Next', '9', 'Save');
+  expect(await readTestsAfterExit(platform)).toMatchObject([
+    { values: { fc: 3.4, ph: 8.2, ta: 90 }, offScale: { ph: 'above' } },
+  ]);
+});
+
+test('changing the method does not reinterpret a typed value', async () => {
+  const platform = await openNewTest();
+  await pressKeys('6', 'Drops', 'Save');
+  expect(await readTestsAfterExit(platform)).toMatchObject([{ values: { fc: 6 } }]);
+});

@@ -1,0 +1,61 @@
+import type { MeasuredParameter, Readings } from '../../services/chemistry/parameters';
+import {
+  checkReading,
+  type ReadingContext,
+} from '../../services/chemistry/plausibility/checkReading';
+import type { Formatter } from '../../services/i18n/formatter';
+import { formatReadingIssue } from '../../services/i18n/readingIssueText';
+import type { ReadingInput } from '../../services/logbook/records/testDraft';
+import { parseReading } from './readingInput';
+import { listFilledParameters, parseReadings, type ReadingInputs } from './testForm';
+
+/** Only primitives, so that a memoized row can take it as props. Values are in storage units. */
+export interface ReadingFeedback {
+  value?: number;
+  /** Blocks saving. */
+  error?: string;
+  /** Must be answered before saving. */
+  query?: string;
+  likelyValue?: number;
+}
+
+export function getReadingFeedback(
+  parameter: MeasuredParameter,
+  input: ReadingInput,
+  context: ReadingContext,
+  format: Formatter,
+): ReadingFeedback {
+  const { value, error, rejectedValue } = parseReading(parameter, input, format);
+  const typedValue = value ?? rejectedValue;
+  if (typedValue === undefined || input.confirmedValue !== null) return { value, error };
+
+  const issue = checkReading(parameter, typedValue, context);
+  const query = issue && !error ? formatReadingIssue(parameter, issue, format) : undefined;
+  return { value, error, query, likelyValue: issue?.likelyValue };
+}
+
+export interface ReadingQuery {
+  parameter: MeasuredParameter;
+  value: number;
+  message: string;
+  likelyValue?: number;
+}
+
+/** The first unlikely reading that the user has not confirmed. */
+export function findReadingQuery(
+  inputs: ReadingInputs,
+  previousValues: Readings,
+  format: Formatter,
+): ReadingQuery | undefined {
+  const context = {
+    units: format.units,
+    testValues: parseReadings(inputs, format),
+    previousValues,
+  };
+  for (const parameter of listFilledParameters(inputs)) {
+    const feedback = getReadingFeedback(parameter, inputs[parameter], context, format);
+    const { value, query, likelyValue } = feedback;
+    if (query && value !== undefined) return { parameter, value, message: query, likelyValue };
+  }
+  return undefined;
+}

@@ -1,0 +1,47 @@
+import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormExit } from '../../hooks/useFormExit';
+import { useServices } from '../../hooks/useServices';
+import { applyEntryDetails } from '../../services/logbook/entryDetails';
+import type { WaterTest } from '../../services/logbook/records/entries';
+import type { StackScreenProps } from '../navigation/routes';
+import { createWaterTest, type TestForm, type TestFormValues } from './testForm';
+import { useDraftWriter } from './useDraftWriter';
+import type { FormSetup } from './useFormSetup';
+
+interface TestExit {
+  isSaving: boolean;
+  saveTest: (values: TestFormValues) => Promise<void>;
+  deleteTest: (test: WaterTest) => Promise<void>;
+}
+
+/** Handles every way out of the form: saving, deleting, leaving and the app being closed. */
+export function useTestExit(
+  navigation: StackScreenProps<'TestEditor'>['navigation'],
+  form: TestForm,
+  setup: FormSetup,
+  hasUnsavedInput: boolean,
+): TestExit {
+  const format = useFormat();
+  const { clock } = useServices();
+  const deleteEntry = useDeleteEntry();
+  const { poolId } = setup.values.details;
+  const draftWriter = useDraftWriter(form, poolId, setup.draftStatus !== 'unused');
+  const { isSaving, saveAndExit } = useFormExit(hasUnsavedInput, draftWriter.discardDraft);
+
+  function exitAfterSave(): void {
+    const isOpenedFromTab = navigation.getState().routes.at(-2)?.name === 'Home';
+    if (!setup.test && isOpenedFromTab) navigation.popTo('Home', { screen: 'Dashboard' });
+    else navigation.goBack();
+  }
+
+  return {
+    isSaving,
+    saveTest({ readings, details }) {
+      const entry = applyEntryDetails(details, setup.test, clock.getTime());
+      const test = createWaterTest(entry, readings, format);
+      return saveAndExit(() => draftWriter.saveTest(test), exitAfterSave);
+    },
+    deleteTest: (test) => saveAndExit(() => deleteEntry('tests', test)),
+  };
+}
