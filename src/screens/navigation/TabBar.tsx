@@ -60,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         aria-selected={isSelected}
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={label}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: true })}
         style={[styles.tab, isSelected && { borderTopColor: colors.primary }]}
       >
         <TabContent
