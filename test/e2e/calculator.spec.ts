@@ -1,0 +1,131 @@
+import { DAY_MS, MINUTE_MS } from '../../src/services/logbook/time';
+import { buildAddition, buildTest, buildUserData, NOW } from '../builders';
+import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
+import { chooseOption, getAnswer, openCalculator } from './support/calculator';
+import { expect, test } from './support/fixtures';
+
+const HIGH_PH_VALUES = { fc: 1, ph: 8, ta: 120, ch: 300, cya: 40, temperature: 26.7 };
+
+async function calculateChlorineDose(page) {
+  await openCalculator(page, 'fc', 'up');
+  await getField(page, 'Now').fill('1');
+  await getField(page, 'Target').fill('4');
+}
+
+test('check 3: 10,000 gal from FC 1 to 4 takes 38 fl oz of 10% bleach', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await calculateChlorineDose(page);
+  await expect(getField(page, 'Strength')).toHaveValue('10');
+  await expect(getAnswer(page).getByText('38 fl oz')).toBeInViewport({ ratio: 1 });
+  await expect(getAnswer(page)).toContainText('0.30 gal');
+});
+
+test('check 4: 12.5% bleach takes four fifths of the amount', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await calculateChlorineDose(page);
+  await getField(page, 'Strength').fill('12.5');
+  await expect(getAnswer(page)).toContainText('31 fl oz');
+  await expect(getAnswer(page)).toContainText('0.24 gal');
+});
+
+test('check 5: a strength of 0 or 101 shows an inline error and blocks saving', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await openFromMore(page, 'Chemicals');
+  await getButton(page, /^Liquid chlorine/).click();
+  for (const strength of ['0', '101']) {
+    await getField(page, 'Strength').fill(strength);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toHaveText('Enter a value from 1 to 100.');
+  }
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await expect(getButton(page, /^Liquid chlorine/)).toContainText('10%');
+});
+
+test('check 7: CYA 50 gives a maintenance target of 3.75 and a SLAM target of 20', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ fc: 1, cya: 50 })] }));
+  await openCalculator(page, 'fc', 'up');
+  await getControl(page, 'radio', /^Maintenance/).click();
+  await expect(getField(page, 'Target')).toHaveValue('3.75');
+  await getControl(page, 'radio', /^SLAM/).click();
+  await expect(getField(page, 'Target')).toHaveValue('20');
+});
+
+test('a pH dose asks for alkalinity in place', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ ...HIGH_PH_VALUES, ta: undefined })] }));
+  await openCalculator(page, 'ph', 'down');
+  await expect(getAnswer(page)).toContainText('depends on alkalinity');
+  await expect(getField(page, 'Alkalinity')).toBeInViewport();
+  await getField(page, 'Alkalinity').pressSequentially('120');
+  await expect(getAnswer(page)).toContainText('18 fl oz');
+});
+
+test('chlorine within 30 minutes of acid is told to wait', async ({ page }) => {
+  const tests = [buildTest(HIGH_PH_VALUES, { at: NOW - 20 * MINUTE_MS })];
+  await openApp(page, buildUserData({ tests, additions: [buildAddition({ at: NOW - 10 * MINUTE_MS })] }));
+  await openCalculator(page, 'fc', 'up');
+  await expect(page.getByRole('alert')).toContainText('Muriatic acid is still mixing in');
+});
+
+test('a stale reading is prefilled with its age', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ fc: 1 }, { at: NOW - 20 * DAY_MS })] }));
+  await openCalculator(page, 'fc', 'up');
+  await expect(getField(page, 'Now')).toHaveValue('1');
+  await expect(getText(page, 'Tested 20 days ago')).toBeVisible();
+});
+
+test('an unlikely reading is queried and corrected in one tap', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await openCalculator(page, 'salt', 'up');
+  await getField(page, 'Now').fill('3.2');
+  await getButton(page, 'Use 3,200 ppm').click();
+  await expect(getField(page, 'Now')).toHaveValue('3200');
+});
+
+test('the first phosphate dose uses the label rate that the user confirms', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ phosphate: 1.5 })] }));
+  await openCalculator(page, 'phosphate', 'down');
+  await getButton(page, 'Confirm the label rate').click();
+  await getField(page, 'Lowers phosphate by').fill('3000');
+  await getButton(page, 'Confirm and save').click();
+  await expect(getAnswer(page)).toContainText('16 fl oz');
+});
+
+test('a water replacement opens the maintenance form with its share', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ cya: 50 })] }));
+  await openCalculator(page, 'cya', 'down');
+  await expect(getAnswer(page)).toContainText('20%');
+  await getButton(page, 'Log this water change').click();
+  await expect(page.getByRole('textbox', { name: /%$/ })).toHaveValue('20');
+});
+
+test('a stored strength and jug size are used in doses', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await openFromMore(page, 'Chemicals');
+  await getButton(page, /^Liquid chlorine/).click();
+  await getField(page, 'Strength').fill('12,5');
+  await getControl(page, 'radio', 'Jugs').click();
+  await getField(page, 'One jug').fill('1');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await calculateChlorineDose(page);
+  await expect(getAnswer(page)).toContainText('31 fl oz');
+  await expect(getAnswer(page)).toContainText('¼ jug');
+});
+
+test('a custom chemical is dosed by its label rate', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ ph: 7.5, ta: 60 })] }));
+  await openFromMore(page, 'Chemicals');
+  await getButton(page, 'Add a chemical').click();
+  await getField(page, 'Name').fill('Balance Pak');
+  await getControl(page, 'radio', 'Label dose').click();
+  await getField(page, 'This amount').fill('1.5');
+  await chooseOption(page, 'Unit', 'Pounds');
+  await getField(page, 'Raises alkalinity by').fill('10');
+  await getField(page, 'In this volume').fill('10,000');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await openCalculator(page, 'ta', 'up');
+  await chooseOption(page, 'Chemical', 'Balance Pak');
+  await expect(getAnswer(page)).toContainText('3.0 lb');
+});
