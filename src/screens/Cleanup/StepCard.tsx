@@ -7,23 +7,19 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { DoseAmount } from '../../components/dose/DoseAmount';
-import { DoseChanges } from '../../components/dose/DoseChanges';
-import { DoseSafety } from '../../components/dose/DoseSafety';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { formatCleanupStep } from '../../services/i18n/careText';
 import type { Formatter } from '../../services/i18n/formatter';
 import type { CleanupProgress } from '../../services/logbook/cleanup/cleanupProgress';
 import {
-  type CleanupStep,
+  type CleanupDoseStep,
   getSkippableParameter,
 } from '../../services/logbook/cleanup/cleanupStep';
 import type { Pool } from '../../services/logbook/records/pool';
 import { createTimestamp } from '../../services/logbook/time';
+import { DoseDetails } from './DoseDetails';
 import { useCleanupActions } from './useCleanupActions';
-
-type DoseStep = Extract<CleanupStep, { kind: 'dose' }>;
 
 function formatPhase(
   { phase, dayNumber, mustardEndsAt }: CleanupProgress,
@@ -37,30 +33,6 @@ function formatPhase(
     : format.t(`cleanup.phase.${phase}`, { day: dayNumber });
 }
 
-function DoseDetails({
-  pool,
-  step: { product, dose, parameter },
-}: {
-  pool: Pool;
-  step: DoseStep;
-}): ReactNode {
-  const { t } = useFormat();
-  const navigation = useNavigation();
-  return (
-    <>
-      <DoseAmount
-        product={product}
-        amount={dose.part}
-        pool={pool}
-        onChangeProduct={() => navigation.navigate('Chemicals', { poolId: pool.id })}
-      />
-      <DoseChanges changes={dose.changes.readings} parameter={parameter} />
-      {dose.limit && <Text>{t('cleanup.limitedDose')}</Text>}
-      <DoseSafety product={product} poolKind={pool.kind} />
-    </>
-  );
-}
-
 export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProgress }): ReactNode {
   const format = useFormat();
   const { t } = format;
@@ -70,7 +42,7 @@ export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProg
   const { step, phase } = progress;
   const skippableParameter = getSkippableParameter(step);
 
-  function changeAmount({ product, dose: { part } }: DoseStep): void {
+  function changeAmount({ product, dose: { part } }: CleanupDoseStep): void {
     const prefill = { chemicalId: product.id, amount: part.amount, unit: part.unit };
     navigation.navigate('AdditionEditor', { poolId: pool.id, prefill });
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { useWrite } from '../../hooks/useWrite';
+import type { CleanupParameter } from '../../services/logbook/cleanup/cleanupStep';
 import type { CleanupState } from '../../services/logbook/records/cleanupState';
 import type { Pool } from '../../services/logbook/records/pool';
 
@@ -10,6 +11,7 @@ interface CleanupActions {
   startCleanup: () => void;
   setWaterClear: (isWaterClear: boolean) => void;
   skipParameter: (parameter: 'ph' | 'cya') => void;
+  selectProduct: (parameter: CleanupParameter, productId: string) => void;
   startMustardDay: () => void;
   /** Resolves to true once the clean-up has ended. */
   endCleanup: () => Promise<boolean>;
@@ -38,6 +40,8 @@ export function useCleanupActions(pool: Pool): CleanupActions {
     setWaterClear: (isWaterClear) => updateCleanup({ isWaterClear }),
     skipParameter: (parameter) =>
       updateCleanup({ skippedParameters: [...(pool.cleanup?.skippedParameters ?? []), parameter] }),
+    selectProduct: (parameter, productId) =>
+      updateCleanup({ productIds: { ...pool.cleanup?.productIds, [parameter]: productId } }),
     startMustardDay: () => updateCleanup({ level: 'mustard', mustardStartedAt: clock.getTime() }),
     async endCleanup() {
       const isEnded = await runWrite(() => saveCleanup(null));

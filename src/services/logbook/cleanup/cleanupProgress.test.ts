@@ -120,6 +120,11 @@ describe('rounds', () => {
     ).toMatchObject({ product: { id: 'sodium-hypochlorite' } });
   });
 
+  test('chosen cal-hypo is capped at 10 ppm, which is 20 oz', () => {
+    const { step } = getProgress({ cleanup: { productIds: { fc: 'calcium-hypochlorite' } } });
+    expect(step).toMatchObject({ dose: { part: { amount: 20, unit: 'oz' } } });
+  });
+
   test('a test taken while the dose mixes releases no second dose', () => {
     const { step } = getProgress({ hour: 13, additions, tests: [buildTestAt(12.25, { fc: 2 })] });
     expect(step).toEqual({ kind: 'roundTest', parameters: ['fc'] });

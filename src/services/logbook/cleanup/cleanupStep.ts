@@ -8,6 +8,17 @@ import type { WaterHistory } from '../water/waterHistory';
 
 export type CleanupParameter = 'fc' | 'ph' | 'cya';
 
+export interface CleanupAdjustment {
+  parameter: CleanupParameter;
+  direction: Direction;
+}
+
+export interface CleanupDoseStep extends CleanupAdjustment {
+  kind: 'dose';
+  product: CatalogProduct;
+  dose: DoseCalculation;
+}
+
 /** The one thing to do next. */
 export type CleanupStep =
   | {
@@ -15,15 +26,9 @@ export type CleanupStep =
       parameters: MeasuredParameter[];
     }
   | { kind: 'replaceWater'; replacedPct: number }
-  | {
-      kind: 'dose';
-      parameter: CleanupParameter;
-      direction: Direction;
-      product: CatalogProduct;
-      dose: DoseCalculation;
-    }
+  | CleanupDoseStep
   /** The calculator refuses the adjustment, and its screen explains why. */
-  | { kind: 'noDose'; parameter: CleanupParameter; direction: Direction }
+  | ({ kind: 'noDose' } & CleanupAdjustment)
   | { kind: 'waitForRetest'; parameter: CleanupParameter; until: number }
   /** Keeps acid and chlorine apart. */
   | { kind: 'waitBetweenDoses'; until: number }

@@ -1,11 +1,15 @@
 import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
-import type { Direction } from '../../chemistry/parameters';
 import type { Adjustment, HazardClass, Product } from '../../chemistry/products/product';
 import type { CatalogProduct } from '../products/productCatalog';
-import { getDefaultProduct } from '../products/productSelection';
+import { getDefaultProduct, listProductsFor } from '../products/productSelection';
 import { MINUTE_MS } from '../time';
-import type { CleanupContext, CleanupParameter, CleanupStep } from './cleanupStep';
+import type {
+  CleanupAdjustment,
+  CleanupContext,
+  CleanupParameter,
+  CleanupStep,
+} from './cleanupStep';
 
 const ACID_CHLORINE_SEPARATION_MS = 30 * MINUTE_MS;
 const CONFLICTING_CLASSES: Partial<Record<HazardClass, HazardClass>> = {
@@ -14,13 +18,26 @@ const CONFLICTING_CLASSES: Partial<Record<HazardClass, HazardClass>> = {
 };
 
 /** Stabilized chlorine would raise CYA, and with it the shock level, in every round. */
-function selectProduct(
-  { catalog }: CleanupContext,
+export function listCleanupProducts(
+  catalog: ProductCatalog,
   adjustment: Adjustment,
+): CatalogProduct[] {
+  return listProductsFor(catalog, adjustment).filter(
+    (product) => adjustment.parameter !== 'fc' || !product.effect.yields.cya,
+  );
+}
+
+function selectProduct(
+  { catalog, cleanup }: CleanupContext,
+  adjustment: CleanupAdjustment,
 ): CatalogProduct | undefined {
-  const product = getDefaultProduct(catalog, adjustment, {});
-  const isStabilizedChlorine = adjustment.parameter === 'fc' && product?.effect.yields.cya;
-  return isStabilizedChlorine ? catalog.productsById.get('sodium-hypochlorite') : product;
+  const products = listCleanupProducts(catalog, adjustment);
+  const defaultProduct = getDefaultProduct(catalog, adjustment, {});
+  return (
+    products.find(({ id }) => id === cleanup.productIds?.[adjustment.parameter]) ??
+    products.find(({ id }) => id === defaultProduct?.id) ??
+    products[0]
+  );
 }
 
 function getEarliestDoseTime({ history }: CleanupContext, product: Product): number {
@@ -35,7 +52,7 @@ function getEarliestDoseTime({ history }: CleanupContext, product: Product): num
 /** The step that moves `parameter` from its expected value to `target`. */
 export function createAdjustmentStep(
   context: CleanupContext,
-  adjustment: { parameter: CleanupParameter; direction: Direction },
+  adjustment: CleanupAdjustment,
   target: number,
 ): CleanupStep {
   const { history, assessment, doseSystem } = context;

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { epochMsSchema, idSchema } from './fields';
 
-export const MAX_CELL_GRAMS_PER_HOUR = 1_000;
+/** Over twice the largest home cell, and low enough to reject g/h typed as lb/day. */
+export const MAX_CELL_GRAMS_PER_HOUR = 150;
 
 export const saltCellSettingsSchema = z.object({
   /** Null when the user typed the rated output. */

@@ -14,7 +14,7 @@ export const cleanup = {
     preparationTest:
       'Stabilizer sets the shock level, and pH cannot be read once chlorine is high. If stabilizer is over 80, test half pool water and half tap water, then double the result.',
     roundTest:
-      'Test and top up at least twice a day. The more often you do, the sooner the water clears.',
+      'Test and top up at least twice a day. The more often you do, the sooner the water clears. Use a FAS-DPD kit: strips and color kits can read zero when chlorine is very high.',
     dilutedTest:
       'Chlorine was past the end of your kit’s scale. Test one part pool water with three parts distilled water, and enter four times the result.',
     morningTest:
@@ -25,7 +25,7 @@ export const cleanup = {
       'This cannot be done with your products or fill water as they are. The calculator shows why.',
     waitForRetest: 'Keep the pump running while it mixes. Test again before you add more.',
     waitBetweenDoses:
-      'Acid and chlorine make a toxic gas if they meet. Run the pump for 30 minutes between them.',
+      'Keep the pump running. The last product must mix in before the next: acid and chlorine make a toxic gas if they meet.',
     holdLevel: 'Nothing to add now. Test again in a few hours.',
     waitOvernight:
       'The overnight test has started. Leave the pump on, and any salt cell or feeder off. If the sun was still on the water, test again after dark.',

@@ -16,7 +16,7 @@ export const cleanup: typeof english = {
     preparationTest:
       'El estabilizante fija el nivel de choque, y el pH no se puede medir con el cloro alto. Si el estabilizante pasa de 80, analiza mitad agua de la piscina y mitad del grifo, y duplica el resultado.',
     roundTest:
-      'Analiza y repón al menos dos veces al día. Cuanto más a menudo, antes se aclara el agua.',
+      'Analiza y repón al menos dos veces al día. Cuanto más a menudo, antes se aclara el agua. Usa un kit FAS-DPD: las tiras y los kits de color pueden marcar cero con el cloro muy alto.',
     dilutedTest:
       'El cloro superaba la escala de tu kit. Analiza una parte de agua de la piscina con tres de agua destilada y anota el resultado multiplicado por cuatro.',
     morningTest:
@@ -28,7 +28,7 @@ export const cleanup: typeof english = {
     waitForRetest:
       'Deja la bomba en marcha mientras se mezcla. Vuelve a analizar antes de añadir más.',
     waitBetweenDoses:
-      'El ácido y el cloro desprenden un gas tóxico si se juntan. Deja la bomba 30 minutos entre uno y otro.',
+      'Deja la bomba en marcha. El último producto debe mezclarse antes del siguiente: el ácido y el cloro desprenden un gas tóxico si se juntan.',
     holdLevel: 'No hay que añadir nada ahora. Vuelve a analizar en unas horas.',
     waitOvernight:
       'Ha empezado la prueba nocturna. Deja la bomba encendida y apaga el clorador o dosificador. Si aún daba el sol en el agua, repite el análisis al anochecer.',

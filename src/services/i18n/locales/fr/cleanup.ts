@@ -16,7 +16,7 @@ export const cleanup: typeof english = {
     preparationTest:
       'Le stabilisant fixe le niveau choc, et le pH n’est plus lisible quand le chlore est élevé. Si le stabilisant dépasse 80, analysez moitié eau du bassin, moitié eau du robinet, puis doublez le résultat.',
     roundTest:
-      'Analysez et complétez au moins deux fois par jour. Plus vous le faites souvent, plus vite l’eau s’éclaircit.',
+      'Analysez et complétez au moins deux fois par jour. Plus vous le faites souvent, plus vite l’eau s’éclaircit. Utilisez une trousse FAS-DPD\u00a0: bandelettes et pastilles peuvent indiquer zéro quand le chlore est très élevé.',
     dilutedTest:
       'Le chlore dépassait l’échelle de votre trousse. Analysez un volume d’eau du bassin pour trois d’eau distillée, et saisissez le résultat multiplié par quatre.',
     morningTest:
@@ -28,7 +28,7 @@ export const cleanup: typeof english = {
     waitForRetest:
       'Laissez tourner la pompe pendant le mélange. Analysez de nouveau avant tout ajout.',
     waitBetweenDoses:
-      'L’acide et le chlore dégagent un gaz toxique s’ils se rencontrent. Faites tourner la pompe 30 minutes entre les deux.',
+      'Laissez tourner la pompe. Le dernier produit doit se mélanger avant le suivant\u00a0: l’acide et le chlore dégagent un gaz toxique s’ils se rencontrent.',
     holdLevel: 'Rien à ajouter pour l’instant. Analysez de nouveau dans quelques heures.',
     waitOvernight:
       'Le test de nuit a commencé. Laissez la pompe en marche et coupez électrolyseur ou doseur. Si l’eau était encore au soleil, refaites l’analyse à la nuit tombée.',
@@ -79,7 +79,7 @@ export const cleanup: typeof english = {
     failed: 'Pas encore\u00a0: {{value}}',
   },
   mustard: {
-    question: 'Était-ce des algues moutarde\u00a0?',
+    question: 'S’agissait-il d’algues moutarde\u00a0?',
     explanation:
       'Une poussière jaune accrochée aux parois à l’ombre demande un jour de plus, à un niveau plus élevé.',
     start: 'Ajouter un jour',
