@@ -14,13 +14,16 @@ const data = buildUserData({
 
 describeScreen('calculator-dose', { data, open: (page, t) => openCalculator(page, 'fc', 'up', t) });
 
-describeScreen('calculator-replacement', { data, open: (page, t) => openCalculator(page, 'cya', 'down', t) });
+describeScreen('calculator-replacement', {
+  data,
+  open: (page, t) => openCalculator(page, 'cya', 'down', t),
+});
 
 describeScreen('calculator-what-if', {
   data,
   async open(page, t) {
     await openFromMore(page, t('more.link.Calculator'));
-    await getControl(page, 'radio', t('calculator.mode.whatIf')).click();
+    await getControl(page, 'tab', t('calculator.mode.whatIf')).click();
     await chooseOption(page, t('products.chemical'), t('products.description.trichlor'));
     await getField(page, t('additions.amount')).fill('1');
   },
@@ -30,7 +33,7 @@ describeScreen('calculator-indices', {
   data,
   async open(page, t) {
     await openFromMore(page, t('more.link.Calculator'));
-    await getControl(page, 'radio', t('calculator.mode.indices')).click();
+    await getControl(page, 'tab', t('calculator.mode.indices')).click();
   },
 });
 
@@ -43,7 +46,10 @@ describeScreen('addition-editor', {
   },
 });
 
-describeScreen('chemicals', { data, open: (page, t) => openFromMore(page, t('more.link.Chemicals')) });
+describeScreen('chemicals', {
+  data,
+  open: (page, t) => openFromMore(page, t('more.link.Chemicals')),
+});
 
 describeScreen('product-editor', {
   data,

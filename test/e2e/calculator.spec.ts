@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import { buildAddition, buildTest, buildUserData, NOW } from '../builders';
 import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
-import { chooseOption, getAnswer, openCalculator } from './support/calculator';
+import { chooseCalculation, chooseOption, getAnswer, openCalculator } from './support/calculator';
 import { expect, test } from './support/fixtures';
+import { openHistory } from './support/logbook';
+import { enterTest } from './support/testEditor';
 
 const HIGH_PH_VALUES = { fc: 1, ph: 8, ta: 120, ch: 300, cya: 40, temperature: 26.7 };
 
@@ -28,7 +30,9 @@ test('check 4: 12.5% bleach takes four fifths of the amount', async ({ page }) =
   await expect(getAnswer(page)).toContainText('0.24 gal');
 });
 
-test('check 5: a strength of 0 or 101 shows an inline error and blocks saving', async ({ page }) => {
+test('check 5: a strength of 0 or 101 shows an inline error and blocks saving', async ({
+  page,
+}) => {
   await openApp(page, buildUserData());
   await openFromMore(page, 'Chemicals');
   await getButton(page, /^Liquid chlorine/).click();
@@ -42,7 +46,9 @@ test('check 5: a strength of 0 or 101 shows an inline error and blocks saving', 
   await expect(getButton(page, /^Liquid chlorine/)).toContainText('10%');
 });
 
-test('check 7: CYA 50 gives a maintenance target of 3.75 and a SLAM target of 20', async ({ page }) => {
+test('check 7: CYA 50 gives a maintenance target of 3.75 and a SLAM target of 20', async ({
+  page,
+}) => {
   await openApp(page, buildUserData({ tests: [buildTest({ fc: 1, cya: 50 })] }));
   await openCalculator(page, 'fc', 'up');
   await getControl(page, 'radio', /^Maintenance/).click();
@@ -62,7 +68,10 @@ test('a pH dose asks for alkalinity in place', async ({ page }) => {
 
 test('chlorine within 30 minutes of acid is told to wait', async ({ page }) => {
   const tests = [buildTest(HIGH_PH_VALUES, { at: NOW - 20 * MINUTE_MS })];
-  await openApp(page, buildUserData({ tests, additions: [buildAddition({ at: NOW - 10 * MINUTE_MS })] }));
+  await openApp(
+    page,
+    buildUserData({ tests, additions: [buildAddition({ at: NOW - 10 * MINUTE_MS })] }),
+  );
   await openCalculator(page, 'fc', 'up');
   await expect(page.getByRole('alert')).toContainText('Muriatic acid is still mixing in');
 });
@@ -128,4 +137,66 @@ test('a custom chemical is dosed by its label rate', async ({ page }) => {
   await openCalculator(page, 'ta', 'up');
   await chooseOption(page, 'Chemical', 'Balance Pak');
   await expect(getAnswer(page)).toContainText('3.0 lb');
+});
+
+test('deleting a custom chemical keeps its additions under their name', async ({ page }) => {
+  const name = 'Acid Magic';
+  const chemicals = [
+    {
+      id: 'custom',
+      name,
+      kind: 'builtInCopy',
+      builtInId: 'hydrochloric-acid',
+      strengthPct: 28,
+      isDeleted: false,
+    } as const,
+  ];
+  await openApp(
+    page,
+    buildUserData({ chemicals, additions: [buildAddition({ chemicalId: 'custom', name })] }),
+  );
+  await openFromMore(page, 'Chemicals');
+  await page.getByRole('button', { name }).click();
+  await getButton(page, 'Rename, edit or delete').click();
+  await getButton(page, 'Delete this chemical').click();
+  await getButton(page, 'Add a chemical').waitFor();
+  await expect(getText(page, name)).toHaveCount(0);
+  await getButton(page, 'Back').click();
+  await openHistory(page, 'additions');
+  await expect(getText(page, name)).toBeVisible();
+});
+
+test('the amount is shown in the chosen unit', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await calculateChlorineDose(page);
+  await getButton(page, 'Unit').click();
+  await getControl(page, 'radio', /^L /).click();
+  await expect(getAnswer(page)).toContainText('1.1 L');
+});
+
+test('a new user logs 18 fl oz of acid, reloads, and is asked to retest', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Create your first pool').click();
+  await getField(page, 'Name').fill('Home');
+  await getField(page, 'Volume').fill('10000');
+  await getButton(page, 'Save').click();
+  await enterTest(page, { fc: 1, ph: '8.0', ta: 120, ch: 300, cya: 40, temperature: 80 });
+
+  await getButton(page, 'Calculator').click();
+  await chooseCalculation(page, 'ph', 'down');
+  await expect(getField(page, 'Target')).toHaveValue('7.5');
+  await expect(getField(page, 'Strength')).toHaveValue('31.45');
+  await expect(getAnswer(page)).toContainText('18 fl oz');
+  await getButton(page, 'Log this addition').click();
+  await expect(getField(page, 'Amount')).toHaveValue('18');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Calculator').waitFor();
+
+  await page.reload();
+  await getButton(page, 'Calculator').click();
+  await chooseCalculation(page, 'ph', 'down');
+  await expect(getAnswer(page)).toContainText('Retest before adding more');
+  await expect(getField(page, 'Now')).toHaveValue('7.5');
+  await expect(getText(page, 'Expected, not tested').first()).toBeInViewport();
+  await expect(getButton(page, 'Log this addition')).toBeDisabled();
 });

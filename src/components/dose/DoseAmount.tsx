@@ -23,7 +23,7 @@ interface ProductLabelProps {
   onChangeProduct?: () => void;
 }
 
-export function ProductLabel({ product, onChangeProduct }: ProductLabelProps): ReactNode {
+function ProductLabel({ product, onChangeProduct }: ProductLabelProps): ReactNode {
   const format = useFormat();
   const label = formatProductLabel(product, format);
   if (!onChangeProduct) return <Text variant="label">{label}</Text>;

@@ -10,7 +10,7 @@ import { getStrengthBasis } from '../../services/i18n/strengthInput';
 import { ProductSheet } from './ProductSheet';
 import { StrengthField, StrengthQueryNotice } from './StrengthField';
 
-const MIN_PICKER_WIDTH = 184;
+const MIN_PICKER_WIDTH = 150;
 const MIN_STRENGTH_WIDTH = 112;
 
 interface ProductFieldsProps<T> {
@@ -82,6 +82,6 @@ export function ProductFields<T extends Product>({
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 4, flexShrink: 1 },
+  picker: { flexGrow: 10, flexShrink: 1 },
   strength: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { Segmented } from '../../../components/Segmented';
+import { TabStrip } from '../../../components/TabStrip';
 import { SPACING } from '../../../components/theme/tokens';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -60,16 +60,13 @@ export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calcul
       layout="flush"
       footer={footers[mode]}
     >
-      <View style={styles.modes}>
-        <Segmented
-          isCompact
-          label={t('calculator.modeLabel')}
-          options={MODES.map((value) => ({ value, label: t(`calculator.mode.${value}`) }))}
-          value={mode}
-          onChange={setMode}
-        />
-        {mode === 'indices' && <IndexCard water={water} />}
-      </View>
+      <TabStrip
+        label={t('calculator.modeLabel')}
+        options={MODES.map((value) => ({ value, label: t(`calculator.mode.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'indices' && <IndexCard water={water} />}
       {mode === 'dose' && (
         <DoseMode
           catalog={catalog}
@@ -111,6 +108,5 @@ export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calcul
 }
 
 const styles = StyleSheet.create({
-  modes: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.lg },
   water: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl, gap: SPACING.md },
 });

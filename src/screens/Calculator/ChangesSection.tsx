@@ -60,6 +60,7 @@ function ChangeRow({ parameter, before, after, target }: ChangeRowProps): ReactN
         wrap
         gap="xs"
         role="img"
+        style={styles.values}
         aria-label={format.t('doses.change.measured', {
           name,
           before: beforeText,
@@ -185,4 +186,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   name: { maxWidth: '100%' },
+  values: { marginLeft: 'auto' },
 });

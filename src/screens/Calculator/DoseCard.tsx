@@ -1,34 +1,24 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { Segmented } from '../../../components/Segmented';
+import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { listUnitOptions } from '../../components/dose/amountForm';
 import { DoseFigure } from '../../components/dose/DoseAmount';
 import { ProductFields } from '../../components/dose/ProductFields';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDoseAmount } from '../../services/i18n/productText';
-import type { ProductCatalog } from '../../services/logbook/products/productCatalog';
 import { listProductsFor } from '../../services/logbook/products/productSelection';
 import { DoseInstructions } from './DoseInstructions';
 import { DoseNotices } from './DoseNotices';
-import type { DoseChoices, DoseState } from './doseState';
+import type { DoseModeProps } from './doseState';
 import { NoDoseResult } from './NoDoseResult';
 import { RememberProductButton } from './RememberProductButton';
 import { ReplacementResult } from './ReplacementResult';
-import type { WaterInputs } from './useWaterInputs';
+import { UnitButton } from './UnitButton';
 
-interface DoseCardProps {
-  catalog: ProductCatalog;
-  water: WaterInputs;
-  choices: DoseChoices;
-  dose: DoseState;
-  onChange: (choices: DoseChoices) => void;
-}
-
-function DoseAnswer({ water, dose, onChange }: DoseCardProps): ReactNode {
+function DoseAnswer({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
   const format = useFormat();
   const { result, parameter } = dose;
   if (result.kind === 'replacement')
@@ -38,7 +28,16 @@ function DoseAnswer({ water, dose, onChange }: DoseCardProps): ReactNode {
   const { product, part, partCount, whole } = result;
   return (
     <View>
-      <DoseFigure product={product} amount={part} pool={water.pool} />
+      <Row gap="xs" align="flex-start">
+        <View style={styles.figure}>
+          <DoseFigure product={product} amount={part} pool={water.pool} />
+        </View>
+        <UnitButton
+          form={product.form}
+          unit={part.unit}
+          onChange={(unit) => onChange({ ...choices, unit })}
+        />
+      </Row>
       {partCount > 1 && (
         <Text color="textMuted">
           {format.t('calculator.firstPart', { partCount, whole: formatDoseAmount(whole, format) })}
@@ -49,7 +48,7 @@ function DoseAnswer({ water, dose, onChange }: DoseCardProps): ReactNode {
 }
 
 /** The answer above its product fields, which stay mounted whatever the answer is. */
-export function DoseCard(props: DoseCardProps): ReactNode {
+export function DoseCard(props: DoseModeProps): ReactNode {
   const format = useFormat();
   const { catalog, water, choices, dose, onChange } = props;
   const { result, catalogProduct } = dose;
@@ -75,18 +74,9 @@ export function DoseCard(props: DoseCardProps): ReactNode {
         />
       )}
       <RememberProductButton catalog={catalog} dose={dose} readings={water.readings} />
-      {result.kind === 'dose' && (
-        <>
-          <Segmented
-            isCompact
-            label={format.t('additions.unit')}
-            options={listUnitOptions(result.product.form, format)}
-            value={result.part.unit}
-            onChange={(unit) => onChange({ ...choices, unit })}
-          />
-          <DoseInstructions result={result} pool={water.pool} />
-        </>
-      )}
+      {result.kind === 'dose' && <DoseInstructions result={result} pool={water.pool} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flex: 1 } });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { FieldRow } from '../../../components/FieldRow';
 import { Figure } from '../../../components/Figure';
 import { Text } from '../../../components/Text';
+import { SPACING } from '../../../components/theme/tokens';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useFormat } from '../../hooks/useFormat';
 import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
@@ -51,7 +52,7 @@ export function IndexCard({
   }
 
   return (
-    <Card aria-live="polite" testID="calculator-answer">
+    <Card aria-live="polite" testID="calculator-answer" style={styles.card}>
       <FieldRow>
         {indices.map(({ parameter, index }) => (
           <View key={parameter}>
@@ -66,3 +67,5 @@ export function IndexCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { margin: SPACING.lg, marginBottom: 0 } });

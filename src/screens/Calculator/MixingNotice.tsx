@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePoolLog } from '../../hooks/usePools';
 import type { Product } from '../../services/chemistry/products/product';
 import { formatAdditionName } from '../../services/i18n/productText';
-import { findMixingConflict } from '../../services/logbook/calculator/mixingConflict';
+import { findMixingConflict } from '../../services/logbook/products/mixingConflict';
 import type { ProductCatalog } from '../../services/logbook/products/productCatalog';
 import { createTimestamp } from '../../services/logbook/time';
 

@@ -22,6 +22,10 @@ interface ReadingInputProps {
   onChangeText: (text: string) => void;
 }
 
+interface ReadingFieldProps extends ReadingInputProps, Omit<FieldProps, 'error'> {
+  onFocusChange?: (isFocused: boolean) => void;
+}
+
 /** A reading or a target, validated on every keystroke. It may be blank. */
 export function ReadingField({
   parameter,
@@ -29,7 +33,8 @@ export function ReadingField({
   onChangeText,
   label,
   hint,
-}: ReadingInputProps & Omit<FieldProps, 'error'>): ReactNode {
+  onFocusChange,
+}: ReadingFieldProps): ReactNode {
   const format = useFormat();
   const rule = getReadingRule(parameter, format.units);
   const result = validateNumber(text, rule);
@@ -39,6 +44,8 @@ export function ReadingField({
       unit={format.formatParameterUnit(parameter)}
       value={text}
       onChangeText={onChangeText}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       hint={formatInterpretation(text, rule, format) ?? hint}
       error={
         result.kind === 'number' || result.kind === 'blank'

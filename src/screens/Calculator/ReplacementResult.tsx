@@ -5,7 +5,6 @@ import { Figure } from '../../../components/Figure';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { roundAmount } from '../../services/chemistry/amounts/roundDose';
 import type { ReplacementCalculation } from '../../services/chemistry/dosing/calculation';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import type { Pool } from '../../services/logbook/records/pool';
@@ -26,7 +25,7 @@ export function ReplacementResult({ result, parameter, pool }: ReplacementResult
       <View>
         <Figure
           value={format.formatPercent(roundPct)}
-          detail={format.formatVolume(roundAmount((pool.volumeLitres * roundPct) / 100))}
+          detail={format.formatVolume((pool.volumeLitres * roundPct) / 100)}
         />
         <Text variant="label">{t(`calculator.replacement.label.${pool.kind}`)}</Text>
       </View>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FieldRow } from '../../../components/FieldRow';
 import { Segmented } from '../../../components/Segmented';
@@ -7,23 +8,19 @@ import {
   CHLORINE_LEVELS,
   getChlorineTargets,
 } from '../../services/logbook/calculator/calculatorTargets';
-import type { DoseChoices, DoseState } from './doseState';
+import type { DoseModeProps } from './doseState';
 import { ReadingField, ReadingQueryNotice } from './ReadingField';
-import type { WaterInputs } from './useWaterInputs';
 import { WaterField, WaterFields, WaterQueryNotice } from './WaterFields';
 
-interface TargetFieldsProps {
-  water: WaterInputs;
-  choices: DoseChoices;
-  dose: DoseState;
-  onChange: (choices: DoseChoices) => void;
-}
-
 /** The current value and the target, with the chlorine levels and any reading that is missing. */
-export function TargetFields({ water, choices, dose, onChange }: TargetFieldsProps): ReactNode {
+export function TargetFields({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { parameter, direction } = choices;
+  const [isEditing, setIsEditing] = useState(false);
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
+  // The levels give way to the answer, which the keyboard would otherwise cover.
+  const showsLevels = parameter === 'fc' && direction === 'up' && !(isEditing && isKeyboardOpen);
   const currentProps = { water, parameter, label: t('calculator.now') };
   const targetProps = {
     parameter,
@@ -50,10 +47,11 @@ export function TargetFields({ water, choices, dose, onChange }: TargetFieldsPro
   return (
     <>
       <FieldRow>
-        <WaterField {...currentProps} />
+        <WaterField {...currentProps} onFocusChange={setIsEditing} />
         <ReadingField
           {...targetProps}
           text={dose.targetText}
+          onFocusChange={setIsEditing}
           hint={format.formatRange(parameter, water.targets[parameter])}
         />
       </FieldRow>
@@ -63,7 +61,7 @@ export function TargetFields({ water, choices, dose, onChange }: TargetFieldsPro
         text={choices.targetText ?? ''}
         readings={water.readings}
       />
-      {parameter === 'fc' && direction === 'up' && renderChlorineLevels()}
+      {showsLevels && renderChlorineLevels()}
       <WaterFields water={water} parameters={dose.requestedInputs} />
     </>
   );

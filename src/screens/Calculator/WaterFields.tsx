@@ -13,6 +13,7 @@ interface WaterFieldProps {
   water: WaterInputs;
   parameter: MeasuredParameter;
   label: string;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 function formatValueSource(
@@ -26,17 +27,29 @@ function formatValueSource(
     : format.t('calculator.source.tested', { age: format.formatAge(measured, now) });
 }
 
+function formatPrefill(
+  parameter: MeasuredParameter,
+  value: number | undefined,
+  format: Formatter,
+): string {
+  if (value === undefined) return '';
+  // pH keeps its decimal: "8.0".
+  return parameter === 'ph'
+    ? format.formatReading(parameter, value)
+    : format.formatReadingInput(parameter, value);
+}
+
 /** A reading that is prefilled from the log, with its age, until the user edits it. */
-export function WaterField({ water, parameter, label }: WaterFieldProps): ReactNode {
+export function WaterField({ water, parameter, ...fieldProps }: WaterFieldProps): ReactNode {
   const format = useFormat();
   const now = useNow();
   const typedText = water.typedTexts[parameter];
   const value = water.readings[parameter];
   return (
     <ReadingField
+      {...fieldProps}
       parameter={parameter}
-      label={label}
-      text={typedText ?? (value === undefined ? '' : format.formatReadingInput(parameter, value))}
+      text={typedText ?? formatPrefill(parameter, value, format)}
       onChangeText={(text) => water.changeText(parameter, text)}
       hint={
         typedText === undefined

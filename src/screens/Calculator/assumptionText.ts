@@ -1,7 +1,7 @@
 import type { Assumption } from '../../services/chemistry/model/water';
 import type { Formatter } from '../../services/i18n/formatter';
 
-/** "Not tested, so assumed: Salt 1,000 ppm and Borate 0 ppm." Undefined if there are none. */
+/** "Not tested, so assumed: salt 1,000 ppm and borate 0 ppm." Undefined if there are none. */
 export function formatAssumptions(
   assumptions: readonly Assumption[],
   format: Formatter,

@@ -2,6 +2,7 @@ import type { Calculation } from '../../services/chemistry/dosing/calculation';
 import { calculateAdjustment, needsPhInputs } from '../../services/chemistry/dosing/calculator';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import type { Adjustment, Product } from '../../services/chemistry/products/product';
+import { getSanitizerParameter } from '../../services/chemistry/targets/presets';
 import type { AmountUnit } from '../../services/chemistry/units';
 import type { Formatter } from '../../services/i18n/formatter';
 import {
@@ -22,7 +23,6 @@ import {
   getDefaultProduct,
   listProductsFor,
 } from '../../services/logbook/products/productSelection';
-import type { WaterAssessment } from '../../services/logbook/water/assessWater';
 import { parseReadingText } from './readingInput';
 import type { WaterInputs } from './useWaterInputs';
 
@@ -46,9 +46,17 @@ export interface DoseState extends Adjustment {
   strengthText: string;
   /** At the typed strength. Undefined while that is invalid. */
   product: CatalogProduct | undefined;
-  /** Other readings that the result needs and the log lacks. They are asked for beside the target. */
+  /** Other inputs whose logged value is missing or unusable. They are shown under the target. */
   requestedInputs: MeasuredParameter[];
   result: DoseResult;
+}
+
+export interface DoseModeProps {
+  catalog: ProductCatalog;
+  water: WaterInputs;
+  choices: DoseChoices;
+  dose: DoseState;
+  onChange: (choices: DoseChoices) => void;
 }
 
 function resolveTarget(
@@ -87,17 +95,22 @@ function resolveProduct(
   };
 }
 
+/** Depends on the log alone, so that a field does not move while the user types in it. */
 function listRequestedInputs(
   choices: DoseChoices,
   product: Product | undefined,
-  { states }: WaterAssessment,
+  { pool, assessment }: WaterInputs,
 ): MeasuredParameter[] {
-  const inputs: MeasuredParameter[] =
-    product && needsPhInputs(choices, product) ? ['ph', 'ta'] : [];
+  const usesPh = product !== undefined && needsPhInputs(choices, product);
+  const inputs: MeasuredParameter[] = usesPh ? ['ph', 'ta'] : [];
   if (choices.chlorineLevel) inputs.push('cya');
-  return inputs.filter(
-    (parameter) => parameter !== choices.parameter && !states[parameter].measured,
-  );
+  const requestedInputs = inputs.filter((parameter) => {
+    const { measured } = assessment.states[parameter];
+    return parameter !== choices.parameter && (!measured || measured.isStale);
+  });
+  if (usesPh && assessment.isPhUnreliable)
+    requestedInputs.push(getSanitizerParameter(pool.sanitizer));
+  return requestedInputs;
 }
 
 /** The double-dose guard holds until the user enters a current value or a target of their own. */
@@ -151,7 +164,7 @@ export function resolveDoseState(
     catalogProduct,
     strengthText,
     product,
-    requestedInputs: listRequestedInputs(choices, catalogProduct, assessment),
+    requestedInputs: listRequestedInputs(choices, catalogProduct, water),
     result: computeResult(),
   };
 }

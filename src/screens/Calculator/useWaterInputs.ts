@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useFormat } from '../../hooks/useFormat';
+import { usePoolLog } from '../../hooks/usePools';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
 import {
   MEASURED_PARAMETERS,
@@ -33,6 +34,15 @@ export function useWaterInputs(pool: Pool): WaterInputs {
   const { units } = useFormat();
   const assessment = useWaterAssessment(pool);
   const [typedTexts, setTypedTexts] = useState<ReadingTexts>({});
+
+  // A test or a water change logged from this screen makes the typed values out of date.
+  const { tests, maintenanceEvents } = usePoolLog(pool.id);
+  const latestEntryIds = `${tests.at(-1)?.id} ${maintenanceEvents.at(-1)?.id}`;
+  const [knownEntryIds, setKnownEntryIds] = useState(latestEntryIds);
+  if (latestEntryIds !== knownEntryIds) {
+    setKnownEntryIds(latestEntryIds);
+    setTypedTexts({});
+  }
 
   const typedReadings: Readings = {};
   for (const parameter of MEASURED_PARAMETERS) {

@@ -1,8 +1,8 @@
 import type { HazardClass, Product } from '../../chemistry/products/product';
 import { findIndexAfter, type PoolLog } from '../poolLog';
-import type { ProductCatalog } from '../products/productCatalog';
 import type { Addition } from '../records/entries';
 import { MINUTE_MS } from '../time';
+import type { ProductCatalog } from './productCatalog';
 
 const SEPARATION_MS = 30 * MINUTE_MS;
 
