@@ -1,1 +1,47 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export',
+  scope: 'What to export',
+  allPools: 'All pools and spas',
+  fileTypeLabel: 'File type',
+  fileType: {
+    csv: {
+      title: 'Spreadsheet (CSV)',
+      description: 'Every test, addition and chore. Opens in Excel, Numbers and Sheets.',
+    },
+    json: {
+      title: 'Limpid file (JSON)',
+      description: 'The log with its targets and chemicals, to import on another phone.',
+    },
+  },
+  decimalMark: 'Write numbers as',
+  decimalMarkHint: 'Match the computer that will open the file.',
+  share: 'Share file',
+  preparing: 'Preparing the file…',
+  result: {
+    shared: 'File shared',
+    cancelled: 'Sharing was cancelled, so the file was not sent.',
+    unknown: 'If you chose an app, it now has the file. Otherwise nothing was sent.',
+    unavailable: 'Sharing is not available, so the file was not sent.',
+    failed: 'Could not create the file. Check that the phone has free space and try again.',
+  },
+  entryType: {
+    tests: 'Test',
+    additions: 'Addition',
+    maintenanceEvents: 'Maintenance',
+  },
+  column: {
+    date: 'Date',
+    pool: 'Pool',
+    entryType: 'Type',
+    chemical: 'Chemical',
+    strength: 'Strength (%)',
+    amount: 'Amount',
+    unit: 'Unit',
+    cost: 'Cost',
+    maintenance: 'Maintenance',
+    replacedPct: 'Water replaced (%)',
+    note: 'Note',
+    utcOffset: 'UTC offset (h)',
+    itemId: 'Limpid ID',
+  },
+};

@@ -1,0 +1,120 @@
+import type { Formatter } from '../../../i18n/formatter';
+import { createMaintenanceEvent } from '../../../i18n/maintenanceText';
+import type { PoolLog } from '../../../logbook/poolLog';
+import type {
+  Addition,
+  Entry,
+  MaintenanceEvent,
+  WaterTest,
+} from '../../../logbook/records/entries';
+import { createId, MAX_NOTE_LENGTH } from '../../../logbook/records/fields';
+import type { Timestamp } from '../../../logbook/time';
+import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
+import { unescapeCellText } from '../../spreadsheetText';
+import type { Reading } from '../cells/parseReading';
+import { isBlankCell } from '../cells/words';
+import { type Column, findColumn } from '../columns/column';
+import { getCell, type Row, type Table } from '../table/row';
+import { createRowFilter } from './filterRows';
+import { groupReadings } from './groupReadings';
+import { createReadingsReader } from './readReadings';
+import type { DatedRow } from './readTimestamps';
+import { createWorkReader } from './readWork';
+import type { ReportSkip } from './skippedCell';
+
+export interface ReadContext {
+  now: number;
+  /** Names the built-in maintenance items. */
+  format: Formatter;
+}
+
+interface EntrySource extends ReadContext {
+  table: Table;
+  columns: readonly Column[];
+  reportSkip: ReportSkip;
+}
+
+/** Enough digits for a spreadsheet's last row number. */
+const ROW_NUMBER_DIGITS = 8;
+
+function createTest(entry: Entry, readings: readonly Reading[]): WaterTest {
+  const test: WaterTest = { ...entry, values: {} };
+  for (const { parameter, value, offScale } of readings) {
+    test.values[parameter] = value;
+    if (offScale) test.offScale = { ...test.offScale, [parameter]: offScale };
+  }
+  return test;
+}
+
+function createNoteReader({ table, columns, reportSkip }: EntrySource): (row: Row) => string {
+  const noteColumns = columns.filter(({ role, rowLabel }) => role === 'note' && !rowLabel);
+  const lastIndex = table.titleParts.length - 1;
+
+  /** A hand-typed note in the last column may run on past unquoted commas. */
+  function getNoteText(row: Row, index: number): string {
+    const isRunOn = index === lastIndex && row.cells.length > table.titleParts.length;
+    return isRunOn ? row.cells.slice(index).filter(Boolean).join(', ') : getCell(row, index);
+  }
+
+  return (row) => {
+    const texts = noteColumns.map(({ index }) => unescapeCellText(getNoteText(row, index)));
+    const note = texts.filter(Boolean).join('\n');
+    if (note.length > MAX_NOTE_LENGTH) reportSkip(row, 'noteTooLong');
+    return note.slice(0, MAX_NOTE_LENGTH);
+  };
+}
+
+/** Each entry's `poolId` is the pool's name in the file, or '' if the file names none. */
+export async function readEntries(
+  datedRows: readonly DatedRow[],
+  source: EntrySource,
+  options: TaskOptions,
+): Promise<PoolLog> {
+  const { table, columns, now, format, reportSkip } = source;
+  const isEntryRow = createRowFilter(table, columns, now, reportSkip);
+  const readReadings = createReadingsReader(columns, reportSkip);
+  const { readAddition, readMaintenance } = createWorkReader(columns, reportSkip);
+  const readNote = createNoteReader(source);
+  const poolIndex = findColumn(columns, 'pool')?.index;
+  const idPrefix = createId();
+  const tests: WaterTest[] = [];
+  const additions: Addition[] = [];
+  const maintenanceEvents: MaintenanceEvent[] = [];
+
+  function createRowEntry(row: Row, { at, utcOffsetMinutes }: Timestamp): Entry {
+    // Ids break ties between equal times, so these keep the file's order.
+    const id = idPrefix + String(row.number).padStart(ROW_NUMBER_DIGITS, '0');
+    const poolId = unescapeCellText(getCell(row, poolIndex));
+    return { id, poolId, at, utcOffsetMinutes, note: readNote(row), updatedAt: now };
+  }
+
+  function readRow(datedRow: DatedRow): void {
+    const { row, timestamp, unreadableTime } = datedRow;
+    if (!isEntryRow(datedRow) || !timestamp) return;
+    const entry = createRowEntry(row, timestamp);
+    const readings = readReadings(row);
+    const addition = readAddition(row);
+    const maintenance = readMaintenance(row);
+    const hasTest = readings.length > 0;
+
+    if (hasTest) tests.push(createTest(entry, readings));
+    if (addition) additions.push({ ...entry, ...addition });
+    if (maintenance) {
+      const note = hasTest ? '' : entry.note;
+      maintenanceEvents.push(createMaintenanceEvent({ ...entry, note }, maintenance, format));
+    }
+    if (hasTest || addition || maintenance) {
+      if (unreadableTime) reportSkip(row, 'unreadableTime', unreadableTime);
+    } else if (!isBlankCell(entry.note)) {
+      reportSkip(row, 'noteOnly', entry.note);
+    }
+  }
+
+  await mapInSlices(datedRows, readRow, options);
+  const hasReadingPerRow = findColumn(columns, 'parameter') !== undefined;
+  return {
+    tests: hasReadingPerRow ? await groupReadings(tests, { signal: options.signal }) : tests,
+    additions,
+    maintenanceEvents,
+  };
+}

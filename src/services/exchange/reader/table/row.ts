@@ -1,0 +1,24 @@
+export interface Row {
+  /** The row's position in the spreadsheet, from 1. */
+  number: number;
+  /** Trimmed. */
+  cells: string[];
+}
+
+export interface Table {
+  /** The text above the header. */
+  preamble: string;
+  /** The row that names the columns. */
+  headerRow: Row;
+  /** For each column, its non-blank cells in the header rows, from the top. */
+  titleParts: string[][];
+  /** The non-blank rows under the header. */
+  rows: Row[];
+  /** True if the file has one test per column, so that `rows` are its columns. */
+  isTransposed: boolean;
+}
+
+/** '' for a missing column or cell. */
+export function getCell(row: Row, index: number | undefined): string {
+  return index === undefined ? '' : (row.cells[index] ?? '');
+}
