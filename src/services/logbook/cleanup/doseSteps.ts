@@ -1,7 +1,7 @@
 import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
 import type { Adjustment, HazardClass, Product } from '../../chemistry/products/product';
-import type { CatalogProduct } from '../products/productCatalog';
+import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
 import { getDefaultProduct, listProductsFor } from '../products/productSelection';
 import { MINUTE_MS } from '../time';
 import type {
