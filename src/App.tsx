@@ -8,11 +8,13 @@ import { FONT_ASSETS } from '../components/theme/fonts';
 import { useAutomaticBackup } from './hooks/useAutomaticBackup';
 import { NowProvider } from './hooks/useNow';
 import { useReminderSync } from './hooks/useReminderSync';
+import { useRestoreCount } from './hooks/useRestoreCount';
 import { ServicesContext } from './hooks/useServices';
 import { useStartup } from './hooks/useStartup';
 import { useStoreState } from './hooks/useStoreState';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { StartupFailureScreen } from './screens/StartupFailure/StartupFailureScreen';
+import { createRecovery } from './services/backup/startup/recovery';
 import { createServices } from './services/createServices';
 import { getDefaultSettings } from './services/i18n/defaultSettings';
 import type { Platform } from './services/platform/platform';
@@ -29,6 +31,11 @@ function BackgroundTasks(): ReactNode {
   useAutomaticBackup();
   useReminderSync();
   return null;
+}
+
+/** A restore remounts the navigator, so that no screen of a replaced pool stays open. */
+function ResettingNavigator(): ReactNode {
+  return <RootNavigator key={useRestoreCount()} />;
 }
 
 function StoredSettingsProviders({
@@ -49,6 +56,7 @@ function StoredSettingsProviders({
 function StartupGate({ platform, onReady }: AppProps): ReactNode {
   const { startup, restart } = useStartup(useCallback(() => createServices(platform), [platform]));
   const defaultSettings = useMemo(() => getDefaultSettings(platform.locale), [platform]);
+  const recovery = useMemo(() => createRecovery(platform), [platform]);
   // After a font error the app runs with the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = startup.status !== 'loading' && (areFontsLoaded || fontError !== null);
@@ -61,7 +69,7 @@ function StartupGate({ platform, onReady }: AppProps): ReactNode {
   if (startup.status === 'failed') {
     return (
       <UiProviders platform={platform} settings={defaultSettings}>
-        <StartupFailureScreen error={startup.error} onRestart={restart} />
+        <StartupFailureScreen error={startup.error} recovery={recovery} onRestart={restart} />
       </UiProviders>
     );
   }
@@ -69,7 +77,7 @@ function StartupGate({ platform, onReady }: AppProps): ReactNode {
     <ServicesContext value={startup.services}>
       <NowProvider>
         <StoredSettingsProviders platform={platform}>
-          <RootNavigator />
+          <ResettingNavigator />
           <BackgroundTasks />
         </StoredSettingsProviders>
       </NowProvider>

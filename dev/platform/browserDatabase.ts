@@ -21,13 +21,13 @@ class DurableLokiAdapter extends LokiJSAdapter {
 }
 
 export function createBrowserDatabase(
-  dbName: string,
+  storageName: string,
   getSeedData: () => UserData | undefined,
 ): DatabaseProvider {
   return {
-    async openAdapter() {
+    async openAdapter(generation) {
       const adapter = new DurableLokiAdapter({
-        dbName,
+        dbName: `${storageName}-${generation}`,
         schema,
         migrations,
         useWebWorker: false,

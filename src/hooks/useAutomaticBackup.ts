@@ -1,1 +1,43 @@
-export function useAutomaticBackup(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { useToast } from '../../components/toast/ToastProvider';
+import { useServices } from './useServices';
+
+/** Keeps the work away from the launch, and lets an undo toast expire first. */
+const IDLE_DELAY_MS = 15_000;
+
+/** Runs the automatic copy and backup once the data has been idle, and on leaving the app. */
+export function useAutomaticBackup(): void {
+  const { backup } = useServices();
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+
+  const runTasks = useEffectEvent(async () => {
+    // It rejects only if the history failed to load, which the start-up failure screen reports.
+    const failure = await backup.runAutomaticTasks().catch(() => null);
+    if (failure) showToast({ message: t('backup.automatic.failed'), isError: true });
+  });
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+
+    function scheduleTasks(): void {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => void runTasks(), IDLE_DELAY_MS);
+    }
+
+    scheduleTasks();
+    const unsubscribe = backup.subscribeToChanges(scheduleTasks);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') scheduleTasks();
+      if (appState === 'background') void runTasks();
+    });
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+      appStateSubscription.remove();
+    };
+  }, [backup]);
+}

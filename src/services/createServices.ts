@@ -1,12 +1,11 @@
 import { type BackupService, createBackupService } from './backup/backupService';
+import { openCheckedStore } from './backup/startup/openCheckedStore';
 import { createExchangeService, type ExchangeService } from './exchange/exchangeService';
-import { getDefaultSettings } from './i18n/defaultSettings';
 import type { Platform } from './platform/platform';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
 import { createReportService, type ReportService } from './report/reportService';
 import { createActions } from './storage/actions';
 import type { StorageContext } from './storage/storageContext';
-import { openStore } from './storage/store';
 
 export interface Services
   extends StorageContext, Pick<Platform, 'clock' | 'locale' | 'DateTimePicker'> {
@@ -19,7 +18,7 @@ export interface Services
 /** Opens the database and builds the same services over any platform. */
 export async function createServices(platform: Platform): Promise<Services> {
   const { clock, locale, DateTimePicker } = platform;
-  const store = await openStore(await platform.database.openAdapter(), getDefaultSettings(locale));
+  const store = await openCheckedStore(platform);
   const storage = { store, actions: createActions(store) };
   return {
     ...storage,

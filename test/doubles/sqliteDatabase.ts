@@ -20,8 +20,9 @@ export function createSqliteDatabase() {
     writeError: null as Error | null,
     writeDelayMs: 0,
 
-    async openAdapter() {
-      const adapter = new SQLiteAdapter({ dbName: database.filePath, schema, migrations });
+    async openAdapter(generation = 0) {
+      const dbName = generation === 0 ? database.filePath : `${database.filePath}.${generation}`;
+      const adapter = new SQLiteAdapter({ dbName, schema, migrations });
       await adapter.initializingPromise;
       const runBatch = adapter.batch.bind(adapter);
       adapter.batch = (operations, callback) => {

@@ -6,8 +6,9 @@ import { schema } from '../storage/schema';
 
 export function createDeviceDatabase(): DatabaseProvider {
   return {
-    async openAdapter() {
-      const adapter = new SQLiteAdapter({ dbName: 'limpid', schema, migrations, jsi: false });
+    async openAdapter(generation) {
+      const dbName = `limpid-${generation}`;
+      const adapter = new SQLiteAdapter({ dbName, schema, migrations, jsi: false });
       await adapter.initializingPromise;
       return adapter;
     },

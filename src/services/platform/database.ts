@@ -1,5 +1,9 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 
 export interface DatabaseProvider {
-  openAdapter: () => Promise<DatabaseAdapter>;
+  /**
+   * Each `generation`, counted from 0, is a separate database. Recovery moves to the next one, so
+   * a database that would not open is never overwritten.
+   */
+  openAdapter: (generation: number) => Promise<DatabaseAdapter>;
 }

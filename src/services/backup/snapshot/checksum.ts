@@ -3,11 +3,12 @@ import { mapInSlices } from '../../scheduling/timeSlicing';
 
 const TYPE_SEEDS = { literal: 1, number: 2, string: 3, array: 4, object: 5 };
 
+const { imul } = Math;
 const numberView = new DataView(new ArrayBuffer(8));
 
 /** A bijection in each argument, so changing one word always changes the result. */
 function mixWord(hash: number, word: number): number {
-  const product = Math.imul(hash ^ word, 0x9e3779b1);
+  const product = imul(hash ^ word, 0x9e3779b1);
   return product ^ (product >>> 15);
 }
 

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import { compareEntries } from '../../src/services/logbook/poolLog';
+import { MAX_POOL_COUNT } from '../../src/services/logbook/records/pool';
+import {
+  COLLECTIONS,
+  RECORD_SCHEMAS,
+  type RecordSet,
+} from '../../src/services/logbook/records/recordSet';
+import { settingsSchema } from '../../src/services/logbook/records/settings';
+import type { UserData } from '../../src/services/storage/actions';
+import { compareIds, comparePools } from '../../src/services/storage/state';
+import { type ArbitraryOptions, createArbitrary } from './fromSchema';
+
+const MAX_RECORD_COUNT = 12;
+
+/** Deals the entries out to the pools, and puts every collection in the order of the store. */
+function linkRecords(records: RecordSet): RecordSet {
+  const pools = [...records.pools].sort(comparePools);
+  const assignPools = (entries) =>
+    pools.flatMap((pool, poolIndex) =>
+      entries
+        .filter((_, index) => index % pools.length === poolIndex)
+        .map((entry) => ({ ...entry, poolId: pool.id }))
+        .sort(compareEntries),
+    );
+  return {
+    pools,
+    chemicals: [...records.chemicals].sort(compareIds),
+    maintenanceItems: [...records.maintenanceItems].sort(compareIds),
+    tests: assignPools(records.tests),
+    additions: assignPools(records.additions),
+    maintenanceEvents: assignPools(records.maintenanceEvents),
+  };
+}
+
+/** Any logbook that the store accepts, with at least one pool. */
+export function createUserDataArbitrary(options: ArbitraryOptions = {}): fc.Arbitrary<UserData> {
+  const collections = COLLECTIONS.map((collection) => {
+    const isPools = collection === 'pools';
+    const records = fc.uniqueArray(createArbitrary(RECORD_SCHEMAS[collection], options), {
+      selector: (record) => record.id,
+      minLength: options.isComplete ? MAX_POOL_COUNT : Number(isPools),
+      maxLength: isPools ? MAX_POOL_COUNT : MAX_RECORD_COUNT,
+    });
+    return [collection, records];
+  });
+  return fc.record({
+    records: fc.record(Object.fromEntries(collections)).map(linkRecords),
+    settings: createArbitrary(settingsSchema, options),
+  });
+}
