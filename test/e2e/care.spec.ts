@@ -30,21 +30,21 @@ test('a green pool goes through a whole clean-up', async ({ page }) => {
   await test.step('preparation', async () => {
     await enterReadings(page, { fc: 0, ph: 8, ta: 80, cya: 20 });
     await logDose(page, 'Raise stabilizer', /^13\soz$/);
-    await expectStep(page, /^Wait until/);
+    await expectStep(page, /^Next step today/);
     await page.clock.fastForward(21 * MINUTE_MS);
     await logDose(page, 'Lower pH', /^\d+\sfl\soz$/);
-    await expectStep(page, /^Wait until/);
+    await expectStep(page, /^Next step today/);
     await page.clock.fastForward(31 * MINUTE_MS);
   });
 
   await test.step('rounds', async () => {
     await logDose(page, 'Raise free chlorine', /^1\.0\sgal$/);
-    await expectStep(page, /^Wait until/);
+    await expectStep(page, /^Next step today/);
     await page.clock.fastForward(3 * HOUR_MS);
     await expectStep(page, 'Test free chlorine');
     await enterReadings(page, { fc: 5 });
     await logDose(page, 'Raise free chlorine', /^64\sfl\soz$/);
-    await expectStep(page, /^Wait until/);
+    await expectStep(page, /^Next step today/);
   });
 
   await test.step('overnight test, after a relaunch', async () => {
@@ -63,7 +63,7 @@ test('a green pool goes through a whole clean-up', async ({ page }) => {
   await test.step('mustard day', async () => {
     await getButton(page, 'Add a mustard day').click();
     await logDose(page, 'Raise free chlorine', /^32\sfl\soz$/);
-    await expectStep(page, /^Wait until/);
+    await expectStep(page, /^Next step today/);
     await page.clock.fastForward(DAY_MS + MINUTE_MS);
   });
 

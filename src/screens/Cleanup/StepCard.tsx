@@ -54,7 +54,7 @@ export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProg
           {formatPhase(progress, format, now)}
         </Text>
         <Text role="heading" variant="title">
-          {formatCleanupStep(step, format)}
+          {formatCleanupStep(step, format, now)}
         </Text>
       </Stack>
       {step.kind === 'dose' ? (

@@ -49,7 +49,7 @@ export function formatDueSummary(tasks: readonly Task[], format: Formatter): str
   return format.t('reminders.due.summary', { names: names.join(' · ') });
 }
 
-export function formatCleanupStep(step: CleanupStep, format: Formatter): string {
+export function formatCleanupStep(step: CleanupStep, format: Formatter, now: number): string {
   const { t } = format;
   switch (step.kind) {
     case 'preparationTest':
@@ -62,7 +62,9 @@ export function formatCleanupStep(step: CleanupStep, format: Formatter): string 
       return formatAdjustment(step, format);
     case 'waitForRetest':
     case 'waitBetweenDoses':
-      return t('cleanup.step.wait', { time: format.formatTime(createTimestamp(step.until)) });
+      return t('cleanup.step.wait', {
+        time: format.formatTimePhrase(createTimestamp(step.until), now),
+      });
     default:
       return t(`cleanup.step.${step.kind}`);
   }
@@ -106,7 +108,7 @@ export function formatCareItem(item: CareItem, format: Formatter, now: number): 
   if (item.kind === 'cleanup') {
     return {
       title: format.t('cleanup.summary', { day: item.progress.dayNumber }),
-      description: formatCleanupStep(item.progress.step, format),
+      description: formatCleanupStep(item.progress.step, format, now),
     };
   }
   return {

@@ -4,7 +4,7 @@ import { createProductCatalog } from '../products/productCatalog';
 import { countDaysSince } from '../schedule/maintenanceSchedule';
 import { DAY_MS, HOUR_MS } from '../time';
 import { assessWater } from '../water/assessWater';
-import { getCurrentValue, type ParameterState } from '../water/parameterStates';
+import { getCurrentValue, type MeasuredValue, type ParameterState } from '../water/parameterStates';
 import { createWaterHistory, type WaterInput } from '../water/waterHistory';
 import type { CleanupContext, CleanupStep } from './cleanupStep';
 import { createAdjustmentStep, findRetestStep } from './doseSteps';
@@ -29,6 +29,15 @@ const MAX_ROUND_AGE_MS = 2 * HOUR_MS;
 /** A smaller deficit, in ppm, is within a drop kit's error at shock level. */
 const MIN_TOP_UP = 1;
 
+/** Most strips show no more FC than this. */
+const STRIP_MAX_FC = 10;
+
+function isAtScaleEnd({ history }: CleanupContext, { value, offScale }: MeasuredValue): boolean {
+  return (
+    offScale === 'above' || (history.pool.testEntry.method === 'strip' && value === STRIP_MAX_FC)
+  );
+}
+
 function createRoundTest({ assessment }: CleanupContext, conditions: ExitConditions): CleanupStep {
   const parameters: MeasuredParameter[] = ['fc'];
   if (conditions.clearWater.isMet && !conditions.combinedChlorine.isMet) parameters.push('cc');
@@ -42,13 +51,12 @@ function getRoundStep(context: CleanupContext, conditions: ExitConditions): Clea
   const retestStep = findRetestStep(context, 'fc', testStep);
   if (retestStep) return retestStep;
   if (!fc.measured || context.history.now - fc.measured.at > MAX_ROUND_AGE_MS) return testStep;
-  // The true value may already be at the shock level, so repeated top-ups would overdose.
-  if (fc.measured.offScale === 'above') return { kind: 'dilutedTest', parameters: ['fc'] };
 
   const deficit = fc.target.ideal - (getCurrentValue(fc) ?? fc.measured).value;
-  return deficit < MIN_TOP_UP
-    ? { kind: 'holdLevel' }
-    : createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, fc.target.ideal);
+  if (deficit < MIN_TOP_UP) return { kind: 'holdLevel' };
+  // The true value may already be at the shock level, so repeated top-ups would overdose.
+  if (isAtScaleEnd(context, fc.measured)) return { kind: 'dilutedTest', parameters: ['fc'] };
+  return createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, fc.target.ideal);
 }
 
 /** Once the water is clear, an evening test at shock level starts the overnight test. */

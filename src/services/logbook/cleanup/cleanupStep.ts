@@ -30,8 +30,8 @@ export type CleanupStep =
   /** The calculator refuses the adjustment, and its screen explains why. */
   | ({ kind: 'noDose' } & CleanupAdjustment)
   | { kind: 'waitForRetest'; parameter: CleanupParameter; until: number }
-  /** Keeps acid and chlorine apart. */
-  | { kind: 'waitBetweenDoses'; until: number }
+  /** The previous product is still mixing. */
+  | ({ kind: 'waitBetweenDoses'; until: number } & CleanupAdjustment)
   | { kind: 'holdLevel' }
   | { kind: 'waitOvernight' }
   | { kind: 'finish' };

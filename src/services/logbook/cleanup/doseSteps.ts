@@ -75,7 +75,7 @@ export function createAdjustmentStep(
   if (calculation.kind !== 'dose' || !product) return { kind: 'noDose', ...adjustment };
   const until = getEarliestDoseTime(context, product);
   return until > history.now
-    ? { kind: 'waitBetweenDoses', until }
+    ? { kind: 'waitBetweenDoses', ...adjustment, until }
     : { kind: 'dose', ...adjustment, product, dose: calculation };
 }
 

@@ -31,8 +31,9 @@ const KIT_ERROR = 0.5;
 /** A larger miss, in ppm, is a typo or an unlogged dose. */
 const MAX_RESIDUAL = 4;
 
-/** Per day, from 0.002 to about 3 in steps of 6%. */
-const CANDIDATE_RATES = Array.from({ length: 126 }, (_, index) => 0.002 * 1.06 ** index);
+/** Per day, from 0.003 to about 3. The best one is then refined in steps of 7%. */
+const COARSE_RATES = Array.from({ length: 11 }, (_, index) => 0.003 * 2 ** index);
+const REFINEMENT_FACTORS = Array.from({ length: 17 }, (_, index) => 1.07 ** (index - 8));
 
 function listFcReadings({ log, now, latestTest }: WaterHistory): { at: number; fc: number }[] {
   const startTime = Math.max(now - WINDOW_MS, getLastDrainTime(log, now) + 1);
@@ -69,8 +70,8 @@ function computeFitError(intervals: Interval[], decayRate: number): number {
   }, 0);
 }
 
-function fitDecayRate(intervals: Interval[]): number {
-  const fits = CANDIDATE_RATES.map((rate) => ({ rate, error: computeFitError(intervals, rate) }));
+function findBestRate(intervals: Interval[], rates: number[]): number {
+  const fits = rates.map((rate) => ({ rate, error: computeFitError(intervals, rate) }));
   return fits.reduce((best, fit) => (fit.error < best.error ? fit : best)).rate;
 }
 
@@ -91,6 +92,8 @@ export function estimateLoss(history: WaterHistory, model: DecayModel): LossEsti
   const missingTestCount = MIN_INTERVAL_COUNT - intervals.filter(({ endFc }) => endFc > 0).length;
   if (missingTestCount > 0) return { kind: 'tooFewTests', missingTestCount };
 
-  const decayRate = fitDecayRate(intervals);
+  const coarseRate = findBestRate(intervals, COARSE_RATES);
+  const fineRates = REFINEMENT_FACTORS.map((factor) => factor * coarseRate);
+  const decayRate = findBestRate(intervals, fineRates);
   return { kind: 'estimate', decayRate, dailyLoss: computeMedianLoss(intervals, decayRate) };
 }

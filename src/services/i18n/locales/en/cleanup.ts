@@ -5,7 +5,7 @@ export const cleanup = {
     dilutedTest: 'Retest with a diluted sample',
     morningTest: 'Take the morning test',
     replaceWater: 'Replace {{percent}} of the water',
-    wait: 'Wait until {{time}}',
+    wait: 'Next step {{time}}',
     holdLevel: 'Chlorine is at shock level',
     waitOvernight: 'Add nothing until morning',
     finish: 'The algae is gone',
@@ -16,7 +16,7 @@ export const cleanup = {
     roundTest:
       'Test and top up at least twice a day. The more often you do, the sooner the water clears. Use a FAS-DPD kit: strips and color kits can read zero when chlorine is very high.',
     dilutedTest:
-      'Chlorine was past the end of your kit’s scale. Test one part pool water with three parts distilled water, and enter four times the result.',
+      'Chlorine may be past the end of your kit’s scale. Test one part pool water with three parts distilled water, and enter four times the result.',
     morningTest:
       'Test free and combined chlorine before the sun reaches the water, and before you add anything.',
     replaceWater:

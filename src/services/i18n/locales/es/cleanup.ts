@@ -7,7 +7,7 @@ export const cleanup: typeof english = {
     dilutedTest: 'Repite con una muestra diluida',
     morningTest: 'Haz el análisis de la mañana',
     replaceWater: 'Renueva el {{percent}} del agua',
-    wait: 'Espera hasta las {{time}}',
+    wait: 'Siguiente paso {{time}}',
     holdLevel: 'El cloro está en nivel de choque',
     waitOvernight: 'No añadas nada hasta la mañana',
     finish: 'Ya no quedan algas',
@@ -18,7 +18,7 @@ export const cleanup: typeof english = {
     roundTest:
       'Analiza y repón al menos dos veces al día. Cuanto más a menudo, antes se aclara el agua. Usa un kit FAS-DPD: las tiras y los kits de color pueden marcar cero con el cloro muy alto.',
     dilutedTest:
-      'El cloro superaba la escala de tu kit. Analiza una parte de agua de la piscina con tres de agua destilada y anota el resultado multiplicado por cuatro.',
+      'El cloro puede superar la escala de tu kit. Analiza una parte de agua de la piscina con tres de agua destilada y anota el resultado multiplicado por cuatro.',
     morningTest:
       'Analiza el cloro libre y el combinado antes de que dé el sol en el agua y antes de añadir nada.',
     replaceWater:

@@ -7,7 +7,7 @@ export const cleanup: typeof english = {
     dilutedTest: 'Refaites l’analyse en diluant',
     morningTest: 'Faites l’analyse du matin',
     replaceWater: 'Renouvelez {{percent}} de l’eau',
-    wait: 'Attendez jusqu’à {{time}}',
+    wait: 'Étape suivante {{time}}',
     holdLevel: 'Le chlore est au niveau choc',
     waitOvernight: 'N’ajoutez rien jusqu’au matin',
     finish: 'Les algues sont éliminées',
@@ -18,7 +18,7 @@ export const cleanup: typeof english = {
     roundTest:
       'Analysez et complétez au moins deux fois par jour. Plus vous le faites souvent, plus vite l’eau s’éclaircit. Utilisez une trousse FAS-DPD\u00a0: bandelettes et pastilles peuvent indiquer zéro quand le chlore est très élevé.',
     dilutedTest:
-      'Le chlore dépassait l’échelle de votre trousse. Analysez un volume d’eau du bassin pour trois d’eau distillée, et saisissez le résultat multiplié par quatre.',
+      'Le chlore dépasse peut-être l’échelle de votre trousse. Analysez un volume d’eau du bassin pour trois d’eau distillée, et saisissez le résultat multiplié par quatre.',
     morningTest:
       'Analysez le chlore libre et le chlore combiné avant que le soleil touche l’eau, et avant tout ajout.',
     replaceWater:
