@@ -1,0 +1,75 @@
+import type { Water } from '../../chemistry/model/water';
+import type { Targets } from '../../chemistry/targets/resolveTargets';
+import type { PlanChoices } from '../records/planChoices';
+import { DAY_MS, MINUTE_MS } from '../time';
+import { type CompletedStep, listCompletedSteps } from './completedSteps';
+import { planNextStep } from './nextStep';
+import { listPlanNotes, type PlanNote } from './planNotes';
+import { createPlanState, isCleanupRunning, type PlanInput, type PlanState } from './planState';
+import { simulateRetest, simulateStep } from './simulation';
+import type { ScheduledStep } from './steps';
+
+/** Bounds the work for absurd readings and contradictory targets. `notes` lists what remains. */
+const MAX_STEP_COUNT = 80;
+
+export interface Plan {
+  /** Logged since the latest test. */
+  completedSteps: CompletedStep[];
+  /** The steps that need no further test. Only the first can be logged. */
+  todaySteps: ScheduledStep[];
+  /** A forecast, which assumes that each retest confirms the prediction. */
+  laterSteps: ScheduledStep[];
+  finalWater: Water;
+  /** The FC range is that of the final CYA. */
+  finalTargets: Targets;
+  notes: PlanNote[];
+  choices: PlanChoices;
+}
+
+interface Schedule {
+  steps: ScheduledStep[];
+  finalState: PlanState;
+}
+
+/** Takes every possible step, and calls `advanceTime` whenever there is none. */
+function scheduleSteps(
+  initialState: PlanState,
+  advanceTime?: (state: PlanState) => PlanState | undefined,
+): Schedule {
+  const steps: ScheduledStep[] = [];
+  let state = initialState;
+  let previousStepTime = state.time;
+  while (steps.length < MAX_STEP_COUNT) {
+    const step = planNextStep(state);
+    const nextState = step ? simulateStep(state, step) : advanceTime?.(state);
+    if (!nextState) break;
+    state = nextState;
+    if (!step) continue;
+    steps.push({ ...step, waitMinutes: Math.ceil((state.time - previousStepTime) / MINUTE_MS) });
+    previousStepTime = state.time;
+  }
+  return { steps, finalState: state };
+}
+
+/** The ordered steps that bring the water into range. Derived from the log and never stored. */
+export function createPlan(input: PlanInput): Plan {
+  const { catalog, log, assessment, now } = input;
+  const testTime = assessment.latestTest?.at ?? now;
+  const phTestTime = assessment.states.ph.measured?.at ?? now;
+  const startTime = Math.min(testTime, phTestTime, now - DAY_MS);
+  const recentSteps = listCompletedSteps(catalog, log, startTime, now);
+
+  const today = scheduleSteps(createPlanState(input, recentSteps));
+  // Algae consume chlorine at an unknown rate, so a clean-up has no forecast.
+  const advanceTime = isCleanupRunning(today.finalState) ? undefined : simulateRetest;
+  const { steps: laterSteps, finalState } = scheduleSteps(today.finalState, advanceTime);
+  return {
+    completedSteps: recentSteps.filter(({ orderTime }) => orderTime >= testTime),
+    todaySteps: today.steps,
+    laterSteps,
+    finalWater: finalState.water,
+    finalTargets: finalState.targets,
+    notes: listPlanNotes(finalState),
+    choices: finalState.choices,
+  };
+}

@@ -1,0 +1,85 @@
+import { type MeasuredParameter, PARAMETER_DEFINITIONS } from '../../chemistry/parameters';
+import type { Adjustment } from '../../chemistry/products/product';
+import { isAdvisedParameter } from '../../chemistry/targets/presets';
+import { getStatus, type Status } from '../../chemistry/targets/targetRange';
+import { getCurrentValue, type MeasuredValue } from '../water/parameterStates';
+import { isSkipped } from './choices';
+import { isAwaitingRetest, type PlanState } from './planState';
+
+const MODEL_MARGINS: Partial<Record<MeasuredParameter, number>> = { ph: 0.05, salt: 30 };
+
+/** Covers the shift in pH that a dose of hypochlorite causes through ionic strength alone. */
+export const NEGLIGIBLE_CHANGE = 0.002;
+
+/** The allowance for model error: half of the last displayed digit, unless listed. */
+export function getMargin(parameter: MeasuredParameter): number {
+  return MODEL_MARGINS[parameter] ?? 10 ** -PARAMETER_DEFINITIONS[parameter].decimals / 2;
+}
+
+/** False for a parameter that is disabled, unmeasured, stale or unreliable. */
+export function isPlannable(
+  { assessment, pool }: PlanState,
+  parameter: MeasuredParameter,
+): boolean {
+  const { target, measured } = assessment.states[parameter];
+  if (!target.enabled || !measured || measured.isStale) return false;
+  if (parameter !== 'ph') return isAdvisedParameter(parameter, pool.sanitizer);
+  return !assessment.isPhUnreliable && assessment.states.ta.measured !== undefined;
+}
+
+/** The status that the dashboard will show once the steps so far are logged. */
+function getDisplayedStatus(
+  { targets }: PlanState,
+  parameter: MeasuredParameter,
+  value: number,
+  measured: MeasuredValue,
+): Status {
+  const scale = 10 ** PARAMETER_DEFINITIONS[parameter].decimals;
+  if (Math.abs(value - measured.value) * scale <= 0.5) return measured.status;
+  return getStatus(parameter, Math.round(value * scale) / scale, targets[parameter]);
+}
+
+/** A value that the plan moves towards a bound must stay a margin inside it. */
+function getForecastStatus(
+  { assessment, targets }: PlanState,
+  parameter: MeasuredParameter,
+  value: number,
+): Status {
+  const { min, max } = targets[parameter];
+  const margin = getMargin(parameter);
+  const change = value - (assessment.expectedWater.readings[parameter] ?? value);
+  const wasInRange = getCurrentValue(assessment.states[parameter])?.status === 'ok';
+  const lowMargin = wasInRange && change > -NEGLIGIBLE_CHANGE ? -NEGLIGIBLE_CHANGE : margin;
+  const highMargin = wasInRange && change < NEGLIGIBLE_CHANGE ? -NEGLIGIBLE_CHANGE : margin;
+  if (min > 0 && value < min + lowMargin) return 'low';
+  return value > max - highMargin ? 'high' : 'ok';
+}
+
+/** The status of the simulated water, or undefined unless `isPlannable`. */
+export function getPlannedStatus(
+  state: PlanState,
+  parameter: MeasuredParameter,
+): Status | undefined {
+  const value = state.water.readings[parameter];
+  const { measured } = state.assessment.states[parameter];
+  if (value === undefined || !measured || !isPlannable(state, parameter)) return undefined;
+  return state.isForecast
+    ? getForecastStatus(state, parameter, value)
+    : getDisplayedStatus(state, parameter, value, measured);
+}
+
+/** True when the plan has yet to make `adjustment`, now or after a retest. */
+export function isNeeded(state: PlanState, { parameter, direction }: Adjustment): boolean {
+  return (
+    getPlannedStatus(state, parameter) === (direction === 'up' ? 'low' : 'high') &&
+    !isSkipped(state.choices, { kind: 'dose', parameter, direction })
+  );
+}
+
+export function canDose(state: PlanState, { parameter, direction }: Adjustment): boolean {
+  return (
+    isPlannable(state, parameter) &&
+    !isAwaitingRetest(state, parameter) &&
+    !isSkipped(state.choices, { kind: 'dose', parameter, direction })
+  );
+}

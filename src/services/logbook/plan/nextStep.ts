@@ -1,0 +1,76 @@
+import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
+
+import { planCorrection } from './doseStep';
+import { isNeeded } from './needs';
+import {
+  planAlkalinityReduction,
+  planFinalAeration,
+  planPhCorrection,
+  planPhRiseForStabilizer,
+} from './phSteps';
+import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { listDilutionNeeds, planReplacement } from './replacementStep';
+import { planSalt } from './saltSteps';
+import { planHighSanitizer, planLowSanitizer } from './sanitizerSteps';
+import { planSaturationStep } from './saturationStep';
+import type { Step } from './steps';
+
+type Rule = (state: PlanState) => Step | undefined;
+
+/** Calcium would postpone the more urgent increasers by a day, so it follows the last of them. */
+function planCalcium(state: PlanState): Step | undefined {
+  const needsIncreaser =
+    isNeeded(state, { parameter: 'ph', direction: 'up' }) ||
+    isNeeded(state, { parameter: 'ta', direction: 'up' });
+  const isRetestPlanned = isAwaitingRetest(state, 'ph') || isAwaitingRetest(state, 'ta');
+  if (needsIncreaser && isRetestPlanned) return undefined;
+  return planCorrection(state, { parameter: 'ch', direction: 'up' });
+}
+
+const CLEANUP_RULES: Rule[] = [
+  (state) => planCorrection(state, { parameter: 'ta', direction: 'up' }),
+  planPhCorrection,
+  (state) => planCorrection(state, { parameter: 'cya', direction: 'up' }),
+  planPhRiseForStabilizer,
+];
+
+const EVERYDAY_RULES: Rule[] = [
+  ...CLEANUP_RULES,
+  planCalcium,
+  planSalt,
+  (state) => planCorrection(state, { parameter: 'borate', direction: 'up' }),
+  (state) => planCorrection(state, { parameter: 'phosphate', direction: 'down' }),
+  planAlkalinityReduction,
+  planFinalAeration,
+  planSaturationStep,
+];
+
+/** The first rule's dose. Aeration takes hours, so it follows every dose that is possible now. */
+function planBalancing(state: PlanState): Step | undefined {
+  let aeration: Step | undefined;
+  for (const planStep of isCleanupRunning(state) ? CLEANUP_RULES : EVERYDAY_RULES) {
+    const step = planStep(state);
+    if (step?.kind === 'dose') return step;
+    aeration ??= step;
+  }
+  return aeration;
+}
+
+/** Nothing but a pH correction is added to water that will be replaced. */
+function planReplacementOrBalancing(state: PlanState): Step | undefined {
+  if (isAwaitingRetest(state, 'replacement') || isAwaitingRetest(state, 'aeration'))
+    return undefined;
+  const parameters = listDilutionNeeds(state);
+  if (parameters.length === 0) return planBalancing(state);
+
+  const phStep = state.pool.kind === 'pool' ? planPhCorrection(state) : undefined;
+  const isPhFirst = phStep?.kind === 'dose' || state.water.readings.ph < SAFE_PH_RANGE.min;
+  return (isPhFirst ? phStep : undefined) ?? planReplacement(state, parameters);
+}
+
+/** The most urgent step that needs no further test. It depends on `state` alone. */
+export function planNextStep(state: PlanState): Step | undefined {
+  const step = planLowSanitizer(state) ?? planReplacementOrBalancing(state);
+  if (step || isCleanupRunning(state) || isAwaitingRetest(state, 'replacement')) return step;
+  return planHighSanitizer(state);
+}

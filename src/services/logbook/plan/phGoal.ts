@@ -1,0 +1,48 @@
+import { computeCsi } from '../../chemistry/model/csi';
+import type { NumberRange } from '../../chemistry/parameters';
+import { hasCementSurface } from '../../chemistry/targets/presets';
+import { isCleanupRunning, type PlanState } from './planState';
+
+const PH_INSET = 0.1;
+const CSI_INSET = 0.1;
+
+function clampToRange(value: number, { min, max }: NumberRange): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** The pH values that a step may aim at: the ideal, and the range without its edges. */
+export function getPhGoalRange({ targets: { ph } }: PlanState): NumberRange {
+  return { min: Math.min(ph.min + PH_INSET, ph.ideal), max: Math.max(ph.max - PH_INSET, ph.ideal) };
+}
+
+/** The simulated water's CSI, or undefined where the plan does not aim at it. */
+export function getPlannedCsi(state: PlanState): number | undefined {
+  const { target, measured } = state.assessment.states.csi;
+  if (!target.enabled || measured?.isStale || isCleanupRunning(state)) return undefined;
+  const csi = computeCsi(state.water);
+  return csi.kind === 'value' ? csi.value : undefined;
+}
+
+/** The change that takes `csi` well inside its range. A low index harms only cement. */
+export function getCsiCorrection({ targets, pool }: PlanState, csi: number): number {
+  const { min, ideal, max } = targets.csi;
+  const range = {
+    min: hasCementSurface(pool) ? Math.min(min + CSI_INSET, ideal) : -Infinity,
+    max: Math.max(max - CSI_INSET, ideal),
+  };
+  return clampToRange(csi, range) - csi;
+}
+
+/** The pH nearest the ideal at which CSI will be in range once TA and CH are. */
+export function getPhGoal(state: PlanState): number {
+  const { targets, water } = state;
+  const csi = getPlannedCsi(state);
+  if (csi === undefined) return targets.ph.ideal;
+
+  // CSI follows pH, and the logarithms of TA and CH, about one to one.
+  const { ph, ta, ch } = water.readings;
+  const ratio = (clampToRange(ta, targets.ta) / ta) * (clampToRange(ch, targets.ch) / ch);
+  const csiAtIdealPh = csi + targets.ph.ideal - ph + Math.log10(ratio);
+  const goal = targets.ph.ideal + getCsiCorrection(state, csiAtIdealPh);
+  return clampToRange(goal, getPhGoalRange(state));
+}

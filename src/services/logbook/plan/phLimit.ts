@@ -1,0 +1,44 @@
+import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
+import { solveDose } from '../../chemistry/dosing/solveDose';
+import type { Water } from '../../chemistry/model/water';
+import type { NumberRange } from '../../chemistry/parameters';
+import { applyDose } from '../../chemistry/products/applyProduct';
+import type { Product } from '../../chemistry/products/product';
+import { NEGLIGIBLE_CHANGE } from './needs';
+import type { PlanState } from './planState';
+
+/** Model errors add up over the steps between two aerations. */
+const SAFETY_MARGIN = 0.07;
+
+export const PLANNED_PH_RANGE: NumberRange = {
+  min: SAFE_PH_RANGE.min + SAFETY_MARGIN,
+  max: SAFE_PH_RANGE.max - SAFETY_MARGIN,
+};
+
+function limitPhRise(water: Water, product: Product, mgPerL: number): number {
+  const { ph } = water.readings;
+  const maxPh = product.maxPh ?? PLANNED_PH_RANGE.max;
+  // Bicarbonate lowers a very high pH.
+  const phAfter = applyDose(water, product, mgPerL).readings.ph;
+  if (phAfter <= Math.max(maxPh, ph - SAFETY_MARGIN)) return mgPerL;
+  return ph >= maxPh ? 0 : (solveDose(water, product, 'ph', maxPh) ?? 0);
+}
+
+function limitPhFall(water: Water, product: Product, mgPerL: number): number {
+  const { ph } = water.readings;
+  const minPh = PLANNED_PH_RANGE.min;
+  const phAfter = applyDose(water, product, mgPerL).readings.ph;
+  if (phAfter >= Math.min(minPh, ph - NEGLIGIBLE_CHANGE)) return mgPerL;
+  return ph <= minPh ? 0 : (solveDose(water, product, 'ph', minPh) ?? 0);
+}
+
+/**
+ * The largest part of `mgPerL` that keeps pH in PLANNED_PH_RANGE. pH is highest while recent
+ * chlorine is fresh and lowest once it is consumed. Sanitizer is never reduced.
+ */
+export function limitDoseByPh(state: PlanState, product: Product, mgPerL: number): number {
+  if (product.hazardClass === 'oxidizer') return mgPerL;
+  return product.hazardClass === 'base'
+    ? limitPhRise(state.freshWater, product, mgPerL)
+    : limitPhFall(state.water, product, mgPerL);
+}

@@ -1,0 +1,100 @@
+import { type Replacement, solveReplacement } from '../../chemistry/dosing/replacement';
+import { replaceWater } from '../../chemistry/model/replaceWater';
+import { MEASURED_PARAMETERS, type MeasuredParameter } from '../../chemistry/parameters';
+import { resolveFillWater } from '../../chemistry/targets/fillWater';
+import { DILUTED_PARAMETERS } from '../water/pendingRetests';
+import { isSkipped } from './choices';
+import { getMargin, getPlannedStatus } from './needs';
+import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { getPlannedSaltRise } from './saltSteps';
+import type { ReplacementStep } from './steps';
+
+const CANDIDATES = MEASURED_PARAMETERS.filter((parameter) =>
+  DILUTED_PARAMETERS.includes(parameter),
+);
+
+/** Goals, as shares of the way from the maximum to the ideal. A later one must save a round. */
+const GOAL_SHARES = [0.5, 0.3, 0.1];
+
+/** Almost every product adds salt, so it needs more room. */
+const SALT_GOAL_SHARES = [1, 0.6];
+
+/** An estimate this little over the maximum is within a kit's error, so it awaits a retest. */
+const MIN_ESTIMATED_EXCESS = 1.03;
+
+function getPlannedRise(state: PlanState, parameter: MeasuredParameter): number {
+  return parameter === 'salt' ? getPlannedSaltRise(state) : 0;
+}
+
+function isTooHigh(state: PlanState, parameter: MeasuredParameter): boolean {
+  const status = getPlannedStatus(state, parameter);
+  if (!status || status === 'low') return false;
+  const isConfirmed =
+    state.isForecast || state.assessment.states[parameter].measured?.status === 'high';
+  if (status === 'high' && isConfirmed) return true;
+  const finalValue = (state.water.readings[parameter] ?? 0) + getPlannedRise(state, parameter);
+  return finalValue > MIN_ESTIMATED_EXCESS * state.targets[parameter].max;
+}
+
+function isDilutionAdvised(state: PlanState, parameter: MeasuredParameter): boolean {
+  if (isCleanupRunning(state)) return parameter === 'cya';
+  return !state.assessment.guidance.some(
+    (item) => item.parameter === parameter && item.kind === 'adjustIonizer',
+  );
+}
+
+/** The parameters that replacing water has yet to lower, now or after a retest. */
+export function listDilutionNeeds(state: PlanState): MeasuredParameter[] {
+  return CANDIDATES.filter((parameter) => {
+    if (!isTooHigh(state, parameter) || !isDilutionAdvised(state, parameter)) return false;
+    if (isSkipped(state.choices, { kind: 'replacement', parameter, direction: 'down' }))
+      return false;
+    const fillValue = resolveFillWater(state.pool.fillWater)[parameter] ?? 0;
+    // Partial rounds approach the fill water's value but never reach it.
+    const lowestValue = fillValue + (state.pool.kind === 'spa' ? 0 : 2 * getMargin(parameter));
+    const isAboveFill = (state.water.readings[parameter] ?? 0) > fillValue + getMargin(parameter);
+    return isAboveFill && lowestValue <= state.targets[parameter].max;
+  });
+}
+
+function solveShortestReplacement(
+  state: PlanState,
+  parameter: MeasuredParameter,
+): Replacement | undefined {
+  const { water, pool, targets } = state;
+  const plannedRise = getPlannedRise(state, parameter);
+  const { ideal, max } = targets[parameter];
+  const lowestGoal = Math.max(ideal, resolveFillWater(pool.fillWater)[parameter] ?? 0);
+  let shortest: Replacement | undefined;
+  for (const share of parameter === 'salt' ? SALT_GOAL_SHARES : GOAL_SHARES) {
+    const goal = max - share * (max - lowestGoal) - plannedRise;
+    const result = solveReplacement(water, pool, parameter, goal);
+    if (result.kind !== 'replacement') continue;
+    if (!shortest || result.roundCount < shortest.roundCount) shortest = result;
+    if (shortest.roundCount === 1) break;
+  }
+  return shortest;
+}
+
+/** One round for whichever of `parameters` needs the most fresh water. */
+export function planReplacement(
+  state: PlanState,
+  parameters: MeasuredParameter[],
+): ReplacementStep | undefined {
+  const [largest] = parameters
+    .filter((parameter) => !isAwaitingRetest(state, parameter))
+    .flatMap((parameter) => {
+      const replacement = solveShortestReplacement(state, parameter);
+      return replacement ? [{ parameter, ...replacement }] : [];
+    })
+    .sort((left, right) => right.totalPct - left.totalPct);
+  if (!largest) return undefined;
+  return {
+    kind: 'replacement',
+    parameter: largest.parameter,
+    direction: 'down',
+    replacedPct: largest.roundPct,
+    waterBefore: state.water,
+    waterAfter: replaceWater(state.water, state.pool.fillWater, largest.roundPct / 100),
+  };
+}
