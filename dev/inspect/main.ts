@@ -9,6 +9,8 @@ const COMMANDS = new Map<string, (file: Uint8Array) => unknown>([
   ['effects', inspectEffects],
   ['indices', inspectIndices],
   ['doses', inspectDoses],
+  // Loaded on demand, because the translations slow the other commands' start.
+  ['log', async (file) => (await import('./logCommand')).inspectLog(file)],
 ]);
 
 async function runCommand([name = '', path]: string[]): Promise<void> {
