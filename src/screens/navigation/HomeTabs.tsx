@@ -6,6 +6,7 @@ import { GraphsScreen } from '../Graphs/GraphsScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { MoreScreen } from '../More/MoreScreen';
 import type { TabParams } from './routes';
+import { renderWithErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator
+      screenLayout={renderWithErrorBoundary}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >

@@ -39,6 +39,7 @@ import { UsageScreen } from '../Usage/UsageScreen';
 import { VolumeCalculatorScreen } from '../VolumeCalculator/VolumeCalculatorScreen';
 import { HomeTabs } from './HomeTabs';
 import type { StackParams } from './routes';
+import { renderWithErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -64,7 +65,10 @@ export function RootNavigator(): ReactNode {
   );
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderWithErrorBoundary}
+        screenOptions={{ headerShown: false }}
+      >
         {hasPools ? (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />

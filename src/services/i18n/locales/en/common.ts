@@ -18,6 +18,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  screenError: {
+    title: 'This screen stopped working',
+    message: 'Everything that you saved is still on this phone.',
+    retry: 'Try again',
+    export: 'Export all my data',
+  },
   tabs: {
     Dashboard: 'Water',
     History: 'History',

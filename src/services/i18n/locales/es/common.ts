@@ -20,6 +20,12 @@ export const common: typeof english = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  screenError: {
+    title: 'Esta pantalla ha fallado',
+    message: 'Todo lo que guardaste sigue en este teléfono.',
+    retry: 'Reintentar',
+    export: 'Exportar todos mis datos',
+  },
   tabs: {
     Dashboard: 'Agua',
     History: 'Historial',

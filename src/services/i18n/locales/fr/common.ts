@@ -20,6 +20,12 @@ export const common: typeof english = {
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
   },
+  screenError: {
+    title: 'Cet écran ne répond plus',
+    message: 'Tout ce que vous avez enregistré est toujours sur ce téléphone.',
+    retry: 'Réessayer',
+    export: 'Exporter toutes mes données',
+  },
   tabs: {
     Dashboard: 'Eau',
     History: 'Journal',
