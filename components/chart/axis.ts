@@ -10,7 +10,7 @@ export interface Axis extends Domain {
   ticks: readonly Tick[];
 }
 
-const MAX_INTERVAL_COUNT = 5;
+const MAX_INTERVAL_COUNT = 6;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
 function getRoundStep(minStep: number): number {

@@ -27,10 +27,10 @@ const MIN_RELATIVE_SPAN = 1e-12;
 
 /** A scale divides by the span of its domain, so the span must be finite and positive. */
 function normalizeDomain({ min, max }: Domain): Domain {
-  if (!Number.isFinite(max - min)) return { min: 0, max: 1 };
   const magnitude = Math.max(Math.abs(min), 1);
-  if (max - min > magnitude * MIN_RELATIVE_SPAN) return { min, max };
-  return { min: min - magnitude, max: min + magnitude };
+  const hasSpan = max - min > magnitude * MIN_RELATIVE_SPAN;
+  const domain = hasSpan ? { min, max } : { min: min - magnitude, max: min + magnitude };
+  return Number.isFinite(domain.max - domain.min) ? domain : { min: 0, max: 1 };
 }
 
 export function clampToDomain(value: number, { min, max }: Domain): number {

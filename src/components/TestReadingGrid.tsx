@@ -51,6 +51,6 @@ export function TestReadingGrid({ readings }: { readings: readonly TestReading[]
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  cell: { minWidth: '24.9%', paddingRight: SPACING.sm },
+  cell: { minWidth: '23%', paddingRight: SPACING.md },
   value: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

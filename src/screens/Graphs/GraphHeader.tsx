@@ -41,6 +41,7 @@ export function GraphHeader(props: GraphHeaderProps): ReactNode {
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = t(`parameters.name.${parameter}`);
+  const unit = format.formatParameterUnit(parameter);
   const statistics = series && formatStatistics(series, format);
 
   return (
@@ -55,7 +56,7 @@ export function GraphHeader(props: GraphHeaderProps): ReactNode {
             <Text variant="title" color="onHero">
               {name}
             </Text>
-            <Text color="onHeroMuted">{format.formatParameterUnit(parameter)}</Text>
+            {unit !== '' && <Text color="onHeroMuted">{unit}</Text>}
           </Row>
           <Icon source={ChevronDown} color="onHero" />
         </Touchable>

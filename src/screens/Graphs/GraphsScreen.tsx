@@ -1,6 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,10 +20,10 @@ import {
   GRAPH_PERIODS,
   type GraphPeriod,
 } from '../../services/logbook/series/periods';
-import { createSeries } from '../../services/logbook/series/series';
 import type { TabScreenProps } from '../navigation/routes';
 import { GraphHeader } from './GraphHeader';
 import { SeriesView } from './SeriesView';
+import { useSeries } from './useSeries';
 
 const MIN_READING_COUNT = 2;
 
@@ -33,16 +33,13 @@ export function GraphsScreen({ navigation, route }: TabScreenProps<'Graphs'>): R
   const log = usePoolLog(pool.id);
   const [period, setPeriod] = useState<GraphPeriod>('month');
   const parameter = route.params?.parameter ?? (pool.sanitizer === 'bromine' ? 'bromine' : 'fc');
-  const { startTime, endTime } = getPeriodSpan(period, useNow());
-  const series = useMemo(
-    () => createSeries(pool, log, parameter, { startTime, endTime }),
-    [pool, log, parameter, startTime, endTime],
-  );
+  const span = getPeriodSpan(period, useNow());
+  const series = useSeries(pool, log, parameter, span);
 
   function renderEmptyState(): ReactNode {
     const isIndex = isDerivedParameter(parameter);
     const parameters = isIndex ? [...REQUIRED_INDEX_INPUTS] : [parameter];
-    const hasOlderTests = (log.tests[0]?.at ?? Infinity) < startTime;
+    const hasOlderTests = (log.tests[0]?.at ?? Infinity) < span.startTime;
     return (
       <EmptyState
         icon={ChartLine}

@@ -55,9 +55,9 @@ function getAdditionContent(addition: Addition, pool: Pool, format: Formatter): 
   const amount = format.formatAmount(addition);
   return {
     body: (
-      <Row wrap justify="space-between" style={styles.wrappingLine}>
-        <Text variant="label">{label}</Text>
+      <Row wrap gap="md" align="baseline" style={styles.wrappingLine}>
         <Text variant="title">{amount}</Text>
+        <Text>{label}</Text>
       </Row>
     ),
     summary: `${label}, ${amount}`,

@@ -13,7 +13,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Segmented } from '../../../components/Segmented';
-import { SPACING } from '../../../components/theme/tokens';
+import { RADIUS, SPACING } from '../../../components/theme/tokens';
 import { PoolBar } from '../../components/PoolBar';
 import { useActivePool, usePoolLog } from '../../hooks/usePools';
 import { useStoreState } from '../../hooks/useStoreState';
@@ -96,6 +96,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
         label={t('history.add')}
         accessibilityLabel={addLabel}
         onPress={openEditor}
+        style={styles.addButton}
       />
     </Row>
   );
@@ -119,5 +120,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
 const styles = StyleSheet.create({
   collections: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  search: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
+  // The button keeps its own width beside the field, and fills the line when it wraps.
+  search: { flexGrow: 100, flexBasis: 170, maxWidth: '100%' },
+  addButton: { flexGrow: 1, borderRadius: RADIUS.sm },
 });

@@ -17,6 +17,8 @@ export interface TimeSpan {
   endTime: number;
 }
 
+export const ALL_TIME: TimeSpan = { startTime: -Infinity, endTime: Infinity };
+
 const PERIOD_DAYS = { week: 7, month: 30, quarter: 90, year: 365 };
 
 const CALENDAR_UNITS = {
@@ -39,7 +41,7 @@ export function expandToWholeDays(startTime: number, endTime: number): TimeSpan 
 
 /** Whole days, so that a series changes once a day and not each time `now` advances. */
 export function getPeriodSpan(period: GraphPeriod, now: number): TimeSpan {
-  if (period === 'all') return { startTime: -Infinity, endTime: Infinity };
+  if (period === 'all') return ALL_TIME;
   return expandToWholeDays(addDays(now, -PERIOD_DAYS[period]).getTime(), now);
 }
 

@@ -1,20 +1,19 @@
 import type { NumberRange, Parameter } from '../../chemistry/parameters';
-import { findIndexAfter, type PoolLog } from '../poolLog';
-import type { Pool } from '../records/pool';
-import { getTestReading, type TestReading } from '../testReadings';
-import { getTestSnapshot, listTestSnapshots, type TestSnapshot } from '../water/testSnapshots';
+import type { TestReading } from '../testReadings';
+import type { TestSnapshot } from '../water/testSnapshots';
 import { expandToWholeDays, type TimeSpan } from './periods';
+import type { ReadingCache } from './readingCache';
 import { findExtremes, splitIntoBuckets, thinPoints } from './thinning';
 
 /** A bucket is about 5 dp wide on a phone. */
 export const BUCKET_COUNT = 60;
 
 /** The target range from `at` until the next step. */
-export interface BandStep extends NumberRange {
+interface BandStep extends NumberRange {
   at: number;
 }
 
-export interface SeriesStatistics {
+interface SeriesStatistics {
   lowest: number;
   mean: number;
   highest: number;
@@ -72,30 +71,13 @@ function createBand(
   return [...steps.slice(0, 1), ...laterSteps, { ...lastStep, at: span.endTime }];
 }
 
-/** The snapshots within the span, after that of the last test before it. */
-function listBandSnapshots(
-  pool: Pool,
-  log: PoolLog,
-  snapshots: readonly TestSnapshot[],
-  { startTime, endTime }: TimeSpan,
-): TestSnapshot[] {
-  const earlierTest = log.tests[findIndexAfter(log.tests, startTime - 1) - 1];
-  const spanSnapshots = snapshots.filter(({ test }) => test.at >= startTime && test.at <= endTime);
-  if (earlierTest) spanSnapshots.unshift(getTestSnapshot(pool, log, earlierTest));
-  return spanSnapshots;
-}
-
 /** Undefined when no test in `period` has a value. An infinite period shrinks to the readings. */
 export function createSeries(
-  pool: Pool,
-  log: PoolLog,
+  cache: ReadingCache,
   parameter: Parameter,
   period: TimeSpan,
 ): Series | undefined {
-  const snapshots = listTestSnapshots(pool, log, period.startTime, period.endTime);
-  const readings = snapshots
-    .map((snapshot) => getTestReading(pool, snapshot, parameter))
-    .filter((reading) => reading !== undefined);
+  const readings = cache.listReadings(parameter, period);
   const first = readings[0];
   const last = readings.at(-1);
   if (!first || !last) return undefined;
@@ -105,7 +87,7 @@ export function createSeries(
     span,
     readings,
     thinnedReadings: thinPoints(readings, span, BUCKET_COUNT),
-    band: createBand(listBandSnapshots(pool, log, snapshots, span), parameter, span),
+    band: createBand(cache.listSnapshotsInEffect(span), parameter, span),
     statistics: computeStatistics(readings),
   };
 }

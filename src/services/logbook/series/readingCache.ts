@@ -1,0 +1,81 @@
+import type { Parameter } from '../../chemistry/parameters';
+import { findIndexAfter, type PoolLog, sliceByTime } from '../poolLog';
+import type { Pool } from '../records/pool';
+import { getTestReading, type TestReading } from '../testReadings';
+import { DAY_MS } from '../time';
+import { getTestSnapshot, listTestSnapshots, type TestSnapshot } from '../water/testSnapshots';
+import type { TimeSpan } from './periods';
+
+/** At two tests a day, a slow phone computes one block in about a frame. */
+const BLOCK_MS = 48 * DAY_MS;
+
+interface Block {
+  snapshots: TestSnapshot[];
+  readings: Partial<Record<Parameter, TestReading[]>>;
+}
+
+/** Computes a log's snapshots and readings on demand, one block of time at once, and keeps them. */
+export interface ReadingCache {
+  /** The blocks that have a test within `span`, oldest first. Computes nothing. */
+  listBlockSpans: (span: TimeSpan) => TimeSpan[];
+  listReadings: (parameter: Parameter, span: TimeSpan) => TestReading[];
+  /** The snapshots within `span`, preceded by that of the last test before it. */
+  listSnapshotsInEffect: (span: TimeSpan) => TestSnapshot[];
+}
+
+/** Several times faster than `flat` on Hermes. */
+function concatenate<T>(arrays: T[][]): T[] {
+  return ([] as T[]).concat(...arrays);
+}
+
+export function createReadingCache(pool: Pool, log: PoolLog): ReadingCache {
+  const { tests } = log;
+  const blocksByStartTime = new Map<number, Block>();
+
+  function listBlockSpans(span: TimeSpan): TimeSpan[] {
+    const blockSpans = [];
+    let test = tests[findIndexAfter(tests, span.startTime - 1)];
+    while (test && test.at <= span.endTime) {
+      const startTime = Math.floor(test.at / BLOCK_MS) * BLOCK_MS;
+      const endTime = startTime + BLOCK_MS - 1;
+      blockSpans.push({ startTime, endTime });
+      test = tests[findIndexAfter(tests, endTime)];
+    }
+    return blockSpans;
+  }
+
+  function getBlock({ startTime, endTime }: TimeSpan): Block {
+    let block = blocksByStartTime.get(startTime);
+    if (!block) {
+      block = { snapshots: listTestSnapshots(pool, log, startTime, endTime), readings: {} };
+      blocksByStartTime.set(startTime, block);
+    }
+    return block;
+  }
+
+  function getBlockReadings({ snapshots, readings }: Block, parameter: Parameter): TestReading[] {
+    readings[parameter] ??= snapshots
+      .map((snapshot) => getTestReading(pool, snapshot, parameter))
+      .filter((reading) => reading !== undefined);
+    return readings[parameter];
+  }
+
+  return {
+    listBlockSpans,
+
+    listReadings(parameter, span) {
+      const blocks = listBlockSpans(span).map(getBlock);
+      const readings = concatenate(blocks.map((block) => getBlockReadings(block, parameter)));
+      return sliceByTime(readings, span.startTime, span.endTime);
+    },
+
+    listSnapshotsInEffect(span) {
+      const blocks = listBlockSpans(span).map(getBlock);
+      const snapshots = concatenate(blocks.map((block) => block.snapshots)).filter(
+        ({ test }) => test.at >= span.startTime && test.at <= span.endTime,
+      );
+      const earlierTest = tests[findIndexAfter(tests, span.startTime - 1) - 1];
+      return earlierTest ? [getTestSnapshot(pool, log, earlierTest)].concat(snapshots) : snapshots;
+    },
+  };
+}
