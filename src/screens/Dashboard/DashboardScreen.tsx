@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../../components/Screen';
 import { SPACING } from '../../../components/theme/tokens';
 import { PoolBar } from '../../components/PoolBar';
+import { useCareItems } from '../../hooks/useCare';
 import { useNow } from '../../hooks/useNow';
 import { useActivePool } from '../../hooks/usePools';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
@@ -20,7 +21,8 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const pool = useActivePool();
   const assessment = useWaterAssessment(pool);
   const now = useNow();
-  const snapshot = useMemo(() => ({ pool, assessment, now }), [pool, assessment, now]);
+  const careItems = useCareItems(pool);
+  const snapshot = { pool, assessment, careItems, now };
 
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);

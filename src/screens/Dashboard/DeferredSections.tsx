@@ -2,12 +2,14 @@ import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { Insights } from './Insights';
 import { LowerReadings } from './LowerReadings';
+import { Quality } from './Quality';
 import type { DashboardSnapshot } from './snapshot';
 
 const Sections = memo(function Sections({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   return (
     <>
       <LowerReadings snapshot={snapshot} />
+      <Quality snapshot={snapshot} />
       <Insights snapshot={snapshot} />
     </>
   );

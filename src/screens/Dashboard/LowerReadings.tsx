@@ -3,14 +3,19 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
+import { CareRow } from '../../components/CareRow';
 import { useFormat } from '../../hooks/useFormat';
+import type { TabScreenProps } from '../navigation/routes';
+import { isUnavailableForecast } from './Agenda';
+import { openCareItem } from './openCareItem';
 import { groupReadings } from './readingGroups';
 import { ReadingRow } from './ReadingRow';
 import type { DashboardSnapshot } from './snapshot';
 
 export function LowerReadings({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   const { t } = useFormat();
-  const navigation = useNavigation();
+  const navigation = useNavigation<TabScreenProps<'Dashboard'>['navigation']>();
+  const forecast = snapshot.careItems.find(isUnavailableForecast);
   const { lowerRows, unmeasured } = groupReadings(snapshot.assessment);
   return (
     <Section>
@@ -24,6 +29,13 @@ export function LowerReadings({ snapshot }: { snapshot: DashboardSnapshot }): Re
           onPress={() =>
             navigation.navigate('TestEditor', { poolId: snapshot.pool.id, parameters: unmeasured })
           }
+        />
+      )}
+      {forecast && (
+        <CareRow
+          item={forecast}
+          now={snapshot.now}
+          onPress={() => openCareItem(navigation, snapshot.pool.id, forecast)}
         />
       )}
     </Section>

@@ -1,3 +1,4 @@
+import type { CareItem } from '../../services/logbook/careItem';
 import type { Pool } from '../../services/logbook/records/pool';
 import type { WaterAssessment } from '../../services/logbook/water/assessWater';
 
@@ -5,5 +6,6 @@ import type { WaterAssessment } from '../../services/logbook/water/assessWater';
 export interface DashboardSnapshot {
   pool: Pool;
   assessment: WaterAssessment;
+  careItems: CareItem[];
   now: number;
 }

@@ -7,11 +7,13 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { StatusMarker } from '../../components/StatusMarker';
+import { useTasks } from '../../hooks/useCare';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
 import type { Status } from '../../services/chemistry/targets/targetRange';
-import { formatVerdict } from '../../services/i18n/waterText';
+import { formatDueSummary } from '../../services/i18n/careText';
+import { formatTestAge, formatVerdict } from '../../services/i18n/waterText';
 import type { Pool } from '../../services/logbook/records/pool';
 import type { Verdict } from '../../services/logbook/water/verdict';
 
@@ -26,6 +28,7 @@ export function PoolStatus({ pool }: { pool: Pool }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const { verdict, latestTest, swimWarnings } = useWaterAssessment(pool);
+  const dueSummary = formatDueSummary(useTasks(pool), format);
   const status = getVerdictStatus(verdict);
   return (
     <>
@@ -49,9 +52,10 @@ export function PoolStatus({ pool }: { pool: Pool }): ReactNode {
       )}
       {latestTest && (
         <Text variant="caption" color="textMuted">
-          {format.t('dashboard.testedAt', { time: format.formatAge(latestTest, now) })}
+          {formatTestAge(latestTest, format, now)}
         </Text>
       )}
+      {dueSummary !== undefined && <Text variant="caption">{dueSummary}</Text>}
     </>
   );
 }

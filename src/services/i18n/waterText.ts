@@ -1,6 +1,6 @@
 import type { SaturationIndex } from '../chemistry/model/saturationIndex';
 import type { Parameter } from '../chemistry/parameters';
-import { createTimestamp, getDayIndex, MINUTE_MS } from '../logbook/time';
+import { createTimestamp, getDayIndex, MINUTE_MS, type Timestamp } from '../logbook/time';
 import type { Guidance } from '../logbook/water/guidanceKinds';
 import type { ParameterStates } from '../logbook/water/parameterStates';
 import type { PendingRetest } from '../logbook/water/pendingRetests';
@@ -71,6 +71,13 @@ export function formatVerdict(verdict: Verdict, format: Formatter, separator = '
   if (verdict.kind === 'retest') return formatRetest(verdict, format);
   if (verdict.kind === 'waitingForRetest') return formatWait(verdict.parameters, format);
   return format.t(`dashboard.verdict.${verdict.kind}`);
+}
+
+/** "Tested today at 8:12", "Tested 8 days ago". */
+export function formatTestAge(test: Timestamp, format: Formatter, now: number): string {
+  const isRecent = getDayIndex(createTimestamp(now)) - getDayIndex(test) <= 1;
+  const time = isRecent ? format.formatTimePhrase(test, now) : format.formatAge(test, now);
+  return format.t('dashboard.testedAt', { time });
 }
 
 /** The time alone if `at` is today, and the date with it otherwise. */

@@ -99,6 +99,7 @@ export const dashboard = {
     maintenance: 'Maintenance',
     planSteps_one: 'See plan · {{count}} step',
     planSteps_other: 'See plan · {{count}} steps',
+    cleanup: 'Continue clean-up',
   },
   swim: {
     level: {
@@ -135,6 +136,9 @@ export const dashboard = {
   targetsTitle: 'Your targets',
   quality: {
     title: 'Water quality',
+    chlorine: 'Chlorine and stabilizer',
+    indexNote: '{{name}}: {{note}}',
+    bromine: 'Bromine and its range',
   },
   insight: {
     title: 'A closer look',
@@ -157,5 +161,8 @@ export const dashboard = {
         'At {{coldest}} this water would attack plaster and grout. Let pH run higher when it is cold.',
       scaling: 'At {{warmest}} this water would form scale. Keep pH lower when it is warm.',
     },
+  },
+  agenda: {
+    showMore: 'Show {{count}} more',
   },
 };

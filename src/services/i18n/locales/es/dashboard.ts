@@ -105,6 +105,7 @@ export const dashboard: typeof english = {
     maintenance: 'Mantenimiento',
     planSteps_one: 'Ver plan · {{count}} paso',
     planSteps_other: 'Ver plan · {{count}} pasos',
+    cleanup: 'Seguir con el tratamiento',
   },
   swim: {
     level: {
@@ -141,6 +142,9 @@ export const dashboard: typeof english = {
   targetsTitle: 'Tus objetivos',
   quality: {
     title: 'Calidad del agua',
+    chlorine: 'Cloro y estabilizante',
+    indexNote: '{{name}}: {{note}}',
+    bromine: 'El bromo y su rango',
   },
   insight: {
     title: 'Más a fondo',
@@ -164,5 +168,8 @@ export const dashboard: typeof english = {
         'A {{coldest}}, esta agua atacaría el cemento y las juntas. Deja el pH más alto cuando esté fría.',
       scaling: 'A {{warmest}}, esta agua formaría cal. Mantén el pH más bajo cuando esté caliente.',
     },
+  },
+  agenda: {
+    showMore: 'Ver {{count}} más',
   },
 };

@@ -108,6 +108,7 @@ export const dashboard: typeof english = {
     maintenance: 'Entretien',
     planSteps_one: 'Voir le plan · {{count}} étape',
     planSteps_other: 'Voir le plan · {{count}} étapes',
+    cleanup: 'Continuer le rattrapage',
   },
   swim: {
     level: {
@@ -144,6 +145,9 @@ export const dashboard: typeof english = {
   targetsTitle: 'Vos cibles',
   quality: {
     title: 'Qualité de l’eau',
+    chlorine: 'Chlore et stabilisant',
+    indexNote: '{{name}}\u00a0: {{note}}',
+    bromine: 'Le brome et sa plage',
   },
   insight: {
     title: 'Pour aller plus loin',
@@ -168,5 +172,8 @@ export const dashboard: typeof english = {
       scaling:
         'À {{warmest}}, cette eau formerait du tartre. Gardez un pH plus bas quand elle est chaude.',
     },
+  },
+  agenda: {
+    showMore: 'Voir {{count}} de plus',
   },
 };

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { useFormat } from '../../hooks/useFormat';
+import type { DashboardSnapshot } from './snapshot';
+
+interface MainAction {
+  label: string;
+  screen: 'Cleanup' | 'Plan' | 'TestEditor';
+}
+
+function getMainAction(
+  { assessment: { verdict }, careItems }: DashboardSnapshot,
+  t: TFunction,
+): MainAction {
+  if (careItems[0]?.kind === 'cleanup')
+    return { label: t('dashboard.action.cleanup'), screen: 'Cleanup' };
+  if (verdict.kind === 'outOfRange' || verdict.kind === 'waitingForRetest') {
+    return { label: t('dashboard.action.plan'), screen: 'Plan' };
+  }
+  const isRetest =
+    verdict.kind === 'retest' && (verdict.reason === 'oldTest' || verdict.reason === 'afterDose');
+  return {
+    label: t(isRetest ? 'dashboard.action.retest' : 'dashboard.action.test'),
+    screen: 'TestEditor',
+  };
+}
+
+export function MainButton({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  const { label, screen } = getMainAction(snapshot, t);
+  return (
+    <Button
+      variant="action"
+      label={label}
+      onPress={() => navigation.navigate(screen, { poolId: snapshot.pool.id })}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { SaturationGauge } from '../../components/SaturationGauge/SaturationGauge';
+import { useFormat } from '../../hooks/useFormat';
+import type { DerivedParameter } from '../../services/chemistry/parameters';
+import type { Formatter } from '../../services/i18n/formatter';
+import { formatNoIndexReason } from '../../services/i18n/waterText';
+import { formatAdvice } from './advice';
+import type { DashboardSnapshot } from './snapshot';
+
+interface SaturationIndicesProps {
+  snapshot: DashboardSnapshot;
+  parameters: DerivedParameter[];
+}
+
+function formatIndexNote(
+  snapshot: DashboardSnapshot,
+  parameter: DerivedParameter,
+  format: Formatter,
+): string {
+  const index = snapshot.assessment.indices[parameter];
+  if (index.kind !== 'value') return formatNoIndexReason(index, format);
+  const { expectation, guidance } = formatAdvice(snapshot, parameter, format);
+  return [expectation, guidance].filter(Boolean).join(' ');
+}
+
+/** A note that the indices share is given once. Otherwise each note names its index. */
+function listIndexNotes(
+  { snapshot, parameters }: SaturationIndicesProps,
+  format: Formatter,
+): string[] {
+  const { t } = format;
+  const notes = parameters.map((parameter) => formatIndexNote(snapshot, parameter, format));
+  if (new Set(notes).size === 1) return notes.slice(0, 1).filter(Boolean);
+  return parameters.flatMap((parameter, index) => {
+    const note = notes[index];
+    return note
+      ? t('dashboard.quality.indexNote', { name: t(`parameters.abbreviation.${parameter}`), note })
+      : [];
+  });
+}
+
+export function SaturationIndices(props: SaturationIndicesProps): ReactNode {
+  const { pool, assessment } = props.snapshot;
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useNavigation();
+  const indices = props.parameters.map((parameter) => ({
+    parameter,
+    range: assessment.targets[parameter],
+    value: assessment.states[parameter].measured?.value,
+  }));
+  return (
+    <Stack gap="sm" padding="lg" style={styles.content}>
+      <SaturationGauge indices={indices} />
+      {listIndexNotes(props, format).map((note) => (
+        <Text key={note} variant="caption">
+          {note}
+        </Text>
+      ))}
+      <ButtonRow>
+        {props.parameters.map((topic) => (
+          <Button
+            key={topic}
+            isCompact
+            variant="text"
+            icon={Info}
+            label={t('dashboard.reading.about', { name: t(`parameters.inSentence.${topic}`) })}
+            onPress={() => navigation.navigate('GuideArticle', { poolId: pool.id, topic })}
+          />
+        ))}
+      </ButtonRow>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: 0 } });
