@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { inspectDoses, inspectEffects, inspectIndices, inspectPhDoses } from './chemistryCommands';
+import { inspectPlans } from './planCommand';
 import { Refusal } from './refusal';
 
 /** A command maps a file's bytes to a JSON value, or to a promise of one. */
@@ -9,6 +10,7 @@ const COMMANDS = new Map<string, (file: Uint8Array) => unknown>([
   ['effects', inspectEffects],
   ['indices', inspectIndices],
   ['doses', inspectDoses],
+  ['plans', inspectPlans],
   // Loaded on demand, because the translations slow the other commands' start.
   ['log', async (file) => (await import('./logCommand')).inspectLog(file)],
 ]);
