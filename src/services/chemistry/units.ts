@@ -80,7 +80,11 @@ export function trimFloatError(value: number): number {
 
 /** Rounds half away from zero in decimal arithmetic, identically on every platform. */
 export function roundToDecimals(value: number, decimals: number): number {
-  if (Number.isInteger(value)) return value;
+  // Doubles round identically except near a tie, so only that case pays for decimal.js.
+  const scale = 10 ** decimals;
+  const scaled = Math.abs(value) * scale;
+  const isNearTie = Math.abs((scaled % 1) - 0.5) <= scaled * 10 ** (1 - SIGNIFICANT_DIGITS);
+  if (!isNearTie) return (Math.sign(value) * Math.round(scaled)) / scale;
   return new Decimal(trimFloatError(value)).toDecimalPlaces(decimals).toNumber();
 }
 
