@@ -82,12 +82,12 @@ export function KeyGrid({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   keypad: {
     flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    gap: KEY_GAP,
+    paddingHorizontal: KEY_GAP,
     paddingBottom: SPACING.sm,
   },
-  mainColumn: { flex: 7, gap: KEY_GAP },
-  sideColumn: { flex: 3, gap: KEY_GAP },
+  mainColumn: { flex: 3, gap: KEY_GAP },
+  sideColumn: { flex: 1, minWidth: 98, gap: KEY_GAP },
   toolbarCell: { height: MIN_TOUCH_TARGET, marginBottom: -KEY_GAP },
   keyCell: { height: KEY_HEIGHT },
   grid: { height: ROW_COUNT * KEY_HEIGHT + (ROW_COUNT - 1) * KEY_GAP, gap: KEY_GAP },

@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMaintenanceItems } from '../../hooks/useMaintenanceItems';
 import { usePool } from '../../hooks/usePools';
 import { useUndoToast } from '../../hooks/useUndoToast';
-import { formatMaintenanceItem } from '../../services/i18n/maintenanceText';
+import { formatMaintenanceItem, formatUsualInterval } from '../../services/i18n/maintenanceText';
 import type { CustomMaintenanceItem } from '../../services/logbook/records/customMaintenanceItem';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -71,7 +71,11 @@ export function MaintenanceItemsScreen({
       </Section>
       <Section title={t('maintenance.tasks.builtIn')}>
         {builtInItems.map((item) => (
-          <ListRow key={item.itemId} title={formatMaintenanceItem(item, format)} />
+          <ListRow
+            key={item.itemId}
+            title={formatMaintenanceItem(item, format)}
+            description={formatUsualInterval(item.intervalDays, format)}
+          />
         ))}
       </Section>
       {sheet && (

@@ -40,6 +40,7 @@ export function ReadingProblem({
       {likelyValue !== undefined && (
         <Button
           isCompact
+          variant="primary"
           label={t('testEditor.query.use', {
             value: formatReadingWithUnit(parameter, likelyValue),
           })}

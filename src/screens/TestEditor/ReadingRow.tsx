@@ -1,6 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { type LayoutRectangle, Pressable, StyleSheet, View } from 'react-native';
+import {
+  type LayoutRectangle,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -19,6 +25,9 @@ import { createConfirmedInput, formatInputMeaning, getSampleSize } from './readi
 import { ReadingProblem } from './ReadingProblem';
 import type { TestForm } from './testForm';
 import type { ReadingCommands } from './useReadingEditor';
+
+/** With large system text, the field wraps under the labels instead of splitting their words. */
+const MIN_LABEL_WIDTH = 112;
 
 const MemoizedRangeBar = memo(RangeBar);
 
@@ -40,6 +49,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const { control, commands, parameter, range, settings, isActive } = props;
   const format = useFormat();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name: `readings.${parameter}` });
   const input = field.value;
 
@@ -77,9 +87,14 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
         },
       ]}
     >
-      <Row>
+      <Row wrap justify="flex-end">
         {/* Enlarges the field's touch target. Screen readers use the field itself. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={activateRow} style={styles.labels}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={activateRow}
+          style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
           <View style={styles.nameLine}>
             <Text variant="label">{name}</Text>
             {value !== undefined && <StatusBadge status={getStatus(parameter, value, range)} />}
@@ -133,7 +148,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   activeRow: { paddingTop: SPACING.xs },
-  labels: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  labels: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
   nameLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -68,7 +68,12 @@ test('a test with an untouched time is dated when it is saved', async () => {
 test('a double tap during a slow write stores one test and no draft', async () => {
   const platform = await openNewTest();
   platform.database.writeDelayMs = 600;
-  await pressKeys('5', 'Save', 'Save');
+  await pressKeys('5');
+  const saveKey = screen.getByText('Save');
+  await act(async () => {
+    fireEvent.press(saveKey);
+    fireEvent.press(saveKey);
+  });
   expect(await readTestsAfterExit(platform)).toHaveLength(1);
   await act(
     () => new Promise((resolve) => setTimeout(resolve, 2 * platform.database.writeDelayMs)),

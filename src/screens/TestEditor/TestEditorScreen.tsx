@@ -129,7 +129,7 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
           onActiveLayout={revealRow}
         />
         <Stack gap="lg" padding="lg">
-          {!route.params.parameters && (
+          {!setup.isLimited && (
             <AddReadingButton shownParameters={parameters} onAdd={addParameter} />
           )}
           <EntryFields

@@ -51,7 +51,8 @@ export function restoreDraft(draft: TestDraft, now: number, format: Formatter): 
   for (const parameter of MEASURED_PARAMETERS) {
     readings[parameter] = restoreInput(parameter, draft, format);
   }
-  const isRecent = now - draft.lastEdit.at < MAX_UNDATED_DRAFT_AGE_MS;
-  const timestamp = draft.details.timestamp ?? (isRecent ? null : draft.lastEdit);
+  const hasOldReadings =
+    listFilledParameters(readings).length > 0 && now - draft.lastEdit.at > MAX_UNDATED_DRAFT_AGE_MS;
+  const timestamp = draft.details.timestamp ?? (hasOldReadings ? draft.lastEdit : null);
   return { readings, details: { ...draft.details, timestamp } };
 }

@@ -20,6 +20,8 @@ export interface FormSetup {
   test: WaterTest | undefined;
   values: TestFormValues;
   parameters: MeasuredParameter[];
+  /** True when the route asks for certain readings only. */
+  isLimited: boolean;
   /** 'unused' leaves the pool's draft untouched. */
   draftStatus: 'unused' | 'new' | 'restored';
 }
@@ -45,7 +47,13 @@ export function useFormSetup(
         ...(requestedParameters ?? listEnabledParameters(pool)),
         ...listFilledParameters(values.readings),
       ]);
-      return { test, values, parameters, draftStatus };
+      return {
+        test,
+        values,
+        parameters,
+        isLimited: requestedParameters !== undefined,
+        draftStatus,
+      };
     }
 
     if (test) return createSetup('unused');

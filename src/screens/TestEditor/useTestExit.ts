@@ -30,8 +30,9 @@ export function useTestExit(
   const { isSaving, saveAndExit } = useFormExit(hasUnsavedInput, draftWriter.discardDraft);
 
   function exitAfterSave(): void {
+    const isFullNewTest = !setup.test && !setup.isLimited;
     const isOpenedFromTab = navigation.getState().routes.at(-2)?.name === 'Home';
-    if (!setup.test && isOpenedFromTab) navigation.popTo('Home', { screen: 'Dashboard' });
+    if (isFullNewTest && isOpenedFromTab) navigation.popTo('Home', { screen: 'Dashboard' });
     else navigation.goBack();
   }
 

@@ -28,6 +28,15 @@ export function formatMaintenanceEvent(
   return texts.join(', ');
 }
 
+/** In the largest unit that divides `days`: "Every 3 months". */
+export function formatUsualInterval(days: number | null, { t }: Formatter): string {
+  if (days === null) return t('maintenance.interval.asNeeded');
+  if (days % 365 === 0) return t('maintenance.interval.years', { count: days / 365 });
+  if (days % 30 === 0) return t('maintenance.interval.months', { count: days / 30 });
+  if (days % 7 === 0) return t('maintenance.interval.weeks', { count: days / 7 });
+  return t('reminders.interval', { count: days });
+}
+
 /** Copies each item's current name into the event. */
 export function createMaintenanceEvent(
   entry: Entry,

@@ -14,6 +14,15 @@ export const maintenance: typeof english = {
     fullDrain: 'Vidange totale',
     hint: 'Après une vidange totale, les anciennes mesures ne comptent plus\u00a0: analysez l’eau neuve.',
   },
+  interval: {
+    asNeeded: 'Au besoin',
+    weeks_one: 'Chaque semaine',
+    weeks_other: 'Toutes les {{count}} semaines',
+    months_one: 'Chaque mois',
+    months_other: 'Tous les {{count}} mois',
+    years_one: 'Chaque année',
+    years_other: 'Tous les {{count}} ans',
+  },
   tasks: {
     title: 'Tâches d’entretien',
     custom: 'Vos tâches',
