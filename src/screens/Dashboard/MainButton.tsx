@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlan } from '../../hooks/usePlan';
 import type { DashboardSnapshot } from './snapshot';
 
 interface MainAction {
@@ -13,12 +14,17 @@ interface MainAction {
 
 function getMainAction(
   { assessment: { verdict }, careItems }: DashboardSnapshot,
+  stepCount: number,
   t: TFunction,
 ): MainAction {
   if (careItems[0]?.kind === 'cleanup')
     return { label: t('dashboard.action.cleanup'), screen: 'Cleanup' };
   if (verdict.kind === 'outOfRange' || verdict.kind === 'waitingForRetest') {
-    return { label: t('dashboard.action.plan'), screen: 'Plan' };
+    const label =
+      stepCount > 0
+        ? t('dashboard.action.planSteps', { count: stepCount })
+        : t('dashboard.action.plan');
+    return { label, screen: 'Plan' };
   }
   const isRetest =
     verdict.kind === 'retest' && (verdict.reason === 'oldTest' || verdict.reason === 'afterDose');
@@ -31,7 +37,8 @@ function getMainAction(
 export function MainButton({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
-  const { label, screen } = getMainAction(snapshot, t);
+  const { todaySteps } = usePlan(snapshot.pool, snapshot.assessment);
+  const { label, screen } = getMainAction(snapshot, todaySteps.length, t);
   return (
     <Button
       variant="action"

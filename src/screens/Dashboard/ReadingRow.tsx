@@ -12,13 +12,12 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { isAdvisedParameter } from '../../services/chemistry/targets/presets';
+import { formatTestReading } from '../../services/i18n/testReadingText';
 import { getComparableValue } from '../../services/logbook/water/timeline';
 import { formatAdvice } from './advice';
 import { GuideButton } from './GuideButton';
 import type { DashboardSnapshot } from './snapshot';
 import { useOpenReading } from './useOpenReading';
-
-const OFF_SCALE_SIGNS = { below: '≤', above: '≥' };
 
 interface ReadingRowProps {
   snapshot: DashboardSnapshot;
@@ -66,8 +65,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
           <Row gap="xs" align="baseline">
             {measured && (
               <Text variant="headline">
-                {measured.offScale && OFF_SCALE_SIGNS[measured.offScale]}
-                {format.formatReading(parameter, measured.value)}
+                {formatTestReading({ ...measured, parameter }, format)}
               </Text>
             )}
             {unit !== '' && (

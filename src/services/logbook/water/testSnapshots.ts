@@ -20,7 +20,8 @@ export interface TestSnapshot {
 
 const targetCaches = new WeakMap<Pool, Map<string, Targets>>();
 
-function getTargetsAt(pool: Pool, cya: number | undefined, time: number): Targets {
+/** The pool's targets at `cya`. A clean-up applies only if it had started by `time`. */
+export function getTargetsAt(pool: Pool, cya: number | undefined, time: number): Targets {
   const cleanup = pool.cleanup && time >= pool.cleanup.startedAt ? pool.cleanup : null;
   const cache = targetCaches.get(pool) ?? new Map<string, Targets>();
   const key = `${cya} ${cleanup?.level}`;

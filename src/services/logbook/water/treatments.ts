@@ -33,7 +33,7 @@ interface UnitDose {
 const WINDOW_MS = (7 + PARAMETER_DEFINITIONS.cya.maxAgeDays) * DAY_MS;
 
 /** About one turnover of the filter. */
-const REPLACEMENT_RETEST_MS = { pool: 8 * HOUR_MS, spa: 30 * MINUTE_MS };
+export const REPLACEMENT_RETEST_MS = { pool: 8 * HOUR_MS, spa: 30 * MINUTE_MS };
 
 /** Tablets dissolve over days, and sanitizer that is still low must be dosed the same day. */
 const MAX_FEEDER_RETEST_MS = 4 * HOUR_MS;
