@@ -23,9 +23,9 @@ import { isAdvisedParameter } from '../../services/chemistry/targets/presets';
 import type { Target } from '../../services/chemistry/targets/resolveTargets';
 import { getStatus } from '../../services/chemistry/targets/targetRange';
 import { roundToDecimals } from '../../services/chemistry/units';
+import { formatAssumptions } from '../../services/i18n/assumptionText';
 import type { Formatter } from '../../services/i18n/formatter';
 import { formatNoIndexReason } from '../../services/i18n/waterText';
-import { formatAssumptions } from './assumptionText';
 import type { WaterInputs } from './useWaterInputs';
 
 interface ChangeRowProps {

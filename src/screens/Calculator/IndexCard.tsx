@@ -12,9 +12,9 @@ import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
 import type { SaturationIndex } from '../../services/chemistry/model/saturationIndex';
 import { DERIVED_PARAMETERS, type DerivedParameter } from '../../services/chemistry/parameters';
 import { getStatus } from '../../services/chemistry/targets/targetRange';
+import { formatAssumptions } from '../../services/i18n/assumptionText';
 import { formatNoIndexReason } from '../../services/i18n/waterText';
 import { computeIndex, createPoolWater } from '../../services/logbook/water/indices';
-import { formatAssumptions } from './assumptionText';
 import type { WaterInputs } from './useWaterInputs';
 
 /** LSI and CSI of the water as it is typed. */

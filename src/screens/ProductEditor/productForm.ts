@@ -87,6 +87,16 @@ export function createProductFormSchema(
   product: CatalogProduct,
   format: Formatter,
 ): z.ZodType<ProductSettings, ProductFormValues> {
+  const { containerKind: initialKind, containerSize: initialSize } = getProductFormValues(
+    product,
+    format,
+  );
+  // An unedited usual container is not stored, so that it keeps following the dose units.
+  const isContainerEdited =
+    values.containerKind !== initialKind ||
+    values.containerSize.text !== initialSize.text ||
+    values.containerSize.unit !== initialSize.unit;
+  const storesContainer = isContainerEdited || product.container !== undefined;
   const hasPack = values.packSize.text.trim() !== '' || values.packPrice.trim() !== '';
   return z
     .object({
@@ -129,7 +139,7 @@ export function createProductFormSchema(
         preferred: preferred && !hidden,
         hidden,
         container:
-          containerKind !== 'none' && containerSize
+          storesContainer && containerKind !== 'none' && containerSize
             ? { kind: containerKind, size: containerSize }
             : undefined,
         pack:

@@ -10,6 +10,7 @@ const catalog = createProductCatalog(buildPool(), []);
 test.each([
   ['dichlor', 10, 'hydrochloric-acid', NOW + 20 * MINUTE_MS],
   ['sodium-bisulfate', 29, 'bromine-blend', NOW + MINUTE_MS],
+  ['sodium-thiosulfate', 10, 'hydrochloric-acid', NOW + 20 * MINUTE_MS],
   ['dichlor', 30, 'hydrochloric-acid', undefined],
   ['salt', 10, 'hydrochloric-acid', undefined],
 ])('the wait for %s, %d minutes after %s', (productId, ageMinutes, chemicalId, expectedEnd) => {

@@ -34,7 +34,7 @@ export const calculator = {
   assumption: '{{name}} {{value}}',
   indexMeaning:
     'A low index eats plaster and grout, and a high one leaves scale. CSI also counts salt and borate.',
-  firstPart: 'Add this now. It takes {{whole}} in all, in about {{partCount}} rounds.',
+  firstPart: 'The first of about {{partCount}} rounds, {{whole}} in all.',
   split: {
     cap: 'The whole amount is too much for one go. Work out each round from a new test.',
     ph: 'More at once would take pH past {{limit}}. Work out each round from a new test.',
@@ -50,7 +50,7 @@ export const calculator = {
   alreadyTreated: 'Already treated',
   mixing: {
     title: 'Wait until {{time}}',
-    message: '{{name}} is still mixing in. Acid and sanitizer together release toxic gas.',
+    message: '{{name}} is still mixing in. Together they release toxic gas.',
   },
   caution: {
     staleReading: 'This reading is old. Retest before you add anything.',

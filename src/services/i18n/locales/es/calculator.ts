@@ -36,7 +36,7 @@ export const calculator: typeof english = {
   assumption: '{{name}} en {{value}}',
   indexMeaning:
     'Con un índice bajo el agua ataca el revestimiento de obra, y con uno alto deja cal. El CSI cuenta también la sal y los boratos.',
-  firstPart: 'Añade esto ahora. Hacen falta {{whole}} en total, en unas {{partCount}} tandas.',
+  firstPart: 'Primera de unas {{partCount}} tandas, {{whole}} en total.',
   split: {
     cap: 'El total es demasiado para una sola vez. Calcula cada tanda con un análisis nuevo.',
     ph: 'Más de golpe llevaría el pH más allá de {{limit}}. Calcula cada tanda con un análisis nuevo.',
@@ -53,8 +53,7 @@ export const calculator: typeof english = {
   alreadyTreated: 'Ya tratado',
   mixing: {
     title: 'Espera hasta las {{time}}',
-    message:
-      'Aún se está mezclando: {{name}}. El ácido y el desinfectante juntos liberan un gas tóxico.',
+    message: 'Aún se está mezclando: {{name}}. Juntos liberan un gas tóxico.',
   },
   caution: {
     staleReading: 'Esta lectura es antigua. Vuelve a analizar antes de añadir nada.',

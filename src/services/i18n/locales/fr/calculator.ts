@@ -36,7 +36,7 @@ export const calculator: typeof english = {
   assumption: '{{name}} à {{value}}',
   indexMeaning:
     'Un indice bas attaque l’enduit et les joints, un indice élevé dépose du tartre. Le CSI compte aussi le sel et les borates.',
-  firstPart: 'Ajoutez ceci maintenant. Il faut {{whole}} en tout, en {{partCount}} fois environ.',
+  firstPart: 'Premier ajout sur {{partCount}} environ, {{whole}} en tout.',
   split: {
     cap: 'Le total est trop pour une seule fois. Calculez chaque ajout d’après une nouvelle analyse.',
     ph: 'Davantage d’un coup pousserait le pH au-delà de {{limit}}. Calculez chaque ajout d’après une nouvelle analyse.',
@@ -53,8 +53,7 @@ export const calculator: typeof english = {
   alreadyTreated: 'Déjà traité',
   mixing: {
     title: 'Attendez jusqu’à {{time}}',
-    message:
-      'Mélange en cours\u00a0: {{name}}. Acide et désinfectant dégagent ensemble un gaz toxique.',
+    message: 'Mélange en cours\u00a0: {{name}}. Ensemble, ils dégagent un gaz toxique.',
   },
   caution: {
     staleReading: 'Cette mesure est ancienne. Refaites une analyse avant tout ajout.',

@@ -1,5 +1,5 @@
-import type { Assumption } from '../../services/chemistry/model/water';
-import type { Formatter } from '../../services/i18n/formatter';
+import type { Assumption } from '../chemistry/model/water';
+import type { Formatter } from './formatter';
 
 /** "Not tested, so assumed: salt 1,000 ppm and borate 0 ppm." Undefined if there are none. */
 export function formatAssumptions(
