@@ -1,21 +1,15 @@
 import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
-import type { Adjustment, HazardClass, Product } from '../../chemistry/products/product';
+import type { Adjustment, Product } from '../../chemistry/products/product';
+import { getSeparationMs } from '../plan/separation';
 import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
 import { getDefaultProduct, listProductsFor } from '../products/productSelection';
-import { MINUTE_MS } from '../time';
 import type {
   CleanupAdjustment,
   CleanupContext,
   CleanupParameter,
   CleanupStep,
 } from './cleanupStep';
-
-const ACID_CHLORINE_SEPARATION_MS = 30 * MINUTE_MS;
-const CONFLICTING_CLASSES: Partial<Record<HazardClass, HazardClass>> = {
-  acid: 'oxidizer',
-  oxidizer: 'acid',
-};
 
 /** Stabilized chlorine would raise CYA, and with it the shock level, in every round. */
 export function listCleanupProducts(
@@ -41,12 +35,12 @@ function selectProduct(
 }
 
 function getEarliestDoseTime({ history }: CleanupContext, product: Product): number {
-  const conflict = history.treatments.findLast(
-    (treatment) =>
-      treatment.kind === 'addition' &&
-      treatment.product.hazardClass === CONFLICTING_CLASSES[product.hazardClass],
-  );
-  return conflict ? conflict.at + ACID_CHLORINE_SEPARATION_MS : -Infinity;
+  return history.treatments.reduce((earliestTime, treatment) => {
+    if (treatment.kind !== 'addition') return earliestTime;
+    const { hazardClass } = treatment.product;
+    const separationMs = getSeparationMs(hazardClass, product.hazardClass, history.pool.kind);
+    return Math.max(earliestTime, treatment.at + separationMs);
+  }, -Infinity);
 }
 
 /** The step that moves `parameter` from its expected value to `target`. */
