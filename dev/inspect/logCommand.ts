@@ -3,6 +3,7 @@ import {
   formatRefusal,
   formatSkipReason,
 } from '../../src/screens/Import/importText';
+import { MEASURED_PARAMETERS } from '../../src/services/chemistry/parameters';
 import { roundToDecimals } from '../../src/services/chemistry/units';
 import {
   type ImportPreview,
@@ -55,13 +56,15 @@ async function createPreview(bytes: Uint8Array, now: number): Promise<ImportPrev
 }
 
 function formatTest(test: WaterTest): PrintedTest {
-  const values = Object.entries(test.values).map(([parameter, value]) => [
-    parameter === 'temperature' ? 'temp_c' : parameter,
-    roundToDecimals(value, PRINTED_DECIMALS),
-  ]);
+  const values: PrintedTest['values'] = {};
+  for (const parameter of MEASURED_PARAMETERS) {
+    const value = test.values[parameter];
+    const key = parameter === 'temperature' ? 'temp_c' : parameter;
+    if (value !== undefined) values[key] = roundToDecimals(value, PRINTED_DECIMALS);
+  }
   return {
     at: new Date(getLocalTimeMs(test)).toISOString().slice(0, 'yyyy-mm-ddThh:mm'.length),
-    values: Object.fromEntries(values),
+    values,
     note: test.note,
     off_scale: test.offScale,
   };

@@ -1,3 +1,4 @@
+import { isBuiltInProductId } from '../../chemistry/products/productIds';
 import type { UserData } from '../../storage/actions';
 
 /** One pool's records, with only the custom chemicals and maintenance items that it uses. */
@@ -16,9 +17,13 @@ export function selectPoolData({ records, settings }: UserData, poolId: string):
   const itemIds = new Set(Object.keys(pool.reminders.maintenance));
   for (const { itemId } of maintenanceEvents.flatMap(({ items }) => items)) itemIds.add(itemId);
 
+  const products = Object.fromEntries(
+    Object.entries(pool.products).filter(([id]) => isBuiltInProductId(id) || chemicalIds.has(id)),
+  );
+
   return {
     records: {
-      pools: [pool],
+      pools: [{ ...pool, products }],
       chemicals: records.chemicals.filter(({ id }) => chemicalIds.has(id)),
       maintenanceItems: records.maintenanceItems.filter(({ id }) => itemIds.has(id)),
       tests: records.tests.filter(isInPool),

@@ -19,13 +19,16 @@ export interface ParsedDate {
 const PLACEHOLDER_YEAR = '2024';
 /** date-fns reads a two-digit year as the one within 50 years of this date. */
 const REFERENCE_DATE = new UTCDateMini(Date.UTC(2030, 0));
+const MAX_DATE_LENGTH = 60;
 const EARLIEST_DAY = Date.UTC(1980, 0);
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
 const SERIAL_PATTERN = /^(\d{5})(?:[.,](\d+))?$/;
 const EPOCH_PATTERN = /^(\d{10})(?:(\d{3})|\.\d+)?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
-const TIME_START_PATTERN = /[\sT_@,]\d{1,2}(?::\d|\s?h(?![a-z])|(?:\.\d\d)?\s?[ap]\.?\s?m\b)/i;
+const TIME_START_PATTERN =
+  /[\sT_@,]\d{1,2}(?::\d|\.\d\d$|\s?h(?![a-z])|(?:\.\d\d)?\s?[ap]\.?\s?m\b)/i;
+const TIME_FIRST_PATTERN = /^(\d{1,2}:[\d:]+(?:\s?[ap]m)?)[\s,]+(\S.*)$/i;
 
 /** English, Spanish and French, as people abbreviate them. date-fns takes one spelling each. */
 const MONTH_PATTERNS = [
@@ -102,6 +105,7 @@ function parseDateNumber(text: string): ParsedDate | undefined {
 
 /** Reads a date without its time of day: see splitDateTime. */
 export function parseDate(text: string): ParsedDate | undefined {
+  if (text.length > MAX_DATE_LENGTH) return undefined;
   const dateNumber = parseDateNumber(text);
   if (dateNumber) return dateNumber;
   const fields = splitFields(text);
@@ -112,6 +116,9 @@ export function parseDate(text: string): ParsedDate | undefined {
 }
 
 export function splitDateTime(cell: string): { dateText: string; timeText: string } {
+  const timeFirstMatch = TIME_FIRST_PATTERN.exec(cell);
+  if (timeFirstMatch)
+    return { dateText: timeFirstMatch[2] ?? '', timeText: timeFirstMatch[1] ?? '' };
   const index = cell.search(TIME_START_PATTERN);
   if (index < 0) return { dateText: cell, timeText: '' };
   return { dateText: cell.slice(0, index), timeText: cell.slice(index + 1) };

@@ -4,16 +4,16 @@ import { splitWords } from './words';
 
 /** Units that meters and laboratories report, and that the app never displays. */
 export type LaboratoryUnit =
-  'clarkDegree' | 'mmolPerL' | 'meqPerL' | 'percent' | 'volt' | 'ppmAsCa' | 'ppmAsP' | 'ppmAsN';
+  'clarkDegree' | 'mmolPerL' | 'meqPerL' | 'volt' | 'ppmAsCa' | 'ppmAsP' | 'ppmAsN';
 
 export type SourceUnit = ReadingUnit | LaboratoryUnit;
 
-/** 'unsupported' is a unit with no fixed conversion, such as µS/cm or drops. */
+/** 'unsupported' is a unit with no fixed conversion, such as µS/cm, drops or a salt cell's %. */
 export type NamedUnit = SourceUnit | AmountUnit | 'unsupported';
 
 /** Patterns over the output of splitWords. The first match wins, so longer names come first. */
 const UNIT_PATTERNS: [NamedUnit, RegExp][] = [
-  ['unsupported', /\b([um]s ?cm|gpg|drops?|gouttes?|gotas?|psi|bar|kelvin)\b/],
+  ['unsupported', /\b([um]s ?cm|percent|pct|gpg|drops?|gouttes?|gotas?|psi|bar|kelvin)\b/],
   ['ppmAsCa', /\b((ppm|mg ?l)( as)?|as) ca\b/],
   ['ppmAsP', /\b((ppm|mg ?l)( as)?|as) p\b/],
   ['ppmAsN', /\b((ppm|mg ?l)( as)?|as) n\b/],
@@ -30,7 +30,6 @@ const UNIT_PATTERNS: [NamedUnit, RegExp][] = [
   ['mV', /\b(mv|millivolts?)\b/],
   ['volt', /\b(v|volts?)\b/],
   ['ntu', /\b(ntu|fnu|nfu|ftu|unf|unt|utn)\b/],
-  ['percent', /\b(percent|pct)\b/],
   ['impFloz', /\b(imp fl oz|fl oz imp)\b/],
   ['impGal', /\b(imp gal|gal imp)\b/],
   ['floz', /\bfl ?oz\b/],
@@ -45,14 +44,13 @@ const UNIT_PATTERNS: [NamedUnit, RegExp][] = [
 
 /** Words that accompany a unit without changing it, or say that there is none. */
 const UNIT_QUALIFIER_PATTERN =
-  /^(deg|as|caco3|cl2?|br2?|nacl|po4|no3|cu|cya|u?ph|su|units?|unitless|none)$/;
+  /^(deg|as|caco3|[ftc]?cl2?|t?br2?|nacl|po4|no3|cu|cya|u?ph|su|units?|unitless|none)$/;
 
 /** The size of each laboratory unit in the parameter's storage unit. */
 const LABORATORY_FACTORS: Partial<Record<MeasuredParameter, Partial<Record<SourceUnit, number>>>> =
   {
     ta: { clarkDegree: 14.25, mmolPerL: 50.04, meqPerL: 50.04 },
     ch: { clarkDegree: 14.25, mmolPerL: 100.09, meqPerL: 50.04, ppmAsCa: 2.497 },
-    salt: { percent: 10_000 },
     orp: { volt: 1_000 },
     phosphate: { ppmAsP: 3.066 },
     nitrate: { ppmAsN: 4.427 },

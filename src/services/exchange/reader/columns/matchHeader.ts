@@ -1,4 +1,4 @@
-import { extractUnit, resolveUnit, type SourceUnit } from '../cells/sourceUnits';
+import { extractUnit, parseUnit, resolveUnit, type SourceUnit } from '../cells/sourceUnits';
 import { splitWords } from '../cells/words';
 import { type ColumnRole, isParameterRole } from './column';
 import {
@@ -76,6 +76,21 @@ function getNameWords(title: string): string[] {
   return extractUnit(splitWords(title.replace(RANGE_HINT_PATTERN, ' '))).otherWords;
 }
 
+/** The column's name without the group name above it or the unit under it. */
+function getOwnName(titleParts: readonly string[]): string {
+  return titleParts.findLast((part) => !parseUnit(part)) ?? '';
+}
+
+/** Titles such as "Water (°F)", where only the unit names the parameter. */
+function matchTemperatureUnit(title: string): HeaderMatch | undefined {
+  const { unit, otherWords } = extractUnit(splitWords(title));
+  const isTemperature =
+    (unit === 'celsius' || unit === 'fahrenheit') &&
+    title.length > 1 &&
+    otherWords.every((word) => NEUTRAL_WORDS.has(word));
+  return isTemperature ? { role: 'temperature', rank: MATCH_RANKS.generic } : undefined;
+}
+
 function isNonReadingTitle(title: string): boolean {
   return (
     PRODUCT_SIGN_PATTERN.test(title) ||
@@ -93,7 +108,8 @@ export function matchHeader(titleParts: readonly string[]): HeaderMatch {
   const match =
     unitlessMatch ??
     matchAllWords(getNameWords(title)) ??
-    titleParts.map((part) => matchAllWords(getNameWords(part))).findLast(Boolean) ??
+    matchAllWords(getNameWords(getOwnName(titleParts))) ??
+    matchTemperatureUnit(title) ??
     matchSomeWords(getNameWords(title)) ??
     NO_MATCH;
   if (!isParameterRole(match.role)) return match;

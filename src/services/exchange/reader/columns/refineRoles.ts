@@ -3,6 +3,7 @@ import { parseDate, splitDateTime } from '../cells/parseDate';
 import { parseQuantity } from '../cells/parseQuantity';
 import { parseTime } from '../cells/parseTime';
 import { parseUnit } from '../cells/sourceUnits';
+import { splitWords } from '../cells/words';
 import {
   type Column,
   type ColumnRole,
@@ -32,11 +33,11 @@ function isClockTime(cell: string): boolean {
   return /^\d{1,2}:/.test(cell) && parseTime(cell) !== undefined;
 }
 
-function hasParameterNames({ samples }: Column): boolean {
-  return samples.slice(0, INSPECTED_SAMPLE_COUNT).some((cell) => {
-    const { role, rank } = matchHeader([cell]);
-    return isParameterRole(role) && rank > MATCH_RANKS.partial;
-  });
+function countParameterNames({ samples }: Column): number {
+  return samples
+    .slice(0, INSPECTED_SAMPLE_COUNT)
+    .map((cell) => matchHeader([cell]))
+    .filter(({ role, rank }) => isParameterRole(role) && rank > MATCH_RANKS.partial).length;
 }
 
 function assignRole(
@@ -86,18 +87,37 @@ function detectDateColumn(columns: CandidateColumn[]): CandidateColumn[] {
   return assignRole(columns, dateColumn, 'date');
 }
 
-/** A file has one reading per row if a column of parameter names accompanies one of values. */
-function detectParameterColumn(columns: CandidateColumn[]): CandidateColumn[] {
-  if (!findColumn(columns, 'value')) return columns;
-  const parameterColumn = columns.find(
-    (column) => ['value', 'ignored'].includes(column.role) && hasParameterNames(column),
+/** The column that names the most parameters, beside one of numeric values. */
+function findParameterColumn(columns: CandidateColumn[]): CandidateColumn | undefined {
+  const hasValues = columns.some(
+    (column) => column.role === 'value' && hasMostly(column, isQuantity),
   );
-  if (parameterColumn) return assignRole(columns, parameterColumn, 'parameter');
-  return columns.map((column) => (column.role === 'value' ? { ...column, ...NO_MATCH } : column));
+  // Photometers may log the temperature beside each reading. Any other means a test per row.
+  const hasTestPerRow = columns.some(({ role }) => isParameterRole(role) && role !== 'temperature');
+  if (!hasValues || hasTestPerRow) return undefined;
+  const candidates = columns.filter(({ role }) => role === 'value' || role === 'ignored');
+  const nameCounts = candidates.map(countParameterNames);
+  return candidates[nameCounts.indexOf(Math.max(1, ...nameCounts))];
 }
 
-export function refineRoles(columns: CandidateColumn[]): CandidateColumn[] {
-  return detectParameterColumn(
-    detectDateColumn(ignoreForeignAdditions(columns).map(refineByContents)),
+function detectReadingPerRow(columns: CandidateColumn[]): CandidateColumn[] {
+  const parameterColumn = findParameterColumn(columns);
+  const isUnusedValueColumn = (column: Column): boolean =>
+    column.role === 'value' && !(parameterColumn && hasMostly(column, isQuantity));
+  return assignRole(columns, parameterColumn, 'parameter').map((column) =>
+    isUnusedValueColumn(column) ? { ...column, ...NO_MATCH } : column,
   );
+}
+
+/** "TAC" is French alkalinity, except beside "FAC", where it is total available chlorine. */
+function detectTotalAvailableChlorine(columns: CandidateColumn[]): CandidateColumn[] {
+  const findByWord = (word: string): CandidateColumn | undefined =>
+    columns.find(({ title, role }) => isParameterRole(role) && splitWords(title).includes(word));
+  const tacColumn = findByWord('fac') && findByWord('tac');
+  return (tacColumn?.unit ?? 'ppm') === 'ppm' ? assignRole(columns, tacColumn, 'tc') : columns;
+}
+
+export function refineRoles(headerColumns: CandidateColumn[]): CandidateColumn[] {
+  const columns = ignoreForeignAdditions(headerColumns).map(refineByContents);
+  return detectReadingPerRow(detectDateColumn(detectTotalAvailableChlorine(columns)));
 }

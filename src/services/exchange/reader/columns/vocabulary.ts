@@ -29,11 +29,11 @@ export const EXACT_NAMES: Names = {
   tc: 'tc, tcl, t cl, t chlorine, tot cl, tot chlorine, total chlor, total available chlorine, oto, chlorine oto, dpd3',
   bromine: 'br, br2, bromine, total bromine, total br, bromo, bromo total, brome, brome total',
   ph: 'p h, ph phenol red',
-  ta: 'ta, tac, alk, alka, t alk, tot alk, total alk, alkalinity m, total alkalinity, alcal, alcalinidad total, alcalinite totale, titre alcalimetrique complet',
+  ta: 'ta, tac, alk, alka, t alk, t alka, tot alk, total alk, alkalinity m, total alkalinity, alcal, alcalinidad total, alcalinite totale, titre alcalimetrique complet',
   ch: 'ch, ca, calcium, calc, cal hardness, ca hardness, cal hard, ca hard, calcium hard, calcio, th calcique, durete calcium',
-  cya: 'cyanuric, isocyanuric acid, stabilizer, stabiliser, stab, conditioner, estabilizante, estabilizador, estab, cianurico, isocianurico, stabilisant, stabilisateur, acide isocyanurique',
+  cya: 'cyanuric, isocyanuric acid, cianurico, isocianurico, acide isocyanurique',
   salt: 'salt, salinity, nacl, sal, salinidad, sel, salinite',
-  temperature: 'temp, temperature, temperatura, watertemp, t deg, t eau, t agua',
+  temperature: 'temp, temperature, temperatura, watertemp',
   borate: 'borate, borates, bor, boron, borato, boratos, boro, bore',
   phosphate: 'phosphate, phosphates, phos, po4, fosfato, fosfatos, fosf',
   copper: 'copper, cu, total copper, free copper, cobre, cuivre',
@@ -65,7 +65,7 @@ export const EXACT_NAMES: Names = {
   replacedPct: 'replaced percent, renovada percent, renouvelee percent',
   unit: 'unit, units, uom, unidad, unidades, unite, unites',
   value:
-    'value, result, reading, measurement, level, concentration, valor, resultado, lectura, medida, medicion, valeur, resultat, mesure',
+    'value, result, reading, valor, resultado, lectura, medida, medicion, valeur, resultat, mesure',
   pool: 'pool, pool name, body water, profile, piscina, nombre piscina, alberca, vaso, piscine, nom piscine, bassin, nom bassin',
 };
 
@@ -73,6 +73,9 @@ export const EXACT_NAMES: Names = {
 export const GENERIC_NAMES: Names = {
   fc: 'chlorine, chlor, cl, cl2, cloro, chlore',
   ch: 'th, hardness, total hardness, dureza, dureza total, durete, durete totale, titre hydrotimetrique',
+  cya: 'stabilizer, stabiliser, stab, conditioner, estabilizante, estabilizador, estab, stabilisant, stabilisateur',
+  temperature: 't',
+  value: 'measurement, level, concentration, state',
   date: 'day, when, at, created, logged, recorded, dia, jour',
   pool: 'site, site name, location, facility, customer, customer name, client, cliente, instalacion',
 };
@@ -84,7 +87,8 @@ function createWordSet(words: string): ReadonlySet<string> {
 /** Words that do not change what a column holds. */
 export const NEUTRAL_WORDS = createWordSet(`water pool spa test tested sample level levels value
   values reading readings result results measured measurement concentration actual current taken
-  local avg average strip kit meter probe sensor dpd fas am pm morning evening before of the in on
+  local avg average strip kit meter probe sensor dpd fas pl lr hr hh mm ss utc degrees
+  am pm morning evening before of the in on
   and as at deg caco3 agua piscina nivel valor lectura medida medido medicion resultado analisis
   muestra manana tarde antes de del la el en y eau piscine bassin taux valeur mesure mesuree releve
   resultat analyse matin soir avant du d l le et`);

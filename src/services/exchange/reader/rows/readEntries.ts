@@ -34,8 +34,14 @@ interface EntrySource extends ReadContext {
   reportSkip: ReportSkip;
 }
 
-/** Enough digits for a spreadsheet's last row number. */
-const ROW_NUMBER_DIGITS = 8;
+/** Adding or subtracting any row number leaves nine digits, so the results sort as text. */
+const ID_SUFFIX_BASE = 500_000_000;
+
+function isNewestFirst(rows: readonly DatedRow[]): boolean {
+  const first = rows.find(({ timestamp }) => timestamp)?.timestamp;
+  const last = rows.findLast(({ timestamp }) => timestamp)?.timestamp;
+  return (first?.at ?? 0) > (last?.at ?? 0);
+}
 
 function createTest(entry: Entry, readings: readonly Reading[]): WaterTest {
   const test: WaterTest = { ...entry, values: {} };
@@ -77,13 +83,14 @@ export async function readEntries(
   const readNote = createNoteReader(source);
   const poolIndex = findColumn(columns, 'pool')?.index;
   const idPrefix = createId();
+  const direction = isNewestFirst(datedRows) ? -1 : 1;
   const tests: WaterTest[] = [];
   const additions: Addition[] = [];
   const maintenanceEvents: MaintenanceEvent[] = [];
 
   function createRowEntry(row: Row, { at, utcOffsetMinutes }: Timestamp): Entry {
-    // Ids break ties between equal times, so these keep the file's order.
-    const id = idPrefix + String(row.number).padStart(ROW_NUMBER_DIGITS, '0');
+    // Ids break ties between equal times, so these keep one day's rows in sequence.
+    const id = `${idPrefix}${ID_SUFFIX_BASE + direction * row.number}`;
     const poolId = unescapeCellText(getCell(row, poolIndex));
     return { id, poolId, at, utcOffsetMinutes, note: readNote(row), updatedAt: now };
   }

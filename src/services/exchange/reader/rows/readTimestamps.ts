@@ -58,6 +58,12 @@ function parseOffsetHours(cell: string): number | undefined {
   return Math.abs(minutes) <= MAX_OFFSET_MINUTES ? minutes : undefined;
 }
 
+function hasUtcTitle(columns: readonly Column[]): boolean {
+  return columns.some(
+    ({ role, title }) => (role === 'date' || role === 'time') && /utc\W*$/i.test(title),
+  );
+}
+
 /** Parses each row's date, and adds each distinct one to `datesByText`. */
 function createDateCellReader(
   columns: readonly Column[],
@@ -112,6 +118,7 @@ export async function readTimestamps(
   const assignYear = createYearAssigner(yearlessDays, firstYear ?? 0);
   const offsetIndex = findColumn(columns, 'utcOffset')?.index;
   const getOffset = memoize(parseOffsetHours);
+  const titleZone = hasUtcTitle(columns) ? 'utc' : undefined;
 
   const createDatedRow = ({ row, date, timeText }: DateCells): DatedRow => {
     const parsedDay = date?.days[order];
@@ -119,7 +126,7 @@ export async function readTimestamps(
     if (day === undefined) return { row };
     const parsedTime = parseTimeCell(timeText);
     const time = parsedTime ?? date?.time ?? NOON;
-    const offset = time.offset ?? getOffset(getCell(row, offsetIndex));
+    const offset = time.offset ?? getOffset(getCell(row, offsetIndex)) ?? (parsedTime && titleZone);
     const timestamp = createRowTimestamp(day + time.msSinceMidnight, offset);
     return { row, timestamp, unreadableTime: parsedTime || timeText === '' ? undefined : timeText };
   };

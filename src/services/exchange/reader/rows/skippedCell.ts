@@ -5,6 +5,7 @@ import type { Row } from '../table/row';
 export type SkipReason =
   | ReadingFailure
   | 'repeatedParameter'
+  | 'unknownParameter'
   | 'notYesOrNo'
   | 'incompleteAddition'
   | 'incompleteMaintenance'

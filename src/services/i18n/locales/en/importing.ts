@@ -94,7 +94,6 @@ export const importing = {
     clarkDegree: '°e',
     mmolPerL: 'mmol/L',
     meqPerL: 'meq/L',
-    percent: '%',
     volt: 'V',
     ppmAsCa: 'mg/L Ca',
     ppmAsP: 'mg/L P',
@@ -108,8 +107,8 @@ export const importing = {
     notANumber: '“{{text}}” is not a number.',
     wrongUnit: '“{{text}}” is not in a unit of this reading.',
     impossible: '{{text}} is not a possible reading.',
-    repeatedParameter:
-      '{{text}} differs from the same reading in an earlier column, which is kept.',
+    repeatedParameter: '{{text}} is in a second column for this reading. Only the first comes in.',
+    unknownParameter: '{{text}} is not matched to a reading that Limpid tracks.',
     notYesOrNo: '“{{text}}” is neither a yes nor a no.',
     incompleteAddition:
       'This addition needs a chemical, its Limpid ID, a strength, an amount and a unit.',

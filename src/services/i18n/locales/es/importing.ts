@@ -97,7 +97,6 @@ export const importing: typeof english = {
     clarkDegree: '°e',
     mmolPerL: 'mmol/L',
     meqPerL: 'meq/L',
-    percent: '%',
     volt: 'V',
     ppmAsCa: 'mg/L Ca',
     ppmAsP: 'mg/L P',
@@ -112,7 +111,8 @@ export const importing: typeof english = {
     wrongUnit: '«{{text}}» no está en una unidad de esta lectura.',
     impossible: '{{text}} no es una lectura posible.',
     repeatedParameter:
-      '{{text}} difiere de la misma lectura en una columna anterior, que se conserva.',
+      '{{text}} está en una segunda columna de esta lectura. Solo se importa la primera.',
+    unknownParameter: '{{text}} no corresponde a ninguna lectura que registre Limpid.',
     notYesOrNo: '«{{text}}» no es ni un sí ni un no.',
     incompleteAddition:
       'Esta adición necesita un producto, su ID de Limpid, una concentración, una cantidad y una unidad.',

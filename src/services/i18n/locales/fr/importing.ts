@@ -100,7 +100,6 @@ export const importing: typeof english = {
     clarkDegree: '°e',
     mmolPerL: 'mmol/L',
     meqPerL: 'méq/L',
-    percent: '%',
     volt: 'V',
     ppmAsCa: 'mg/L Ca',
     ppmAsP: 'mg/L P',
@@ -115,7 +114,8 @@ export const importing: typeof english = {
     wrongUnit: '«\u00a0{{text}}\u00a0» n’est pas dans une unité de cette mesure.',
     impossible: '{{text}} n’est pas une mesure possible.',
     repeatedParameter:
-      '{{text}} diffère de la même mesure dans une colonne précédente, qui est conservée.',
+      '{{text}} figure dans une seconde colonne pour cette mesure. Seule la première est importée.',
+    unknownParameter: '{{text}} ne correspond à aucune mesure suivie par Limpid.',
     notYesOrNo: '«\u00a0{{text}}\u00a0» n’est ni un oui ni un non.',
     incompleteAddition:
       'Cet ajout demande un produit, son ID Limpid, une concentration, une quantité et une unité.',

@@ -1,0 +1,224 @@
+import fc from 'fast-check';
+
+import {
+  buildAddition,
+  buildMaintenanceEvent,
+  buildPool,
+  buildTest,
+  buildUserData,
+  NOW,
+} from '../../../../test/builders';
+import { setUpExchange } from '../../../../test/exchange';
+import { readStoredData } from '../../../../test/testPlatform';
+import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
+import { AMOUNT_UNITS } from '../../chemistry/units';
+import { HOUR_MS } from '../../logbook/time';
+import { escapeCellText, unescapeCellText } from '../spreadsheetText';
+import { getImportRefusal, readImportFile } from './readImportFile';
+
+const SPA = buildPool({ id: 'spa', name: 'Spa', sortOrder: 1 });
+const TWO_POOL_CSV = 'Date,Pool,pH\n2026-06-14,Main,7.4\n2026-06-14,spa,7.8';
+const NOTES = ['=1+1', "'=1", 'a;b,"c"\nd', '7/8', 'N/A', '-', 'légère 👍'];
+
+const FULL_LOG = {
+  chemicals: [
+    {
+      id: '-mine',
+      name: '=Mine',
+      kind: 'builtInCopy',
+      builtInId: 'salt',
+      strengthPct: 99,
+      isDeleted: false,
+    } as const,
+  ],
+  maintenanceItems: [{ id: 'gate', name: 'Gate | latch, oil', isDeleted: false }],
+  tests: [
+    ...NOTES.map((note, index) =>
+      buildTest({ ph: 7.5 }, { note, at: NOW - (20 - index) * HOUR_MS }),
+    ),
+    buildTest(Object.fromEntries(MEASURED_PARAMETERS.map((parameter) => [parameter, 1.125])), {
+      offScale: { fc: 'above', cya: 'below' },
+      utcOffsetMinutes: 345,
+    }),
+  ],
+  additions: [
+    ...AMOUNT_UNITS.map((unit) => buildAddition({ unit, amount: 1.125, cost: 2.5 })),
+    buildAddition({ chemicalId: '-mine', name: '=Mine', utcOffsetMinutes: -210 }),
+    buildAddition(),
+    buildAddition(),
+  ],
+  maintenanceEvents: [
+    buildMaintenanceEvent({
+      items: [
+        { itemId: 'gate', name: 'Gate | latch, oil' },
+        { itemId: 'replace-water', name: 'Replace water' },
+      ],
+      replacedPct: 33.3,
+      note: 'Spring',
+    }),
+  ],
+};
+
+/** What a CSV carries of an entry. It has no ids, and names built-ins in the file's language. */
+function getCsvFields({ id, updatedAt, ...entry }) {
+  const getName = (itemId, name) => (['-mine', 'gate'].includes(itemId) ? name : undefined);
+  return {
+    ...entry,
+    name: getName(entry.chemicalId, entry.name),
+    items: entry.items?.map(({ itemId, name }) => ({ itemId, name: getName(itemId, name) })),
+  };
+}
+
+describe('the app’s own files', () => {
+  test.each([
+    { language: 'en' },
+    { language: 'es', unitSystem: 'metric' },
+    {
+      language: 'fr',
+      unitOverrides: { alkalinity: 'frenchDegree', hardness: 'frenchDegree', salt: 'gPerL' },
+    },
+  ] as const)('a CSV written with %j comes back whole', async (settings) => {
+    const { content } = await (await setUpExchange(buildUserData(FULL_LOG, settings))).exportFile();
+    const { importFile, platform } = await setUpExchange(buildUserData());
+    await importFile(content);
+    const { records } = await readStoredData(platform);
+    for (const collection of ['tests', 'additions', 'maintenanceEvents']) {
+      expect(records[collection].map(getCsvFields)).toEqual(FULL_LOG[collection].map(getCsvFields));
+    }
+  });
+
+  test.each(['csv', 'json'] as const)(
+    'a %s adds nothing to the log it came from',
+    async (fileType) => {
+      const data = buildUserData(FULL_LOG, { unitOverrides: { hardness: 'germanDegree' } });
+      const { exportFile, importFile, platform } = await setUpExchange(data);
+      const before = await readStoredData(platform);
+      await importFile((await exportFile({ fileType })).content);
+      expect(await readStoredData(platform)).toEqual(before);
+    },
+  );
+
+  test('a CSV keeps apart two pools of one name', async () => {
+    const pools = [buildPool({ name: 'Spa' }), SPA];
+    const tests = pools.map(({ id }) => buildTest({ ph: 7.5 }, { poolId: id }));
+    const { content } = await (
+      await setUpExchange(buildUserData({ pools, tests }))
+    ).exportFile({ poolId: null });
+    const { records } = await (await setUpExchange(buildUserData({ pools }))).previewFile(content);
+    expect(records.tests.map(({ poolId }) => poolId)).toEqual(['pool-1', 'spa']);
+  });
+
+  test('escaping a cell is reversible', () => {
+    const text = fc.string({ unit: fc.constantFrom("'", '=', '-', '1', ' ', 'a') });
+    fc.assert(fc.property(text, (value) => unescapeCellText(escapeCellText(value)) === value));
+  });
+});
+
+describe('one pool’s JSON', () => {
+  const phoneData = buildUserData(
+    { pools: [{ ...SPA, sortOrder: 0 }], tests: [buildTest({ ph: 7.2 }, { poolId: 'spa' })] },
+    { language: 'fr' },
+  );
+  const fivePools = [1, 2, 3, 4, 5].map((number) => buildPool({ id: `other-${number}` }));
+  let json: string;
+
+  beforeAll(async () => {
+    json = (await (await setUpExchange(buildUserData(FULL_LOG))).exportFile({ fileType: 'json' }))
+      .content;
+  });
+
+  test('is added whole, and replaces nothing', async () => {
+    const { importFile, platform } = await setUpExchange(phoneData);
+    await importFile(json);
+    expect(await readStoredData(platform)).toEqual({
+      settings: phoneData.settings,
+      records: {
+        ...FULL_LOG,
+        pools: [...phoneData.records.pools, buildPool({ sortOrder: 1 })],
+        tests: [...phoneData.records.tests, ...FULL_LOG.tests],
+      },
+    });
+  });
+
+  test('is taken back by one undo, with what was logged in its pool since', async () => {
+    const { importFile, exchange, actions, platform } = await setUpExchange(phoneData);
+    const { records } = await importFile(json);
+    await actions.saveRecords({ tests: [buildTest({ ph: 8 })] });
+    await exchange.undoImport(records);
+    expect(await readStoredData(platform)).toEqual(phoneData);
+  });
+
+  test('keeps an entry that was edited since the export', async () => {
+    const editedTest = { ...FULL_LOG.tests[0], values: { ph: 8 } };
+    const { importFile, platform } = await setUpExchange(buildUserData({ tests: [editedTest] }));
+    await importFile(json);
+    expect((await readStoredData(platform)).records.tests[0]).toEqual(editedTest);
+  });
+
+  test('never becomes a sixth pool', async () => {
+    const { previewFile } = await setUpExchange(buildUserData({ pools: fivePools }));
+    expect(await previewFile(json)).toMatchObject({
+      question: { kind: 'poolLimit' },
+      records: { pools: [], tests: [], chemicals: [] },
+    });
+  });
+
+  test('can go into an existing pool instead', async () => {
+    const { previewFile } = await setUpExchange(buildUserData({ pools: fivePools }));
+    const { records } = await previewFile(json, { destinations: new Map([['pool-1', 'other-2']]) });
+    expect(new Set(records.tests.map(({ poolId }) => poolId))).toEqual(new Set(['other-2']));
+  });
+});
+
+describe('a spreadsheet', () => {
+  test('adds only its new rows the second time', async () => {
+    const { importFile } = await setUpExchange(buildUserData());
+    await importFile('Date,pH\n2026-06-14,7.4');
+    expect(await importFile('Date,pH\n2026-06-14,7.4\n2026-06-14,7.6')).toMatchObject({
+      duplicateCount: 1,
+      records: { tests: [{ values: { ph: 7.6 } }] },
+    });
+  });
+
+  test('with several unknown pools asks where they go', async () => {
+    const { previewFile } = await setUpExchange(buildUserData());
+    expect((await previewFile(TWO_POOL_CSV)).question).toEqual({
+      kind: 'pools',
+      names: ['Main', 'spa'],
+    });
+  });
+
+  test('with several pools fills those that match by name', async () => {
+    const { previewFile } = await setUpExchange(buildUserData({ pools: [buildPool(), SPA] }));
+    const { records } = await previewFile(TWO_POOL_CSV);
+    expect(records.tests).toMatchObject([{ poolId: 'spa', values: { ph: 7.8 } }]);
+  });
+
+  test('saved as Unicode text is read', async () => {
+    const { previewFile } = await setUpExchange(buildUserData());
+    const { records } = await previewFile(
+      Buffer.from('\ufeffDate\tpH\tNote\r\n2026-06-14\t7,4\tété', 'utf16le'),
+    );
+    expect(records.tests).toMatchObject([{ values: { ph: 7.4 }, note: 'été' }]);
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['workbook', 'PK\x03\x04...'],
+    ['unknownFormat', '[{"ph": 7.4}]'],
+    ['damaged', '{"format":"limpid-backup","version":1'],
+    ['newerVersion', '{"format":"limpid-backup","version":999}'],
+  ])('names the cause %s', async (kind, content) => {
+    const { previewFile } = await setUpExchange(buildUserData());
+    expect(await previewFile(content).catch(getImportRefusal)).toEqual({ kind });
+  });
+
+  test('a file over 50 MB is not read', async () => {
+    const file = { name: 'log', sizeBytes: 50_000_001, readBytes: jest.fn(), readText: jest.fn() };
+    expect(await readImportFile(file, {}).catch(getImportRefusal)).toMatchObject({
+      kind: 'tooLarge',
+    });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+});

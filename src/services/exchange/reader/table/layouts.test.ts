@@ -1,0 +1,144 @@
+import { readCsv } from '../../../../../test/readCsv';
+import { compareEntries } from '../../../logbook/poolLog';
+import { TaskCancelledError } from '../../../scheduling/timeSlicing';
+import { parseTable } from './parseTable';
+
+const HEADER = 'Date,pH,FC';
+const ROW = '2026-06-14,7.4,3';
+
+test.each([
+  ['tabs', ['Date\tpH\tFC', '2026-06-14\t7,4\t3']],
+  ['a sep= line', ['sep=;', 'Date;pH;FC', '2026-06-14;7,4;3']],
+  ['a Markdown table', ['| Date | pH | FC |', '|---|:-:|---|', '| 2026-06-14 | 7.4 | 3 |']],
+  ['mixed line ends', [`${HEADER}\r`, ROW, '\r']],
+  ['old Mac line ends', [`${HEADER}\r${ROW}\r`]],
+  ['a title and details', ['Pool log,,', 'Date:,2026-07-01,', ',,', HEADER, ROW]],
+  ['summary rows', [HEADER, 'Ideal,7.2-7.6,1-3', ROW, 'Average,7.4,3', 'Total,7.4,3']],
+  ['a repeated header and a caption', [HEADER, 'June,,', ROW, 'July,,', HEADER]],
+  ['a row of units', [HEADER, ',-,ppm', ROW]],
+  ['group names', [',Measured,,Target,', 'Date,pH,FC,pH,FC', `${ROW},7.5,5`]],
+  ['a merged name', ['Date,pH,Chlorine,', ',,Free,Added', `${ROW},32`]],
+  ['one test per column', ['Test,2026-06-14', 'pH,7.4', 'Free chlorine,3']],
+  ['one reading per row', ['Fecha;Tipo;Valor', '14/06/2026;pH;7,4', ';Cloro libre;3']],
+])('reads a file with %s', async (_, lines) => {
+  const { values, skipReasons } = await readCsv(lines);
+  expect({ values, skipReasons }).toEqual({ values: [{ ph: 7.4, fc: 3 }], skipReasons: [] });
+});
+
+test('numbers skipped rows as a spreadsheet does', async () => {
+  const { skippedCells } = await readCsv([
+    'Log',
+    '',
+    'Date,pH,Note',
+    '2026-06-14,7,"a\nb"',
+    '2026-06-15,75,',
+  ]);
+  expect(skippedCells).toEqual([
+    { rowNumber: 5, reason: 'impossible', columnTitle: 'pH', text: '75' },
+  ]);
+});
+
+test('skips a row that an unquoted decimal comma has shifted', async () => {
+  const result = await readCsv([HEADER, '2026-06-14,7,4,3']);
+  expect(result).toMatchObject({ values: [], skipReasons: ['extraCells'] });
+});
+
+test('keeps a final note with unquoted commas', async () => {
+  const { tests } = await readCsv(['Date,pH,Notes', '2026-06-14,7.4,cloudy, added acid']);
+  expect(tests).toMatchObject([{ note: 'cloudy, added acid' }]);
+});
+
+test('does not read a second table under the first header', async () => {
+  const result = await readCsv([HEADER, ROW, 'Date,FC,pH', '2026-06-15,3,7.4']);
+  expect(result).toMatchObject({ values: [{ ph: 7.4 }], skipReasons: ['otherTable'] });
+});
+
+test('orders one day’s rows from the bottom when the newest come first', async () => {
+  const { tests } = await readCsv(['Date,FC', '2026-06-15,3', '2026-06-15,2', '2026-06-14,1']);
+  expect([...tests].sort(compareEntries).map(({ values }) => values.fc)).toEqual([1, 2, 3]);
+});
+
+test('makes one maintenance event of the ticked chores', async () => {
+  const { entries } = await readCsv([
+    'Date,Backwashed,Brushed,Vacuumed',
+    '2026-06-14,True,False,x',
+  ]);
+  expect(entries.maintenanceEvents).toMatchObject([
+    { items: [{ itemId: 'backwash' }, { itemId: 'vacuum' }] },
+  ]);
+});
+
+describe('one reading per row', () => {
+  test('starts a new test after 20 minutes', async () => {
+    const { values } = await readCsv([
+      'Time,Test,Result',
+      '2026-06-14 10:00,pH,7.4',
+      '2026-06-14 10:20,FC,3',
+      '2026-06-14 10:21,TA,80',
+    ]);
+    expect(values).toEqual([{ ph: 7.4, fc: 3 }, { ta: 80 }]);
+  });
+
+  test('never joins the readings of two pools', async () => {
+    const { tests } = await readCsv([
+      'Date,Site,Test,Result',
+      '2026-06-14,Main,pH,7.4',
+      '2026-06-14,Spa,FC,3',
+    ]);
+    expect(tests.map(({ poolId }) => poolId)).toEqual(['Main', 'Spa']);
+  });
+
+  test('lists a row whose parameter is unknown', async () => {
+    const { skipReasons } = await readCsv([
+      'Date,Test,Result',
+      '2026-06-14,pH,7.4',
+      '2026-06-14,Iron,0.1',
+    ]);
+    expect(skipReasons).toEqual(['unknownParameter']);
+  });
+
+  test('converts each row from its own unit', async () => {
+    const { values } = await readCsv([
+      'Date,Parameter,Value,Unit',
+      '2026-06-14,Salt,3.2,g/L',
+      '2026-06-15,Salt,3100,ppm',
+      '2026-06-16,Salt,40,lb',
+    ]);
+    expect(values).toEqual([{ salt: 3200 }, { salt: 3100 }]);
+  });
+});
+
+test.each([
+  [{ kind: 'empty' }, [' ']],
+  [{ kind: 'noHeader' }, [ROW]],
+  [{ kind: 'noRows' }, [HEADER]],
+  [{ kind: 'unclosedQuote', rowNumber: 3 }, [HEADER, ROW, '2026-06-15,"7.4,3', ROW]],
+])('refuses a file as %j', async (refusal, lines) => {
+  await expect(readCsv(lines)).rejects.toMatchObject({ refusal });
+});
+
+describe('a long file', () => {
+  const createText = (rowCount: number, row = ROW) =>
+    `${HEADER}\r\n${`${row}\r\n`.repeat(rowCount)}`;
+
+  test('keeps quoted cells whole across chunks', async () => {
+    const { rows } = await parseTable(createText(70_000, '"2026-06-14","7.4","a,\nb"'), {});
+    expect(rows.filter(({ cells }) => cells[2] === 'a,\nb')).toHaveLength(70_000);
+  });
+
+  test('is read up to 200,000 rows', async () => {
+    expect((await parseTable(createText(200_000), {})).rows.length).toBe(200_000);
+  });
+
+  test('is refused above 200,000 rows', async () => {
+    await expect(parseTable(createText(200_001), {})).rejects.toMatchObject({
+      refusal: { kind: 'tooLarge' },
+    });
+  });
+
+  test('stops when it is cancelled', async () => {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(parseTable(createText(20_000), options)).rejects.toThrow(TaskCancelledError);
+  });
+});
