@@ -26,7 +26,7 @@ export function useHistoryItems(
       getParameterName: (parameter) =>
         [t(`parameters.name.${parameter}`), t(`parameters.abbreviation.${parameter}`)].join(' '),
       getAdditionName: (addition) => formatAdditionName(addition, format),
-      getMaintenanceName: (item) => formatMaintenanceItem(item, format),
+      getItemName: (item) => formatMaintenanceItem(item, format),
     });
   }, [format]);
   const { items, hasMore } = useMemo(

@@ -1,4 +1,4 @@
-import type { MeasuredParameter } from '../../chemistry/parameters';
+import { MEASURED_PARAMETERS, type MeasuredParameter } from '../../chemistry/parameters';
 import type { Addition, MaintenanceEvent } from '../records/entries';
 import type { LogEntry } from './historyItems';
 
@@ -6,7 +6,7 @@ import type { LogEntry } from './historyItems';
 interface EntryNames {
   getParameterName: (parameter: MeasuredParameter) => string;
   getAdditionName: (addition: Addition) => string;
-  getMaintenanceName: (item: MaintenanceEvent['items'][number]) => string;
+  getItemName: (item: MaintenanceEvent['items'][number]) => string;
 }
 
 type EntryFilter = (entry: LogEntry) => boolean;
@@ -27,11 +27,10 @@ function foldText(text: string): string {
 
 /**
  * Returns a function that turns a query into a filter. An entry matches when each word of the
- * query occurs in its note or in the name of a reading, chemical or task. Each entry's text is
- * built on its first search and kept.
+ * query occurs in its note or in the name of a reading, chemical or task.
  */
 export function createEntrySearch(names: EntryNames): (query: string) => EntryFilter {
-  const textsByEntry = new WeakMap<LogEntry, string>();
+  const notesByEntry = new WeakMap<LogEntry, string>();
   // Translation is slow, and a log repeats a few names.
   const namesByKey = new Map<string, string>();
 
@@ -44,31 +43,37 @@ export function createEntrySearch(names: EntryNames): (query: string) => EntryFi
     return name;
   }
 
-  function listNames(entry: LogEntry): string[] {
-    if ('chemicalId' in entry) {
-      return [getFoldedName(`${entry.chemicalId} ${entry.name}`, entry, names.getAdditionName)];
+  function getFoldedNote(entry: LogEntry): string {
+    if (entry.note === '') return '';
+    let note = notesByEntry.get(entry);
+    if (note === undefined) {
+      note = foldText(entry.note);
+      notesByEntry.set(entry, note);
     }
-    if ('items' in entry) {
-      return entry.items.map((item) =>
-        getFoldedName(`${item.itemId} ${item.name}`, item, names.getMaintenanceName),
-      );
-    }
-    return (Object.keys(entry.values) as MeasuredParameter[]).map((parameter) =>
-      getFoldedName(parameter, parameter, names.getParameterName),
-    );
+    return note;
   }
 
-  function getEntryText(entry: LogEntry): string {
-    let text = textsByEntry.get(entry);
-    if (text === undefined) {
-      text = `${foldText(entry.note)} ${listNames(entry).join(' ')}`;
-      textsByEntry.set(entry, text);
-    }
-    return text;
+  function createWordFilter(word: string): EntryFilter {
+    const matchingParameters = MEASURED_PARAMETERS.filter((parameter) =>
+      getFoldedName(parameter, parameter, names.getParameterName).includes(word),
+    );
+    return (entry) => {
+      if (getFoldedNote(entry).includes(word)) return true;
+      if ('values' in entry) {
+        return matchingParameters.some((parameter) => entry.values[parameter] !== undefined);
+      }
+      if ('items' in entry) {
+        return entry.items.some((item) =>
+          getFoldedName(`${item.itemId} ${item.name}`, item, names.getItemName).includes(word),
+        );
+      }
+      const key = `${entry.chemicalId} ${entry.name}`;
+      return getFoldedName(key, entry, names.getAdditionName).includes(word);
+    };
   }
 
   return (query) => {
-    const words = foldText(query).match(/\S+/g) ?? [];
-    return (entry) => words.every((word) => getEntryText(entry).includes(word));
+    const wordFilters = (foldText(query).match(/\S+/g) ?? []).map(createWordFilter);
+    return (entry) => wordFilters.every((isMatch) => isMatch(entry));
   };
 }

@@ -3,9 +3,9 @@ import { createEntrySearch } from './entrySearch';
 import { listHistoryItems } from './historyItems';
 
 const createFilter = createEntrySearch({
-  getParameterName: (parameter) => ({ ph: 'pH', ch: 'Dureté calcique' })[parameter],
+  getParameterName: (parameter) => (parameter === 'ch' ? 'Dureté calcique' : parameter),
   getAdditionName: ({ name }) => name,
-  getMaintenanceName: ({ name }) => name,
+  getItemName: ({ name }) => name,
 });
 
 function buildNotedTest(note, overrides = {}) {

@@ -14,7 +14,7 @@ interface Block {
   readings: Partial<Record<Parameter, TestReading[]>>;
 }
 
-/** Computes a log's snapshots and readings on demand, one block of time at once, and keeps them. */
+/** Computes a log's snapshots and readings on demand, in blocks of time, and keeps them. */
 export interface ReadingCache {
   /** The blocks that have a test within `span`, oldest first. Computes nothing. */
   listBlockSpans: (span: TimeSpan) => TimeSpan[];
