@@ -200,3 +200,12 @@ test('a new user logs 18 fl oz of acid, reloads, and is asked to retest', async 
   await expect(getText(page, 'Expected, not tested').first()).toBeInViewport();
   await expect(getButton(page, 'Log this addition')).toBeDisabled();
 });
+
+test('LSI is calculated from typed values, with no test logged', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await getButton(page, 'Calculator').click();
+  await getControl(page, 'tab', 'LSI and CSI').click();
+  const texts = { pH: '7.0', Alkalinity: '50', Calcium: '200', Temperature: '76' };
+  for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
+  await expect(getAnswer(page).getByText('−0.9', { exact: true })).toBeVisible();
+});

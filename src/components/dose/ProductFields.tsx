@@ -10,7 +10,7 @@ import { getStrengthBasis } from '../../services/i18n/strengthInput';
 import { ProductSheet } from './ProductSheet';
 import { StrengthField, StrengthQueryNotice } from './StrengthField';
 
-const MIN_PICKER_WIDTH = 150;
+const MIN_PICKER_WIDTH = 170;
 const MIN_STRENGTH_WIDTH = 112;
 
 interface ProductFieldsProps<T> {

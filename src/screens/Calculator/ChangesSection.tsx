@@ -28,6 +28,20 @@ import type { Formatter } from '../../services/i18n/formatter';
 import { formatNoIndexReason } from '../../services/i18n/waterText';
 import type { WaterInputs } from './useWaterInputs';
 
+function ValueWithUnit({ parameter, text }: { parameter: Parameter; text: string }): ReactNode {
+  const unit = useFormat().formatParameterUnit(parameter);
+  return (
+    <Row gap="xs">
+      <Text variant="title">{text}</Text>
+      {unit !== '' && (
+        <Text variant="caption" color="textMuted">
+          {unit}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 interface ChangeRowProps {
   parameter: Parameter;
   before: number;
@@ -40,7 +54,6 @@ function ChangeRow({ parameter, before, after, target }: ChangeRowProps): ReactN
   const name = format.t(`parameters.name.${parameter}`);
   const beforeText = format.formatEstimate(parameter, before);
   const afterText = format.formatEstimate(parameter, after);
-  const unit = format.formatParameterUnit(parameter);
   return (
     <Row wrap justify="space-between" style={styles.row}>
       <View style={styles.name}>
@@ -71,12 +84,7 @@ function ChangeRow({ parameter, before, after, target }: ChangeRowProps): ReactN
           {beforeText}
         </Text>
         <Icon source={ArrowRight} color="textMuted" size={16} />
-        <Text variant="title">{afterText}</Text>
-        {unit !== '' && (
-          <Text variant="caption" color="textMuted">
-            {unit}
-          </Text>
-        )}
+        <ValueWithUnit parameter={parameter} text={afterText} />
       </Row>
     </Row>
   );
@@ -90,20 +98,13 @@ function DifferenceRow({
   difference: number;
 }): ReactNode {
   const format = useFormat();
-  const unit = format.formatParameterUnit(parameter);
   return (
     <Row wrap justify="space-between" style={styles.row}>
       <Text variant="label">{format.t(`parameters.name.${parameter}`)}</Text>
-      <Row gap="xs">
-        <Text variant="title">
-          {(difference > 0 ? '+' : '') + format.formatEstimate(parameter, difference)}
-        </Text>
-        {unit !== '' && (
-          <Text variant="caption" color="textMuted">
-            {unit}
-          </Text>
-        )}
-      </Row>
+      <ValueWithUnit
+        parameter={parameter}
+        text={(difference > 0 ? '+' : '') + format.formatEstimate(parameter, difference)}
+      />
     </Row>
   );
 }
