@@ -39,9 +39,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
     value: measured && getComparableValue(measured),
     expectedValue: expected?.value,
   };
-  const summary = [formatRangeSummary(bar, format), age, advice.guidance]
-    .filter(Boolean)
-    .join(', ');
+  const summary = [formatRangeSummary(bar, format), age, advice].filter(Boolean).join(', ');
 
   return (
     <View>
@@ -76,13 +74,18 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
           </Row>
         </View>
         {isAdvised && <RangeBar {...bar} />}
-        {isAdvised && advice.expectation !== undefined && (
-          <Text variant="caption">{advice.expectation}</Text>
+        {isAdvised && measured && expected && (
+          <Text variant="caption">
+            {format.t('dashboard.reading.expected', {
+              measured: format.formatReading(parameter, measured.value),
+              expected: format.formatEstimate(parameter, expected.value),
+            })}
+          </Text>
         )}
-        {advice.guidance !== undefined && (
+        {advice !== undefined && (
           <Row justify="space-between">
             <Text variant="captionBold" color="primary">
-              {advice.guidance}
+              {advice}
             </Text>
             <Icon source={ChevronRight} color="primary" size={20} />
           </Row>
@@ -96,7 +99,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: 2 },
+  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm, gap: 2 },
   heading: {
     minHeight: 44,
     flexDirection: 'row',
@@ -110,5 +113,5 @@ const styles = StyleSheet.create({
   name: { maxWidth: '100%' },
   status: { rowGap: 0 },
   // A sibling of the row, because a screen reader cannot reach a button inside another.
-  guideButton: { position: 'absolute', top: 2, right: SPACING.xs },
+  guideButton: { position: 'absolute', top: 6, right: SPACING.xs },
 });

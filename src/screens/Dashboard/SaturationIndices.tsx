@@ -11,6 +11,7 @@ import { SaturationGauge } from '../../components/SaturationGauge/SaturationGaug
 import { useFormat } from '../../hooks/useFormat';
 import type { DerivedParameter } from '../../services/chemistry/parameters';
 import type { Formatter } from '../../services/i18n/formatter';
+import { NO_BREAK_SPACE } from '../../services/i18n/numberFormat';
 import { formatNoIndexReason } from '../../services/i18n/waterText';
 import { formatAdvice } from './advice';
 import type { DashboardSnapshot } from './snapshot';
@@ -24,11 +25,24 @@ function formatIndexNote(
   snapshot: DashboardSnapshot,
   parameter: DerivedParameter,
   format: Formatter,
-): string {
+): string | undefined {
   const index = snapshot.assessment.indices[parameter];
-  if (index.kind !== 'value') return formatNoIndexReason(index, format);
-  const { expectation, guidance } = formatAdvice(snapshot, parameter, format);
-  return [expectation, guidance].filter(Boolean).join(' ');
+  return index.kind === 'value'
+    ? formatAdvice(snapshot, parameter, format)
+    : formatNoIndexReason(index, format);
+}
+
+function listExpectedValues(
+  { snapshot, parameters }: SaturationIndicesProps,
+  format: Formatter,
+): string[] {
+  return parameters.flatMap((parameter) => {
+    const { expected } = snapshot.assessment.states[parameter];
+    const name = format.t(`parameters.abbreviation.${parameter}`);
+    return expected
+      ? `${name}${NO_BREAK_SPACE}${format.formatEstimate(parameter, expected.value)}`
+      : [];
+  });
 }
 
 /** A note that the indices share is given once. Otherwise each note names its index. */
@@ -38,7 +52,7 @@ function listIndexNotes(
 ): string[] {
   const { t } = format;
   const notes = parameters.map((parameter) => formatIndexNote(snapshot, parameter, format));
-  if (new Set(notes).size === 1) return notes.slice(0, 1).filter(Boolean);
+  if (new Set(notes).size === 1) return notes[0] ? [notes[0]] : [];
   return parameters.flatMap((parameter, index) => {
     const note = notes[index];
     return note
@@ -52,6 +66,7 @@ export function SaturationIndices(props: SaturationIndicesProps): ReactNode {
   const format = useFormat();
   const { t } = format;
   const navigation = useNavigation();
+  const expectedValues = listExpectedValues(props, format);
   const indices = props.parameters.map((parameter) => ({
     parameter,
     range: assessment.targets[parameter],
@@ -60,6 +75,11 @@ export function SaturationIndices(props: SaturationIndicesProps): ReactNode {
   return (
     <Stack gap="sm" padding="lg" style={styles.content}>
       <SaturationGauge indices={indices} />
+      {expectedValues.length > 0 && (
+        <Text variant="caption">
+          {t('dashboard.quality.expectedIndices', { values: format.formatList(expectedValues) })}
+        </Text>
+      )}
       {listIndexNotes(props, format).map((note) => (
         <Text key={note} variant="caption">
           {note}

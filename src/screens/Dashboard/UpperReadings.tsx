@@ -19,6 +19,7 @@ export function UpperReadings({ snapshot }: { snapshot: DashboardSnapshot }): Re
   return (
     <Section title={assessment.latestTest ? undefined : t('dashboard.targetsTitle')}>
       {firstRow}
+      {/* Whenever this applies, the first row is FC. */}
       {isAlgaeLikely(pool, assessment.states) && (
         <ListRow
           title={t('dashboard.reading.cleanupOffer')}

@@ -1,9 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/ThemeProvider';
 import { SPACING } from '../../../components/theme/tokens';
@@ -34,17 +37,19 @@ export function PoolRow({ pool, isActive, onSelect, onEdit }: PoolRowProps): Rea
       <View style={[styles.row, rowColors]}>
         <Touchable onPress={() => onSelect()} style={styles.summary}>
           <View style={styles.heading}>
-            <Text variant="title">{pool.name}</Text>
+            <Row gap="xs">
+              <Text variant="title">{pool.name}</Text>
+              {isActive && (
+                <View accessible role="img" aria-label={t('switcher.active')}>
+                  <Icon source={Check} color="primary" size={20} />
+                </View>
+              )}
+            </Row>
             <Text variant="caption" color="textMuted">
               {details.join(' · ')}
             </Text>
           </View>
           <PoolStatus pool={pool} />
-          {isActive && (
-            <Text variant="captionBold" color="primary">
-              {t('switcher.active')}
-            </Text>
-          )}
         </Touchable>
         <IconButton
           icon={Pencil}

@@ -1,6 +1,6 @@
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -24,7 +24,7 @@ function getVerdictStatus(verdict: Verdict): Status | undefined {
   return verdict.kind === 'inRange' ? 'ok' : undefined;
 }
 
-export function PoolStatus({ pool }: { pool: Pool }): ReactNode {
+export const PoolStatus = memo(function PoolStatus({ pool }: { pool: Pool }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const { verdict, latestTest, swimWarnings } = useWaterAssessment(pool);
@@ -58,4 +58,4 @@ export function PoolStatus({ pool }: { pool: Pool }): ReactNode {
       {dueSummary !== undefined && <Text variant="caption">{dueSummary}</Text>}
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
-import { buildAddition, buildTest, NOW } from '../../../../test/builders';
+import { buildAddition, buildPool, buildTest, NOW } from '../../../../test/builders';
 import { assessScenario, BALANCED_VALUES, STABILIZER_DOSE } from '../../../../test/waterScenario';
 import { DAY_MS, HOUR_MS } from '../time';
+import { isAlgaeLikely } from './guidance';
 
 const CLEANUP = { cleanup: { startedAt: NOW - DAY_MS, level: 'slam' } };
 
@@ -114,5 +115,17 @@ describe('indices', () => {
   ])('%j on %s gives %j', (values, liner, expected) => {
     const { guidance } = assessScenario(buildScenario(values, { liner }));
     expect(guidance.map(({ kind }) => kind)).toEqual(expected);
+  });
+});
+
+describe('isAlgaeLikely', () => {
+  it.each([
+    [0, {}, true],
+    [0.5, {}, false],
+    [0, CLEANUP, false],
+    [0, { sanitizer: 'bromine' }, false],
+  ])('FC %d in %j gives %s', (fc, pool, expected) => {
+    const { states } = assessScenario(buildScenario({ fc }, pool));
+    expect(isAlgaeLikely(buildPool(pool), states)).toBe(expected);
   });
 });

@@ -87,3 +87,8 @@ describe('after a dose', () => {
     expect(listWarnings({ tests, additions: [buildAddition(CHLORINE_DOSE)], now })).toEqual([]);
   });
 });
+
+it('warns of a low total chlorine that was measured after FC', () => {
+  const tests = [buildTest(BALANCED_VALUES, { at: NOW - 3 * DAY_MS }), buildTest({ tc: 0 })];
+  expect(listWarnings({ tests })).toEqual(['doNotSwim low tc measured']);
+});

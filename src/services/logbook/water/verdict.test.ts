@@ -58,6 +58,29 @@ it.each([
     { kind: 'retest', reason: 'unconfirmed', parameters: ['ch'] },
   ],
   [
+    'FC that a later total chlorine of 0 contradicts',
+    { tests: [buildTest(BALANCED_VALUES, { at: NOW - 3 * DAY_MS }), buildTest({ tc: 0 })] },
+    { kind: 'retest', reason: 'unconfirmed', parameters: ['fc'] },
+  ],
+  [
+    'a low index from a stale temperature',
+    {
+      tests: [
+        buildTest({ temperature: 5 }, { at: NOW - 180 * DAY_MS }),
+        buildTest({ fc: 6, ph: 7.4, ta: 80, ch: 300, cya: 40 }),
+      ],
+    },
+    { kind: 'retest', reason: 'unconfirmed', parameters: ['temperature'] },
+  ],
+  [
+    'FC at the shock level of a clean-up',
+    {
+      pool: { cleanup: { startedAt: NOW - DAY_MS, level: 'slam' } },
+      tests: [buildTest({ fc: 16, ph: 7.3, cya: 40 })],
+    },
+    { kind: 'cleanup' },
+  ],
+  [
     'a full drain',
     { tests: [DAILY_TEST], maintenanceEvents: [buildMaintenanceEvent({ replacedPct: 100 })] },
     { kind: 'retest', reason: 'refilled', parameters: ['fc', 'ph'] },

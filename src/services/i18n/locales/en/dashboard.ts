@@ -89,7 +89,7 @@ export const dashboard = {
       'No index, because no alkalinity is left once stabilizer and borate are counted. Raise alkalinity.',
   },
   testedAt: 'Tested {{time}}',
-  firstTestHint: 'Enter a water test to see exactly what to add.',
+  firstTestHint: 'Test the water to see what to add.',
   action: {
     plan: 'See plan',
     test: 'Test now',
@@ -130,7 +130,7 @@ export const dashboard = {
     retestFirst: 'Retest before adding more.',
     about: 'About {{name}}',
     cleanupOffer: 'Water green or cloudy?',
-    cleanupOfferHint: 'Without chlorine, algae grow fast. Start a clean-up.',
+    cleanupOfferHint: 'Start an algae clean-up.',
     unmeasured: 'Not tested yet',
   },
   targetsTitle: 'Your targets',
@@ -139,6 +139,7 @@ export const dashboard = {
     chlorine: 'Chlorine and stabilizer',
     indexNote: '{{name}}: {{note}}',
     bromine: 'Bromine and its range',
+    expectedIndices: 'Expected after what you added: {{values}}.',
   },
   insight: {
     title: 'A closer look',

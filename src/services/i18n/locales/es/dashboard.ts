@@ -95,7 +95,7 @@ export const dashboard: typeof english = {
       'Sin índice, porque no queda alcalinidad al descontar el estabilizante y los boratos. Sube la alcalinidad.',
   },
   testedAt: 'Análisis hecho {{time}}',
-  firstTestHint: 'Anota un análisis del agua y sabrás exactamente qué añadir.',
+  firstTestHint: 'Analiza el agua y sabrás qué añadir.',
   action: {
     plan: 'Ver plan',
     test: 'Medir ahora',
@@ -136,7 +136,7 @@ export const dashboard: typeof english = {
     retestFirst: 'Vuelve a medir antes de añadir más.',
     about: 'Sobre {{name}}',
     cleanupOffer: '¿Agua verde o turbia?',
-    cleanupOfferHint: 'Sin cloro, las algas crecen rápido. Empieza a eliminarlas.',
+    cleanupOfferHint: 'Empieza a eliminar las algas.',
     unmeasured: 'Aún sin medir',
   },
   targetsTitle: 'Tus objetivos',
@@ -145,6 +145,7 @@ export const dashboard: typeof english = {
     chlorine: 'Cloro y estabilizante',
     indexNote: '{{name}}: {{note}}',
     bromine: 'El bromo y su rango',
+    expectedIndices: 'Previsto tras lo añadido: {{values}}.',
   },
   insight: {
     title: 'Más a fondo',

@@ -98,7 +98,7 @@ export const dashboard: typeof english = {
       'Pas d’indice, car il ne reste aucune alcalinité une fois le stabilisant et les borates déduits. Montez l’alcalinité.',
   },
   testedAt: 'Analyse faite {{time}}',
-  firstTestHint: 'Saisissez une analyse de l’eau pour savoir exactement quoi ajouter.',
+  firstTestHint: 'Analysez l’eau pour savoir quoi ajouter.',
   action: {
     plan: 'Voir le plan',
     test: 'Analyser l’eau',
@@ -106,8 +106,8 @@ export const dashboard: typeof english = {
     calculator: 'Calcul',
     addition: 'Ajout',
     maintenance: 'Entretien',
-    planSteps_one: 'Voir le plan · {{count}} étape',
-    planSteps_other: 'Voir le plan · {{count}} étapes',
+    planSteps_one: 'Voir le plan · {{count}}\u00a0étape',
+    planSteps_other: 'Voir le plan · {{count}}\u00a0étapes',
     cleanup: 'Continuer le rattrapage',
   },
   swim: {
@@ -137,9 +137,9 @@ export const dashboard: typeof english = {
   reading: {
     expected: 'Mesuré\u00a0: {{measured}}. Attendu\u00a0: environ {{expected}}.',
     retestFirst: 'Remesurez avant d’en rajouter.',
-    about: 'Comprendre {{name}}',
+    about: 'Tout sur {{name}}',
     cleanupOffer: 'Eau verte ou trouble\u00a0?',
-    cleanupOfferHint: 'Sans chlore, les algues poussent vite. Lancez un rattrapage.',
+    cleanupOfferHint: 'Lancez un rattrapage d’eau verte.',
     unmeasured: 'Pas encore mesuré',
   },
   targetsTitle: 'Vos cibles',
@@ -148,6 +148,7 @@ export const dashboard: typeof english = {
     chlorine: 'Chlore et stabilisant',
     indexNote: '{{name}}\u00a0: {{note}}',
     bromine: 'Le brome et sa plage',
+    expectedIndices: 'Attendu après vos ajouts\u00a0: {{values}}.',
   },
   insight: {
     title: 'Pour aller plus loin',

@@ -1,0 +1,37 @@
+import { buildFormatter } from '../../../test/builders';
+import { createTargetFormSchema, getInitialValues } from './targetForm';
+
+const TA_TARGET = { enabled: true, min: 60, ideal: 80, max: 120 };
+
+function parseEdits(edits, format = buildFormatter()) {
+  const values = { ...getInitialValues('ta', TA_TARGET, format), ...edits };
+  return createTargetFormSchema('ta', TA_TARGET, format).safeParse(values);
+}
+
+it('keeps an asymmetric range as typed', () => {
+  expect(parseEdits({ min: '75' }).data).toEqual({ ...TA_TARGET, min: 75 });
+});
+
+it.each([
+  [{ min: '130' }, 'max'],
+  [{ min: '90' }, 'ideal'],
+  [{ min: '' }, 'min'],
+  [{ max: '-1' }, 'max'],
+])('reports %j on %s only', (edits, field) => {
+  expect(parseEdits(edits).error.issues.map(({ path }) => path)).toEqual([[field]]);
+});
+
+describe('in German degrees', () => {
+  const format = buildFormatter({ unitOverrides: { alkalinity: 'germanDegree' } });
+
+  it('converts the edited bound and leaves the others unchanged', () => {
+    expect(parseEdits({ ideal: '5' }, format).data).toEqual({
+      ...TA_TARGET,
+      ideal: expect.closeTo(89.2, 1),
+    });
+  });
+
+  it('accepts an ideal equal to the displayed maximum', () => {
+    expect(parseEdits({ ideal: '6.72' }, format).data.ideal).toBe(120);
+  });
+});
