@@ -5,11 +5,8 @@ import type { CatalogProduct } from '../services/logbook/products/productCatalog
 import { createEntry } from '../services/logbook/records/entries';
 import { useFormat } from './useFormat';
 import { useServices } from './useServices';
+import { useStepWrite } from './useStepWrite';
 import { useUndoToast } from './useUndoToast';
-import { useExclusiveWrite } from './useWrite';
-
-/** The next dose appears under the same finger, so a double tap must not log it too. */
-const DOUBLE_TAP_MS = 600;
 
 interface DoseLogger {
   logDose: (product: CatalogProduct, amount: Amount) => Promise<boolean>;
@@ -21,7 +18,7 @@ export function useLogDose(poolId: string): DoseLogger {
   const { actions, clock } = useServices();
   const format = useFormat();
   const showUndoToast = useUndoToast();
-  const { runWrite, isWriting } = useExclusiveWrite();
+  const { runWrite, isWriting } = useStepWrite();
 
   async function saveDose(product: CatalogProduct, amount: Amount): Promise<void> {
     const name = formatProductName(product, format);
@@ -31,7 +28,6 @@ export function useLogDose(poolId: string): DoseLogger {
       format.t('cleanup.doseLogged', { name, amount: formatDoseAmount(amount, format) }),
       () => actions.deleteRecords({ additions: [addition.id] }),
     );
-    await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   }
 
   return {

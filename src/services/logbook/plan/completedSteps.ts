@@ -1,4 +1,5 @@
 import type { PoolKind } from '../../chemistry/poolTraits';
+import type { BuiltInMaintenanceItemId } from '../builtInMaintenanceItems';
 import { type PoolLog, sliceByTime } from '../poolLog';
 import type { ProductCatalog } from '../products/productCatalog';
 import type { MaintenanceEvent } from '../records/entries';
@@ -6,6 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { getOrderTime } from '../water/timeline';
 import { listRecentTreatments, type Treatment } from '../water/treatments';
 
+export const AERATE_ID: BuiltInMaintenanceItemId = 'aerate';
 export const AERATION_RETEST_MS: Record<PoolKind, number> = { pool: DAY_MS, spa: HOUR_MS };
 
 interface Aeration extends Pick<Treatment, 'at' | 'orderTime' | 'retestAt'> {
@@ -26,7 +28,7 @@ export function listCompletedSteps(
   const sliceTime = startTime - MINUTE_MS;
   const additions = sliceByTime(log.additions, sliceTime, Infinity);
   const aerations = sliceByTime(log.maintenanceEvents, sliceTime, Infinity)
-    .filter(({ items }) => items.some(({ itemId }) => itemId === 'aerate'))
+    .filter(({ items }) => items.some(({ itemId }) => itemId === AERATE_ID))
     .map((entry): Aeration => ({
       kind: 'aeration',
       entry,

@@ -69,7 +69,7 @@ export function createPlan(input: PlanInput): Plan {
     laterSteps,
     finalWater: finalState.water,
     finalTargets: finalState.targets,
-    notes: listPlanNotes(finalState),
+    notes: listPlanNotes(today.finalState, finalState),
     choices: finalState.choices,
   };
 }

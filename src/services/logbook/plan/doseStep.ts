@@ -1,6 +1,7 @@
 import { exceedsLimit, roundDose } from '../../chemistry/amounts/roundDose';
 import { getDoseCap, getDoseLimit } from '../../chemistry/dosing/doseLimit';
 import { solveDose } from '../../chemistry/dosing/solveDose';
+import type { Water } from '../../chemistry/model/water';
 import { isInRange, type MeasuredParameter, type NumberRange } from '../../chemistry/parameters';
 import { applyDose } from '../../chemistry/products/applyProduct';
 import { convertAmountToDose } from '../../chemistry/products/concentration';
@@ -54,6 +55,13 @@ function calculateDose(
   return { dose, amountSource: partialMgPerL < neededMgPerL ? 'partialDose' : 'need' };
 }
 
+/** The largest dose, in mg/L, that the user may type for a step. Infinity if nothing limits it. */
+export function getMaxChosenDose(water: Water, product: Product): number {
+  return product.hazardClass === 'oxidizer'
+    ? getDoseCap(water, product)
+    : getDoseLimit(water, product).mgPerL;
+}
+
 /** The amount that the user typed for today's step, unless it exceeds the single-dose limit. */
 function getChosenDose(
   { choices, isForecast, pool, water }: PlanState,
@@ -63,7 +71,7 @@ function getChosenDose(
   const choice = choices.doses[parameter];
   if (isForecast || !choice?.amount || choice.chemicalId !== product.id) return undefined;
   const mgPerL = convertAmountToDose(product, choice.amount, pool.volumeLitres);
-  if (exceedsLimit(mgPerL, getDoseLimit(water, product).mgPerL)) return undefined;
+  if (exceedsLimit(mgPerL, getMaxChosenDose(water, product))) return undefined;
   return { dose: { ...choice.amount, mgPerL }, amountSource: 'user' };
 }
 

@@ -1,7 +1,6 @@
-import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
-
 import { planCorrection } from './doseStep';
 import { isNeeded } from './needs';
+import { isBelowSafePh } from './phLimit';
 import {
   planAlkalinityReduction,
   planFinalAeration,
@@ -64,7 +63,7 @@ function planReplacementOrBalancing(state: PlanState): Step | undefined {
   if (parameters.length === 0) return planBalancing(state);
 
   const phStep = state.pool.kind === 'pool' ? planPhCorrection(state) : undefined;
-  const isPhFirst = phStep?.kind === 'dose' || state.water.readings.ph < SAFE_PH_RANGE.min;
+  const isPhFirst = phStep?.kind === 'dose' || isBelowSafePh(state.water);
   return (isPhFirst ? phStep : undefined) ?? planReplacement(state, parameters);
 }
 

@@ -15,6 +15,10 @@ export const PLANNED_PH_RANGE: NumberRange = {
   max: SAFE_PH_RANGE.max - SAFETY_MARGIN,
 };
 
+export function isBelowSafePh({ readings }: Water): boolean {
+  return readings.ph < SAFE_PH_RANGE.min - NEGLIGIBLE_CHANGE;
+}
+
 function limitPhRise(water: Water, product: Product, mgPerL: number): number {
   const { ph } = water.readings;
   const maxPh = product.maxPh ?? PLANNED_PH_RANGE.max;

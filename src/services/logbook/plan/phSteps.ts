@@ -1,4 +1,3 @@
-import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
 import { solveDose } from '../../chemistry/dosing/solveDose';
 import { RESTORED_PH } from '../../chemistry/dosing/splitDose';
 import { aerateWater, computePhCeiling } from '../../chemistry/model/aeration';
@@ -7,6 +6,7 @@ import { isSkipped } from './choices';
 import { CORRECTED_PH_RANGE, planDose } from './doseStep';
 import { canDose, getMargin, getPlannedStatus, isNeeded, isPlannable } from './needs';
 import { getPhGoal, getPhGoalRange } from './phGoal';
+import { isBelowSafePh } from './phLimit';
 import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
 import type { AerationStep, DoseStep, Step } from './steps';
 
@@ -42,8 +42,7 @@ function planAeration(state: PlanState, goal: number): AerationStep | undefined 
 /** Under pH 7.0 speed matters, so a base is used as long as this one dose leaves TA in range. */
 function exceedsAlkalinity(state: PlanState, { product, dose }: DoseStep, goal: number): boolean {
   const { water, targets } = state;
-  const isUrgent = water.readings.ph < SAFE_PH_RANGE.min;
-  const mgPerL = isUrgent ? dose.mgPerL : (solveDose(water, product, 'ph', goal) ?? 0);
+  const mgPerL = isBelowSafePh(water) ? dose.mgPerL : (solveDose(water, product, 'ph', goal) ?? 0);
   const taAfter = water.readings.ta + mgPerL * (product.effect.yields.ta ?? 0);
   return taAfter > targets.ta.max - getMargin('ta');
 }

@@ -9,14 +9,15 @@ import { getDefaultProduct } from '../products/productSelection';
 import type { Guidance, GuidanceKind } from '../water/guidanceKinds';
 import { DILUTED_PARAMETERS } from '../water/pendingRetests';
 import { isSkipped } from './choices';
-import { getMargin, isPlannable } from './needs';
+import { getMargin, isNeeded, isPlannable } from './needs';
 import { getCsiCorrection, getPlannedCsi } from './phGoal';
-import { isCleanupRunning, type PlanState } from './planState';
+import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { isPostponed } from './separation';
 
 /** Something that the plan leaves out of range or does not dose. */
 export type PlanNote =
   | { kind: 'guidance'; guidance: Guidance }
-  | { kind: 'cleanup' | 'missingAlkalinity' }
+  | { kind: 'cleanup' | 'missingAlkalinity' | 'separateDays' }
   | { kind: 'stale'; parameters: Parameter[] }
   | { kind: 'fillWaterTooHigh' | 'noProduct' | 'unresolved'; parameter: MeasuredParameter }
   | { kind: 'unconfirmedRate'; chemicalId: string }
@@ -75,9 +76,21 @@ function listUnresolved(state: PlanState): PlanNote[] {
     : [{ kind: 'saturation', status }];
 }
 
-export function listPlanNotes(finalState: PlanState): PlanNote[] {
+/** True when calcium must wait because of an increaser, or the reverse. */
+function needsSeparateDays(state: PlanState): boolean {
+  return (['ch', 'ph', 'ta'] as const).some(
+    (parameter) =>
+      isNeeded(state, { parameter, direction: 'up' }) &&
+      !isAwaitingRetest(state, parameter) &&
+      isPostponed(state, parameter === 'ch' ? 'calcium' : 'base'),
+  );
+}
+
+/** `todayState` follows today's steps, and `finalState` the whole plan. */
+export function listPlanNotes(todayState: PlanState, finalState: PlanState): PlanNote[] {
   const { guidance, states } = finalState.assessment;
   const notes = listUnresolved(finalState);
+  if (needsSeparateDays(todayState)) notes.push({ kind: 'separateDays' });
   const needsPhDose = guidance.some(
     (item) => item.parameter === 'ph' && item.category === 'action',
   );

@@ -1,10 +1,10 @@
-import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
 import type { Adjustment } from '../../chemistry/products/product';
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
 import { isSkipped } from './choices';
 import { planCorrection, planDose } from './doseStep';
-import { isNeeded, NEGLIGIBLE_CHANGE } from './needs';
+import { isNeeded } from './needs';
 import { getPhGoal } from './phGoal';
+import { isBelowSafePh } from './phLimit';
 import { planPhCorrection, planPhRise } from './phSteps';
 import { getTargetsAtExpectedCya, isAwaitingRetest, type PlanState } from './planState';
 import type { Step } from './steps';
@@ -29,7 +29,7 @@ export function planLowSanitizer(state: PlanState): Step | undefined {
       dose
     );
   }
-  if (dose.waterAfter.readings.ph >= SAFE_PH_RANGE.min - NEGLIGIBLE_CHANGE) return dose;
+  if (!isBelowSafePh(dose.waterAfter)) return dose;
   return planPhCorrection(state) ?? planPhRise(state, getPhGoal(state)) ?? dose;
 }
 

@@ -56,21 +56,21 @@ function getDoseRetestTimes(state: PlanState, step: DoseStep, time: number): Ret
   return retestTimes;
 }
 
-function getStepRetestTimes(state: PlanState, step: Step, time: number): RetestTimes {
-  const { kind, sanitizer } = state.pool;
+function getRetestTimesAfter(state: PlanState, step: Step, time: number): RetestTimes {
+  const { retestTimes, pool } = state;
   switch (step.kind) {
     case 'dose':
-      return getDoseRetestTimes(state, step, time);
+      return { ...retestTimes, ...getDoseRetestTimes(state, step, time) };
     case 'aeration':
-      return { aeration: time + AERATION_RETEST_MS[kind] };
+      return { ...retestTimes, aeration: time + AERATION_RETEST_MS[pool.kind] };
     case 'decay':
-      return { decay: time + DECAY_RETEST_MS };
+      return { ...retestTimes, decay: time + DECAY_RETEST_MS };
     case 'replacement': {
-      const retestAt = time + REPLACEMENT_RETEST_MS[kind];
-      // A full drain retires every reading, the sanitizer's included.
+      const retestAt = time + REPLACEMENT_RETEST_MS[pool.kind];
+      // A full drain retires every reading and every pending retest.
       return step.replacedPct === 100
-        ? { replacement: retestAt, [getSanitizerParameter(sanitizer)]: retestAt }
-        : { replacement: retestAt };
+        ? { replacement: retestAt, [getSanitizerParameter(pool.sanitizer)]: retestAt }
+        : { ...retestTimes, replacement: retestAt };
     }
   }
 }
@@ -83,7 +83,7 @@ export function simulateStep(state: PlanState, step: Step): PlanState {
     time,
     water: step.waterAfter,
     freshWater: applyToFreshWater(state, step),
-    retestTimes: { ...state.retestTimes, ...getStepRetestTimes(state, step, time) },
+    retestTimes: getRetestTimesAfter(state, step, time),
     hasWaitedForDecay: state.hasWaitedForDecay || step.kind === 'decay',
   };
   if (step.kind === 'dose') {

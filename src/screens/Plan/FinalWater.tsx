@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { RangeBar } from '../../components/RangeBar/RangeBar';
+import { useFormat } from '../../hooks/useFormat';
+import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
+import { formatAssumptions } from './assumptionText';
+import type { Plan } from '../../services/logbook/plan/createPlan';
+import { listFinalValues } from '../../services/logbook/plan/finalValues';
+import type { Pool } from '../../services/logbook/records/pool';
+import type { WaterAssessment } from '../../services/logbook/water/assessWater';
+
+interface FinalWaterProps {
+  plan: Plan;
+  assessment: WaterAssessment;
+  pool: Pool;
+}
+
+export function FinalWater({ plan, assessment, pool }: FinalWaterProps): ReactNode {
+  const format = useFormat();
+  const { t, appendUnit, formatEstimate, formatReading } = format;
+  const finalValues = listFinalValues(plan, assessment.states);
+  if (finalValues.length === 0) return null;
+  return (
+    <Section
+      title={t('plan.finalWater.title')}
+      footnote={formatAssumptions(listAssumptions(assessment.expectedWater, pool), format)}
+    >
+      {finalValues.map(({ parameter, measuredValue, finalValue }) => (
+        <ListRow
+          key={parameter}
+          title={t(`parameters.name.${parameter}`)}
+          value={t('plan.finalWater.change', {
+            before: formatReading(parameter, measuredValue),
+            after: appendUnit(parameter, formatEstimate(parameter, finalValue)),
+          })}
+        >
+          <RangeBar
+            parameter={parameter}
+            range={plan.finalTargets[parameter]}
+            value={measuredValue}
+            expectedValue={finalValue}
+          />
+        </ListRow>
+      ))}
+    </Section>
+  );
+}

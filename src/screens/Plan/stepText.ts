@@ -1,0 +1,30 @@
+import type { Formatter } from '../../services/i18n/formatter';
+import { formatAdjustment, formatProductName } from '../../services/i18n/productText';
+import type { DoseStep, ProductReason } from '../../services/logbook/plan/steps';
+import type { StepPurpose } from '../../services/logbook/records/planChoices';
+
+/** "Lower pH", "Replace water". */
+export function formatPurpose(purpose: StepPurpose, format: Formatter): string {
+  const { t } = format;
+  if (purpose.kind === 'dose') return formatAdjustment(purpose, format);
+  return t(`plan.purpose.${purpose.kind}`, {
+    name: t(`parameters.inSentence.${purpose.parameter}`),
+  });
+}
+
+function formatProductReason(reason: ProductReason, format: Formatter): string | undefined {
+  if (reason.kind === 'default' || reason.kind === 'chosen') return undefined;
+  if (reason.kind !== 'sideEffect') return format.t(`plan.productReason.${reason.kind}`);
+  return format.t(`plan.sideEffect.${reason.parameter}`, {
+    product: formatProductName(reason.avoidedProduct, format),
+  });
+}
+
+/** Why this product and this amount. Empty where both are the obvious ones. */
+export function formatDoseReasons(
+  { productReason, amountSource }: DoseStep,
+  format: Formatter,
+): string {
+  const amountReason = amountSource !== 'need' && format.t(`plan.amountSource.${amountSource}`);
+  return [formatProductReason(productReason, format), amountReason].filter(Boolean).join(' ');
+}
