@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../Text';
 import type { ColorToken } from '../theme/palettes';
 
+const MAX_HEADLINE_LENGTH = 3;
+
 interface KeyLabelProps {
   color: ColorToken;
   isNumeral?: boolean;
@@ -18,11 +20,11 @@ export function KeyLabel({ color, isNumeral, children }: KeyLabelProps): ReactNo
       color={color}
       align="center"
       allowFontScaling={false}
-      style={!isNumeral && styles.word}
+      style={[children.length > MAX_HEADLINE_LENGTH && styles.longNumeral, !isNumeral && styles.word]}
     >
       {children}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ word: { fontSize: 18, lineHeight: 22 } });
+const styles = StyleSheet.create({ longNumeral: { fontSize: 26 }, word: { fontSize: 18, lineHeight: 22 } });

@@ -28,7 +28,7 @@ describeScreen('test-editor-strip', {
     await pressKeys(page, '3');
     await getField(page, t('parameters.name.salt')).fill('3,200');
     await getField(page, t('parameters.name.ph')).fill('75');
-    await pressKeys(page, t('testEditor.keys.next'));
+    await pressKeys(page, t('testEditor.keys.next'), '80');
     await page.getByRole('alert').waitFor();
   },
 });

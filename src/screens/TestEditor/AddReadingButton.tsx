@@ -1,20 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
-import { MEASURED_PARAMETERS, type MeasuredParameter } from '../../services/chemistry/parameters';
+import { MEASURED_PARAMETERS } from '../../services/chemistry/parameters';
+import type { ReadingEditor } from './readingEditor';
 
-interface AddReadingButtonProps {
-  shownParameters: readonly MeasuredParameter[];
-  onAdd: (parameter: MeasuredParameter) => void;
-}
-
-export function AddReadingButton({ shownParameters, onAdd }: AddReadingButtonProps): ReactNode {
+export function AddReadingButton({ editor }: { editor: ReadingEditor }): ReactNode {
+  const shownParameters = useStore(editor.store, (state) => state.parameters);
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const parameters = MEASURED_PARAMETERS.filter(
@@ -38,7 +36,7 @@ export function AddReadingButton({ shownParameters, onAdd }: AddReadingButtonPro
                 trailing={<Icon source={Plus} color="primary" />}
                 onPress={() => {
                   setIsOpen(false);
-                  onAdd(parameter);
+                  editor.addRow(parameter);
                 }}
               />
             ))}

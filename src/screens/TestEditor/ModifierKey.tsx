@@ -2,31 +2,30 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { KeypadCheckbox } from '../../../components/keypad/KeypadCheckbox';
+import { toggleSign } from '../../../components/NumberField';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { getOffScaleSide } from '../../services/chemistry/testKits';
 import { getReadingRule } from '../../services/i18n/numberRules';
+import type { ReadingEditor } from './readingEditor';
 import { parseReading } from './readingInput';
-import type { TestForm } from './testForm';
-import type { ReadingCommands } from './useReadingEditor';
 
 interface ModifierKeyProps {
-  control: TestForm['control'];
-  commands: ReadingCommands;
+  editor: ReadingEditor;
   parameter: MeasuredParameter;
 }
 
 /** The sign of a reading that can be negative; otherwise "or more" or "or less" after a value. */
-export function ModifierKey({ control, commands, parameter }: ModifierKeyProps): ReactNode {
+export function ModifierKey({ editor, parameter }: ModifierKeyProps): ReactNode {
   const format = useFormat();
-  const input = useWatch({ control, name: `readings.${parameter}` });
+  const input = useWatch({ control: editor.control, name: `readings.${parameter}` });
 
   if (getReadingRule(parameter, format.units).min < 0) {
     return (
       <KeypadCheckbox
         label={format.t('testEditor.keys.negative')}
         isChecked={/^[-−]/.test(input.text)}
-        onPress={() => commands.negateText(parameter)}
+        onPress={() => editor.editText(() => toggleSign(input.text))}
       />
     );
   }
@@ -39,7 +38,7 @@ export function ModifierKey({ control, commands, parameter }: ModifierKeyProps):
       label={format.t(`testEditor.offScale.${side}`)}
       accessibilityHint={format.t('testEditor.offScale.hint')}
       isChecked={input.offScale !== null}
-      onPress={() => commands.updateInput(parameter, { offScale: input.offScale ? null : side })}
+      onPress={() => editor.updateInput(parameter, { offScale: input.offScale ? null : side })}
     />
   );
 }

@@ -1,116 +1,68 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Key } from '../../../components/keypad/Key';
 import { Keypad } from '../../../components/keypad/Keypad';
 import { KeypadTabs } from '../../../components/keypad/KeypadTabs';
-import type { MeasuredParameter } from '../../services/chemistry/parameters';
-import { STRIP_VALUES, TITRATIONS } from '../../services/chemistry/testKits';
-import {
-  TEST_METHODS,
-  type TestEntrySettings,
-} from '../../services/logbook/records/testEntrySettings';
+import { useFormat } from '../../hooks/useFormat';
+import { STRIP_VALUES } from '../../services/chemistry/testKits';
+import { TEST_METHODS } from '../../services/logbook/records/testEntrySettings';
+import { DigitKeys } from './DigitKeys';
 import { ModifierKey } from './ModifierKey';
-import { appendCharacter, BLANK_INPUT, getSampleSize } from './readingInput';
-import type { TestForm } from './testForm';
-import type { ReadingCommands } from './useReadingEditor';
-import { DigitKeys, StripKeys } from './ValueKeys';
+import type { ReadingEditor } from './readingEditor';
+import { getSampleSize } from './readingInput';
+import { StripKeys } from './StripKeys';
+
+const MethodTabs = memo(function MethodTabs({ editor }: { editor: ReadingEditor }): ReactNode {
+  const { t } = useFormat();
+  const method = useStore(editor.store, (state) => state.settings.method);
+  return (
+    <KeypadTabs
+      label={t('testEditor.methodLabel')}
+      options={TEST_METHODS.map((value) => ({ value, label: t(`testEditor.method.${value}`) }))}
+      value={method}
+      onChange={editor.selectMethod}
+    />
+  );
+});
 
 interface ReadingKeypadProps {
-  form: TestForm;
-  commands: ReadingCommands;
-  parameter: MeasuredParameter;
-  parameters: readonly MeasuredParameter[];
-  settings: TestEntrySettings;
-  onChangeSettings: (settings: TestEntrySettings) => void;
+  editor: ReadingEditor;
   onSave: () => void;
 }
 
-export function ReadingKeypad({
-  form,
-  commands,
-  parameter,
-  parameters,
-  settings,
-  onChangeSettings,
-  onSave,
-}: ReadingKeypadProps): ReactNode {
-  const { t } = useTranslation();
-  const rowIndex = parameters.indexOf(parameter);
-  const sampleSizeMl = getSampleSize(parameter, settings);
-
-  function changeMethod(method: TestEntrySettings['method']): void {
-    onChangeSettings({ ...settings, method });
-    // The next key must start a new input: a count of drops cannot continue a value in ppm.
-    commands.activateRow(parameter);
-  }
-
-  function toggleSampleSize(): void {
-    const titration = TITRATIONS[parameter];
-    if (!titration) return;
-    const nextSizeMl = sampleSizeMl === 10 ? 25 : 10;
-    const sampleSizesMl = { ...settings.sampleSizesMl, [titration.sample]: nextSizeMl };
-    onChangeSettings({ ...settings, sampleSizesMl });
-    if (form.getValues(`readings.${parameter}`).sampleSizeMl === null) return;
-    commands.updateInput(parameter, { sampleSizeMl: nextSizeMl, confirmedValue: null });
-  }
-
-  function selectStripValue(confirmedValue: number, text: string): void {
-    commands.updateInput(parameter, { ...BLANK_INPUT, text, confirmedValue });
-    const nextPad = parameters.slice(rowIndex + 1).find((next) => STRIP_VALUES[next]);
-    commands.activateRow(nextPad ?? parameter);
-  }
+export function ReadingKeypad({ editor, onSave }: ReadingKeypadProps): ReactNode {
+  const { t } = useFormat();
+  const parameter = useStore(editor.store, (state) => state.activeParameter);
+  const firstParameter = useStore(editor.store, (state) => state.parameters[0]);
+  const settings = useStore(editor.store, (state) => state.settings);
+  if (!parameter) return null;
 
   return (
     <Keypad
-      tabs={
-        <KeypadTabs
-          label={t('testEditor.methodLabel')}
-          options={TEST_METHODS.map((value) => ({ value, label: t(`testEditor.method.${value}`) }))}
-          value={settings.method}
-          onChange={changeMethod}
-        />
-      }
-      modifierKey={
-        <ModifierKey
-          key={parameter}
-          control={form.control}
-          commands={commands}
-          parameter={parameter}
-        />
-      }
+      tabs={<MethodTabs editor={editor} />}
+      modifierKey={<ModifierKey key={parameter} editor={editor} parameter={parameter} />}
       topKey={<Key variant="action" label={t('common.save')} onPress={onSave} />}
       middleKey={
         <Key
           variant="word"
           label={t('common.back')}
-          isDisabled={rowIndex === 0}
-          onPress={() => commands.activateRow(parameters[rowIndex - 1] ?? null)}
+          isDisabled={parameter === firstParameter}
+          onPress={() => editor.moveActiveRow(-1)}
         />
       }
       bottomKey={
         <Key
           variant="primary"
           label={t('testEditor.keys.next')}
-          onPress={() => commands.activateRow(parameters[rowIndex + 1] ?? null)}
+          onPress={() => editor.moveActiveRow(1)}
         />
       }
     >
       {settings.method === 'strip' && STRIP_VALUES[parameter] ? (
-        <StripKeys
-          parameter={parameter}
-          onSelect={selectStripValue}
-          onClear={() => commands.updateInput(parameter, BLANK_INPUT)}
-        />
+        <StripKeys editor={editor} parameter={parameter} />
       ) : (
-        <DigitKeys
-          sampleSizeMl={sampleSizeMl}
-          onCharacter={(character) =>
-            commands.editText(parameter, (text) => appendCharacter(text, character))
-          }
-          onDelete={() => commands.editText(parameter, (text) => text.slice(0, -1))}
-          onToggleSampleSize={toggleSampleSize}
-        />
+        <DigitKeys editor={editor} sampleSizeMl={getSampleSize(parameter, settings)} />
       )}
     </Keypad>
   );

@@ -19,12 +19,11 @@ import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { getStatus, type TargetRange } from '../../services/chemistry/targets/targetRange';
 import type { TestEntrySettings } from '../../services/logbook/records/testEntrySettings';
 import { getComparableValue } from '../../services/logbook/water/timeline';
+import type { ReadingEditor } from './readingEditor';
 import type { ReadingFeedback } from './readingFeedback';
 import { ReadingField } from './ReadingField';
 import { createConfirmedInput, formatInputMeaning, getSampleSize } from './readingInput';
 import { ReadingProblem } from './ReadingProblem';
-import type { TestForm } from './testForm';
-import type { ReadingCommands } from './useReadingEditor';
 
 /** With large system text, the field wraps under the labels instead of splitting their words. */
 const MIN_LABEL_WIDTH = 112;
@@ -32,10 +31,8 @@ const MIN_LABEL_WIDTH = 112;
 const MemoizedRangeBar = memo(RangeBar);
 
 interface ReadingRowProps extends ReadingFeedback {
-  control: TestForm['control'];
-  commands: ReadingCommands;
+  editor: ReadingEditor;
   parameter: MeasuredParameter;
-  nextParameter: MeasuredParameter | null;
   caption: string;
   range: TargetRange;
   settings: TestEntrySettings;
@@ -46,11 +43,14 @@ interface ReadingRowProps extends ReadingFeedback {
 }
 
 export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactNode {
-  const { control, commands, parameter, range, settings, isActive } = props;
+  const { editor, parameter, range, settings, isActive } = props;
   const format = useFormat();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { field, fieldState } = useController({ control, name: `readings.${parameter}` });
+  const { field, fieldState } = useController({
+    control: editor.control,
+    name: `readings.${parameter}`,
+  });
   const input = field.value;
 
   const feedback: ReadingFeedback = input.text === props.settledText ? props : {};
@@ -72,7 +72,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
       : undefined;
 
   function activateRow(): void {
-    if (!isActive) commands.activateRow(parameter);
+    if (!isActive) editor.activateRow(parameter);
   }
 
   return (
@@ -110,8 +110,8 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
           isActive={isActive}
           isInvalid={error !== undefined}
           onActivate={activateRow}
-          onChangeText={(text) => commands.editText(parameter, () => text)}
-          onSubmitEditing={() => commands.activateRow(props.nextParameter)}
+          onChangeText={(text) => editor.editText(() => text, parameter)}
+          onSubmitEditing={() => editor.moveActiveRow(1)}
         />
       </Row>
       {meaning !== undefined && (
@@ -129,7 +129,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
           isError={error !== undefined}
           likelyValue={feedback.likelyValue}
           onAccept={(likelyValue) =>
-            commands.updateInput(parameter, createConfirmedInput(parameter, likelyValue, format))
+            editor.updateInput(parameter, createConfirmedInput(parameter, likelyValue, format))
           }
         />
       )}

@@ -1,5 +1,6 @@
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { Fragment, memo, type ReactNode, useMemo } from 'react';
 import type { LayoutRectangle } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,31 +8,25 @@ import { useNow } from '../../hooks/useNow';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { resolveTargets } from '../../services/chemistry/targets/resolveTargets';
 import type { TargetRange } from '../../services/chemistry/targets/targetRange';
+import { formatTestReading } from '../../services/i18n/testReadingText';
 import type { Pool } from '../../services/logbook/records/pool';
-import type { TestEntrySettings } from '../../services/logbook/records/testEntrySettings';
 import { type DatedReadings, getReadingValues } from '../../services/logbook/water/timeline';
+import type { ReadingEditor } from './readingEditor';
 import { getReadingFeedback } from './readingFeedback';
 import { ReadingRow } from './ReadingRow';
-import { parseReadings, type TestForm } from './testForm';
-import type { ReadingEditor } from './useReadingEditor';
+import { parseReadings } from './testForm';
 
 interface ReadingRowsProps {
-  control: TestForm['control'];
   editor: ReadingEditor;
   pool: Pool;
-  parameters: readonly MeasuredParameter[];
   previousReadings: DatedReadings;
-  settings: TestEntrySettings;
   onActiveLayout: (layout: LayoutRectangle) => void;
 }
 
 /** Memoized, so that a row's `range` keeps its identity and the row does not re-render. */
 function useRowDescriptions(
-  {
-    pool,
-    parameters,
-    previousReadings,
-  }: Pick<ReadingRowsProps, 'pool' | 'parameters' | 'previousReadings'>,
+  { pool, previousReadings }: ReadingRowsProps,
+  parameters: readonly MeasuredParameter[],
   cya: number | undefined,
 ): { parameter: MeasuredParameter; range: TargetRange; caption: string }[] {
   const format = useFormat();
@@ -43,7 +38,10 @@ function useRowDescriptions(
       const previous = previousReadings[parameter];
       const caption = previous
         ? format.t('testEditor.lastReading', {
-            value: format.formatReadingWithUnit(parameter, previous.value),
+            value: format.appendUnit(
+              parameter,
+              formatTestReading({ ...previous, parameter }, format),
+            ),
             age: format.formatAge(previous, now),
           })
         : format.t('testEditor.target', { range: format.formatRange(parameter, range) });
@@ -53,34 +51,30 @@ function useRowDescriptions(
 }
 
 /** Has no wrapping view, so that each row's layout is relative to the scroll view's content. */
-export function ReadingRows({
-  editor: { activeParameter, settledInputs, commands },
-  pool,
-  parameters,
-  previousReadings,
-  ...rowProps
-}: ReadingRowsProps): ReactNode {
+export const ReadingRows = memo(function ReadingRows(props: ReadingRowsProps): ReactNode {
+  const { editor, previousReadings, onActiveLayout } = props;
+  const { parameters, activeParameter, settings, settledInputs } = useStore(editor.store);
   const format = useFormat();
   const testValues = parseReadings(settledInputs, format);
   const previousValues = getReadingValues(previousReadings);
   const context = { units: format.units, testValues, previousValues };
   const cya = testValues.cya ?? previousValues.cya;
-  const rows = useRowDescriptions({ pool, parameters, previousReadings }, cya);
+  const rows = useRowDescriptions(props, parameters, cya);
 
-  return rows.map(({ parameter, range, caption }, index) => (
+  return rows.map(({ parameter, range, caption }) => (
     <Fragment key={parameter}>
       <ReadingRow
-        {...rowProps}
         {...getReadingFeedback(parameter, settledInputs[parameter], context, format)}
-        commands={commands}
+        editor={editor}
         parameter={parameter}
-        nextParameter={parameters[index + 1] ?? null}
+        settings={settings}
         range={range}
         caption={caption}
         isActive={parameter === activeParameter}
         settledText={settledInputs[parameter].text}
+        onActiveLayout={onActiveLayout}
       />
       <Divider />
     </Fragment>
   ));
-}
+});

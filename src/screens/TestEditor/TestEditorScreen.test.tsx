@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildPool, buildUserData, NOW } from '../../../test/builders';
+import { openRoute } from '../../../test/openRoute';
 import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
 import { createServices } from '../../services/createServices';
 import { DAY_MS, MINUTE_MS } from '../../services/logbook/time';
@@ -123,8 +125,24 @@ test('drops, sample size and "or more" are stored as readings', async () => {
   ]);
 });
 
-test('changing the method does not reinterpret a typed value', async () => {
+test('a form limited to FC neither shows nor deletes a draft of other readings', async () => {
   const platform = await openNewTest();
-  await pressKeys('6', 'Drops', 'Save');
-  expect(await readTestsAfterExit(platform)).toMatchObject([{ values: { fc: 6 } }]);
+  await pressKeys('Next', '8');
+  await waitForDraftCount(platform, 1);
+  screen.unmount();
+
+  await launchApp(platform);
+  await openRoute('TestEditor', { poolId: 'pool-1', parameters: ['fc'] });
+  expect(screen.queryByLabelText('pH')).toBeNull();
+  await pressKeys('5', 'Save');
+  expect((await readTestsAfterExit(platform))[0].values).toEqual({ fc: 5 });
+  await waitForDraftCount(platform, 1);
+});
+
+test("the keypad stays above the system's navigation bar", async () => {
+  const getInsets = () => ({ top: 0, left: 0, right: 0, bottom: 48 });
+  await jest.mocked(useSafeAreaInsets).withImplementation(getInsets, async () => {
+    await openNewTest();
+    expect(screen.getByTestId('bottom-inset')).toHaveStyle({ height: 48 });
+  });
 });

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Stack';
@@ -10,7 +11,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePool, usePoolLog, usePools } from '../../hooks/usePools';
-import type { MeasuredParameter } from '../../services/chemistry/parameters';
+import { MEASURED_PARAMETERS } from '../../services/chemistry/parameters';
 import { getReadingsAsOf, getReadingValues } from '../../services/logbook/water/timeline';
 import type { StackScreenProps } from '../navigation/routes';
 import { AddReadingButton } from './AddReadingButton';
@@ -18,9 +19,8 @@ import { DraftNotice } from './DraftNotice';
 import { findReadingQuery, type ReadingQuery } from './readingFeedback';
 import { ReadingKeypad } from './ReadingKeypad';
 import { ReadingRows } from './ReadingRows';
-import { createTestFormSchema, getInitialValues, sortParameters } from './testForm';
+import { createTestFormSchema, getInitialValues } from './testForm';
 import { UnlikelyReadingSheet } from './UnlikelyReadingSheet';
-import { useEntrySettings } from './useEntrySettings';
 import { useFormSetup } from './useFormSetup';
 import { useReadingEditor } from './useReadingEditor';
 import { useRowScrolling } from './useRowScrolling';
@@ -41,45 +41,37 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
   const previousTime = test ? test.at - 1 : now;
   const previousReadings = useMemo(() => getReadingsAsOf(log, previousTime), [log, previousTime]);
 
-  const [parameters, setParameters] = useState(setup.parameters);
   const [isRestored, setIsRestored] = useState(setup.draftStatus === 'restored');
   const [query, setQuery] = useState<ReadingQuery>();
-  const [settings, changeSettings] = useEntrySettings(pool, !test);
+  const schema = useMemo(() => createTestFormSchema(setup.parameters, format), [format, setup]);
   const form = useForm({
     defaultValues: setup.values,
     shouldFocusError: false,
-    resolver: (values, context, options) =>
-      zodResolver(createTestFormSchema(parameters, format))(values, context, options),
+    resolver: zodResolver(schema),
   });
-  const firstParameter = parameters[0] ?? null;
-  // A form that opens with values has no active row, so that a stray key cannot replace one.
-  const editor = useReadingEditor(form, settings, test || isRestored ? null : firstParameter);
-  const { activeParameter, commands } = editor;
-  const exit = useTestExit(navigation, form, setup, form.formState.isDirty || isRestored);
+  const editor = useReadingEditor(form, setup, pool);
+  const isKeypadOpen = useStore(editor.store, (state) => state.activeParameter !== null);
+  const exit = useTestExit(navigation, form, setup, isRestored);
   const { scrollViewProps, revealRow } = useRowScrolling();
 
   const submitForm = form.handleSubmit(
     async (values) => {
-      const nextQuery = findReadingQuery(
-        values.readings,
-        getReadingValues(previousReadings),
-        format,
-      );
+      const previousValues = getReadingValues(previousReadings);
+      const nextQuery = findReadingQuery(values.readings, previousValues, format);
       setQuery(nextQuery);
       if (!nextQuery) await exit.saveTest(values);
     },
-    ({ readings }) => commands.activateRow(parameters.find((key) => readings?.[key]) ?? null),
+    ({ readings }) => {
+      editor.activateRow(MEASURED_PARAMETERS.find((key) => readings?.[key]) ?? null);
+      // The invalid row may already be active, and scrolled out of view.
+      revealRow();
+    },
   );
-
-  function addParameter(parameter: MeasuredParameter): void {
-    setParameters(sortParameters([...parameters, parameter]));
-    commands.activateRow(parameter);
-  }
 
   function resetForm(): void {
     form.reset(getInitialValues(pool.id, undefined, format));
     setIsRestored(false);
-    commands.activateRow(firstParameter);
+    editor.activateRow(setup.parameters[0] ?? null);
   }
 
   return (
@@ -89,7 +81,7 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
       layout="fixed"
       onClose={navigation.goBack}
       footer={
-        !activeParameter && (
+        !isKeypadOpen && (
           <Button
             variant="action"
             label={t('common.save')}
@@ -98,45 +90,28 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
           />
         )
       }
-      keypad={
-        activeParameter && (
-          <ReadingKeypad
-            form={form}
-            commands={commands}
-            parameter={activeParameter}
-            parameters={parameters}
-            settings={settings}
-            onChangeSettings={changeSettings}
-            onSave={submitForm}
-          />
-        )
-      }
+      keypad={isKeypadOpen && <ReadingKeypad editor={editor} onSave={submitForm} />}
     >
       <KeyboardAwareScrollView
         {...scrollViewProps}
-        enabled={!activeParameter}
+        enabled={!isKeypadOpen}
         bottomOffset={NOTE_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
       >
         {isRestored && <DraftNotice control={form.control} onStartOver={resetForm} />}
         <ReadingRows
-          control={form.control}
           editor={editor}
           pool={pool}
-          parameters={parameters}
           previousReadings={previousReadings}
-          settings={settings}
           onActiveLayout={revealRow}
         />
         <Stack gap="lg" padding="lg">
-          {!setup.isLimited && (
-            <AddReadingButton shownParameters={parameters} onAdd={addParameter} />
-          )}
+          {!setup.isLimited && <AddReadingButton editor={editor} />}
           <EntryFields
             control={form.control}
             now={now}
             pools={test && pools}
-            onNoteFocus={() => commands.activateRow(null)}
+            onNoteFocus={() => editor.activateRow(null)}
           />
           {test && (
             <Button
@@ -151,12 +126,12 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
         <UnlikelyReadingSheet
           query={query}
           onAnswer={(update) => {
-            commands.updateInput(query.parameter, update);
+            editor.updateInput(query.parameter, update);
             void submitForm();
           }}
           onClose={() => {
             setQuery(undefined);
-            commands.activateRow(query.parameter);
+            editor.activateRow(query.parameter);
           }}
         />
       )}

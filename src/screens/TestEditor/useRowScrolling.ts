@@ -6,8 +6,8 @@ interface RowScrolling {
   scrollViewProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll'> & {
     ref: (scrollView: KeyboardAwareScrollViewRef | null) => void;
   };
-  /** `row` is relative to the scroll view's content. */
-  revealRow: (row: LayoutRectangle) => void;
+  /** `row` is relative to the scroll view's content, and defaults to the last revealed row. */
+  revealRow: (row?: LayoutRectangle) => void;
 }
 
 /** Keeps the active row above the keypad, which keyboard avoidance does not know about. */
@@ -17,12 +17,14 @@ export function useRowScrolling(): RowScrolling {
   const rowRef = useRef<LayoutRectangle>(null);
 
   return useMemo<RowScrolling>(() => {
-    function revealRow(row: LayoutRectangle): void {
+    function revealRow(row = rowRef.current): void {
       rowRef.current = row;
       const { offset, height } = viewportRef.current;
-      if (height === 0) return;
+      if (!row || height === 0) return;
       const y = Math.min(row.y, Math.max(offset, row.y + row.height - height));
-      if (y !== offset) scrollViewRef.current?.scrollTo({ y, animated: false });
+      if (y === offset) return;
+      viewportRef.current.offset = y;
+      scrollViewRef.current?.scrollTo({ y, animated: false });
     }
 
     return {
@@ -39,7 +41,7 @@ export function useRowScrolling(): RowScrolling {
           const isKeypadClosing = previousHeight > 0 && layout.height > previousHeight;
           viewportRef.current.height = layout.height;
           if (isKeypadClosing) rowRef.current = null;
-          if (rowRef.current) revealRow(rowRef.current);
+          else revealRow();
         },
       },
     };

@@ -1,3 +1,5 @@
+import { startTransition, useEffect, useState } from 'react';
+
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -15,18 +17,33 @@ interface TestExit {
   deleteTest: (test: WaterTest) => Promise<void>;
 }
 
+/** Updates in a transition: it re-renders the whole stack, which would delay the first key. */
+function useIsDirty({ subscribe }: TestForm): boolean {
+  const [isDirty, setIsDirty] = useState(false);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { isDirty: true },
+        callback: (state) => startTransition(() => setIsDirty(state.isDirty ?? false)),
+      }),
+    [subscribe],
+  );
+  return isDirty;
+}
+
 /** Handles every way out of the form: saving, deleting, leaving and the app being closed. */
 export function useTestExit(
   navigation: StackScreenProps<'TestEditor'>['navigation'],
   form: TestForm,
   setup: FormSetup,
-  hasUnsavedInput: boolean,
+  hasRestoredDraft: boolean,
 ): TestExit {
   const format = useFormat();
   const { clock } = useServices();
   const deleteEntry = useDeleteEntry();
   const { poolId } = setup.values.details;
   const draftWriter = useDraftWriter(form, poolId, setup.draftStatus !== 'unused');
+  const hasUnsavedInput = useIsDirty(form) || hasRestoredDraft;
   const { isSaving, saveAndExit } = useFormExit(hasUnsavedInput, draftWriter.discardDraft);
 
   function exitAfterSave(): void {

@@ -1,0 +1,38 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildUserData } from '../../../test/builders';
+import { openRoute } from '../../../test/openRoute';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { readStoredData } from '../../../test/testPlatform';
+import { ReportScreen } from '../Report/ReportScreen';
+
+async function openVisit() {
+  const platform = await renderApp(buildUserData());
+  await openRoute('MaintenanceEditor', { poolId: 'pool-1', isVisit: true });
+  return platform;
+}
+
+async function waitForReport() {
+  const { props } = await waitFor(() => screen.UNSAFE_getByType(ReportScreen));
+  expect(props.navigation.getState().routes).toMatchObject([{ name: 'Home' }, { name: 'Report' }]);
+}
+
+test('a double tap during a visit stores one entry and opens the report', async () => {
+  const platform = await openVisit();
+  await pressControl('checkbox', 'Replace water');
+  await pressControl('radio', 'Full drain');
+  platform.database.writeDelayMs = 300;
+  const saveButton = screen.getByText('Save and see report');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await waitForReport();
+  expect((await readStoredData(platform)).records.maintenanceEvents).toMatchObject([
+    { items: [{ itemId: 'replace-water', name: 'Replace water' }], replacedPct: 100 },
+  ]);
+});
+
+test('a visit without chores continues to the report', async () => {
+  await openVisit();
+  await pressButton('Skip to report');
+  await waitForReport();
+});
