@@ -20,11 +20,17 @@ export function KeyLabel({ color, isNumeral, children }: KeyLabelProps): ReactNo
       color={color}
       align="center"
       allowFontScaling={false}
-      style={[children.length > MAX_HEADLINE_LENGTH && styles.longNumeral, !isNumeral && styles.word]}
+      style={[
+        children.length > MAX_HEADLINE_LENGTH && styles.longNumeral,
+        !isNumeral && styles.word,
+      ]}
     >
       {children}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ longNumeral: { fontSize: 26 }, word: { fontSize: 18, lineHeight: 22 } });
+const styles = StyleSheet.create({
+  longNumeral: { fontSize: 26 },
+  word: { fontSize: 18, lineHeight: 22 },
+});

@@ -6,10 +6,10 @@ import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
-import { resolveTargets } from '../../services/chemistry/targets/resolveTargets';
 import type { TargetRange } from '../../services/chemistry/targets/targetRange';
 import { formatTestReading } from '../../services/i18n/testReadingText';
 import type { Pool } from '../../services/logbook/records/pool';
+import { getTargetsAt } from '../../services/logbook/water/testSnapshots';
 import { type DatedReadings, getReadingValues } from '../../services/logbook/water/timeline';
 import type { ReadingEditor } from './readingEditor';
 import { getReadingFeedback } from './readingFeedback';
@@ -19,20 +19,21 @@ import { parseReadings } from './testForm';
 interface ReadingRowsProps {
   editor: ReadingEditor;
   pool: Pool;
+  testTime: number;
   previousReadings: DatedReadings;
   onActiveLayout: (layout: LayoutRectangle) => void;
 }
 
 /** Memoized, so that a row's `range` keeps its identity and the row does not re-render. */
 function useRowDescriptions(
-  { pool, previousReadings }: ReadingRowsProps,
+  { pool, testTime, previousReadings }: ReadingRowsProps,
   parameters: readonly MeasuredParameter[],
   cya: number | undefined,
 ): { parameter: MeasuredParameter; range: TargetRange; caption: string }[] {
   const format = useFormat();
   const now = useNow();
   return useMemo(() => {
-    const targets = resolveTargets(pool, cya);
+    const targets = getTargetsAt(pool, cya, testTime);
     return parameters.map((parameter) => {
       const range = targets[parameter];
       const previous = previousReadings[parameter];
@@ -47,7 +48,7 @@ function useRowDescriptions(
         : format.t('testEditor.target', { range: format.formatRange(parameter, range) });
       return { parameter, range, caption };
     });
-  }, [cya, format, now, parameters, pool, previousReadings]);
+  }, [cya, format, now, parameters, pool, previousReadings, testTime]);
 }
 
 /** Has no wrapping view, so that each row's layout is relative to the scroll view's content. */

@@ -102,6 +102,7 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
         <ReadingRows
           editor={editor}
           pool={pool}
+          testTime={test?.at ?? now}
           previousReadings={previousReadings}
           onActiveLayout={revealRow}
         />
