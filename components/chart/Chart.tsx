@@ -51,7 +51,7 @@ export function Chart({
 }: ChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const left = estimateLabelWidth(...yAxis.ticks.map(({ label }) => label)) + SPACING.md;
-  const bottom = getChartFontSize() + SPACING.md;
+  const bottom = getChartFontSize() + SPACING.lg;
   const geometry = useMemo(() => {
     const padding = { top: SPACING.lg, right: paddingRight, bottom, left };
     return createChartGeometry({ width, height, padding, xDomain: xAxis, yDomain: yAxis });

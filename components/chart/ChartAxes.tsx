@@ -9,6 +9,8 @@ import { ChartText, estimateLabelWidth, getChartFontSize } from './ChartText';
 import { type ChartGeometry, clampToDomain } from './geometry';
 
 const TICK_LENGTH = 5;
+/** At full strength the grid would compete with the data. */
+const HIGH_CONTRAST_GRID_OPACITY = 0.3;
 
 interface ChartAxesProps {
   xTicks: readonly Tick[];
@@ -49,7 +51,7 @@ export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps): ReactNo
       <Path
         d={gridLines.join('')}
         stroke={divider.color}
-        strokeDasharray={isHighContrast ? '1 5' : undefined}
+        strokeOpacity={isHighContrast ? HIGH_CONTRAST_GRID_OPACITY : 1}
       />
       <Path
         d={`M${padding.left} ${bottom}H${right}${tickLines.join('')}`}
@@ -70,7 +72,7 @@ export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps): ReactNo
         <ChartText
           key={index}
           x={getLabelCenter(tick)}
-          y={bottom + SPACING.sm + getChartFontSize() / 2}
+          y={bottom + SPACING.md + getChartFontSize() / 2}
           textAnchor="middle"
           fill={colors.textMuted}
         >

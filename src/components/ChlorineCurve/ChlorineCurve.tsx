@@ -9,7 +9,11 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import type { PoolTraits } from '../../services/chemistry/poolTraits';
-import { getChlorineRange, getShockFc } from '../../services/chemistry/targets/chlorineLevels';
+import {
+  getChlorineRange,
+  getShockFc,
+  MAX_MANAGEABLE_CYA,
+} from '../../services/chemistry/targets/chlorineLevels';
 import type { Status } from '../../services/chemistry/targets/targetRange';
 import type { Formatter } from '../../services/i18n/formatter';
 import { ChartStatusMarkers, type StatusPoint } from '../ChartStatusMarkers';
@@ -17,7 +21,7 @@ import { createChlorineCurveData, scaleFc } from './chlorineCurveData';
 
 const CHART_HEIGHT = 250;
 const MARKER_SIZE = 20;
-const DEFAULT_LIMITS = { cya: 100, fc: 60 };
+const DEFAULT_LIMITS = { cya: MAX_MANAGEABLE_CYA, fc: 60 };
 
 /** The two lower lines end close together, so their labels are moved apart. */
 const LINE_LABELS = [
@@ -36,7 +40,8 @@ interface ChlorineCurveProps {
 function formatLevels({ pool, reading }: ChlorineCurveProps, format: Formatter): string {
   if (!reading) return format.t('graphs.curve.noReading');
   const range = getChlorineRange(reading.cya, pool);
-  return format.t('graphs.curve.levels', {
+  const variant = reading.cya > MAX_MANAGEABLE_CYA ? 'withoutShock' : 'withShock';
+  return format.t(`graphs.curve.levels.${variant}`, {
     cya: format.formatReadingWithUnit('cya', reading.cya),
     fc: format.formatReadingWithUnit('fc', reading.fc),
     minimum: format.formatBound('fc', range.min),

@@ -15,11 +15,8 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { TestReadingGrid } from '../../components/TestReadingGrid';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import {
-  formatNotePreview,
-  formatTestReading,
-  formatTestReadingSummary,
-} from '../../services/i18n/testReadingText';
+import { formatNotePreview } from '../../services/i18n/noteText';
+import { formatTestReading, formatTestReadingSummary } from '../../services/i18n/testReadingText';
 import type { TestReading } from '../../services/logbook/testReadings';
 
 interface SelectedTestProps {

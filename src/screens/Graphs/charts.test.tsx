@@ -94,6 +94,11 @@ test('the chlorine curve states the levels for the measured CYA', () => {
   expect(screen.getByText(/minimum 3\.75, ideal 7, SLAM 20, mustard algae 29\.5/)).toBeVisible();
 });
 
+test('the chlorine curve recommends no shock level above CYA 100', () => {
+  renderChart(<ChlorineCurve pool={buildPool()} reading={{ cya: 150, fc: 5, status: 'low' }} />);
+  expect(screen.getByText(/minimum 7\.5, ideal 9\. Replace some water/)).toBeVisible();
+});
+
 test.each([
   [-0.8, /−0\.8, corrosive/],
   [0.3, /\+0\.3, balanced/],

@@ -35,8 +35,12 @@ export const graphs = {
     cyaAxis: 'Stabilizer, ppm',
     line: { minimum: 'Minimum', target: 'Target', slam: 'SLAM', mustard: 'Mustard' },
     you: 'You',
-    levels:
-      'Your chlorine is {{fc}}. Recommended with {{cya}} of stabilizer: minimum {{minimum}}, ideal {{ideal}}, SLAM {{slam}}, mustard algae {{mustard}}.',
+    levels: {
+      withShock:
+        'Your chlorine is {{fc}}. Recommended with {{cya}} of stabilizer: minimum {{minimum}}, ideal {{ideal}}, SLAM {{slam}}, mustard algae {{mustard}}.',
+      withoutShock:
+        'Your chlorine is {{fc}}. Recommended with {{cya}} of stabilizer: minimum {{minimum}}, ideal {{ideal}}. Replace some water before any shock.',
+    },
     noReading: 'Test free chlorine and stabilizer to see where your water stands.',
   },
 };

@@ -37,8 +37,12 @@ export const graphs: typeof english = {
     cyaAxis: 'Estabilizante, ppm',
     line: { minimum: 'Mínimo', target: 'Objetivo', slam: 'Choque', mustard: 'Mostaza' },
     you: 'Tú',
-    levels:
-      'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}, choque {{slam}}, algas mostaza {{mustard}}.',
+    levels: {
+      withShock:
+        'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}, choque {{slam}}, algas mostaza {{mustard}}.',
+      withoutShock:
+        'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}. Renueva parte del agua antes de cualquier choque.',
+    },
     noReading: 'Mide el cloro libre y el estabilizante para ver dónde está tu agua.',
   },
 };

@@ -37,8 +37,12 @@ export const graphs: typeof english = {
     cyaAxis: 'Stabilisant, ppm',
     line: { minimum: 'Minimum', target: 'Cible', slam: 'Choc', mustard: 'Moutarde' },
     you: 'Vous',
-    levels:
-      'Votre chlore est à {{fc}}. Conseillé avec {{cya}} de stabilisant\u00a0: minimum {{minimum}}, idéal {{ideal}}, choc {{slam}}, algues moutarde {{mustard}}.',
+    levels: {
+      withShock:
+        'Votre chlore est à {{fc}}. Conseillé avec {{cya}} de stabilisant\u00a0: minimum {{minimum}}, idéal {{ideal}}, choc {{slam}}, algues moutarde {{mustard}}.',
+      withoutShock:
+        'Votre chlore est à {{fc}}. Conseillé avec {{cya}} de stabilisant\u00a0: minimum {{minimum}}, idéal {{ideal}}. Renouvelez une partie de l’eau avant tout traitement choc.',
+    },
     noReading: 'Mesurez le chlore libre et le stabilisant pour situer votre eau.',
   },
 };
