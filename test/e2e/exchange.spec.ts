@@ -36,6 +36,7 @@ test('check 10: exporting CSV shares a file that lists every test row', async ({
 
 test('an import is previewed, shown in History, and taken back by one undo', async ({ page }) => {
   await openApp(page, buildUserData());
+  await page.clock.setSystemTime(NOW + 7 * DAY_MS);
   await pickImportFile(page, 'test/fixtures/logs/poolmath.csv');
   await expect(getControl(page, 'heading', '2 tests')).toBeVisible();
   await expect(getText(page, 'Temperature, °F')).toBeVisible();

@@ -8,13 +8,11 @@ import { OptionRow } from '../../../components/OptionRow';
 import { Section } from '../../../components/Section';
 import { SegmentedField } from '../../../components/Segmented';
 import { Stack } from '../../../components/Stack';
-import { useToast } from '../../../components/toast/ToastProvider';
 import { StackScreen } from '../../components/StackScreen';
 import { TaskProgress } from '../../components/TaskProgress';
+import { useExport } from '../../hooks/useExport';
 import { useFormat } from '../../hooks/useFormat';
 import { usePool, usePools } from '../../hooks/usePools';
-import { useServices } from '../../hooks/useServices';
-import { useTask } from '../../hooks/useTask';
 import type { ExportRequest } from '../../services/exchange/exchangeService';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -31,31 +29,23 @@ const DECIMAL_MARK_OPTIONS = [
 export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { exchange } = useServices();
-  const { showToast } = useToast();
-  const { progress, runTask, cancelTask } = useTask();
+  const { progress, shareExport, cancelExport } = useExport();
   const pool = usePool(route.params.poolId);
   const pools = usePools();
   const [poolId, setPoolId] = useState<ExportRequest['poolId']>(pool.id);
   const [fileType, setFileType] = useState<ExportRequest['fileType']>('csv');
   const [decimalMark, setDecimalMark] = useState(format.decimalMark);
 
-  async function shareExport(): Promise<void> {
-    const request = { poolId, fileType, decimalMark, format };
-    try {
-      const result = await runTask((options) => exchange.exportLog(request, options));
-      if (!result) return;
-      showToast({ message: t(`exporting.result.${result}`), isError: result === 'unavailable' });
-    } catch {
-      showToast({ message: t('exporting.result.failed'), isError: true });
-    }
-  }
-
   const footer =
     progress === null ? (
-      <Button variant="action" icon={Share} label={t('exporting.share')} onPress={shareExport} />
+      <Button
+        variant="action"
+        icon={Share}
+        label={t('exporting.share')}
+        onPress={() => shareExport({ poolId, fileType, decimalMark })}
+      />
     ) : (
-      <TaskProgress label={t('exporting.preparing')} fraction={progress} onCancel={cancelTask} />
+      <TaskProgress label={t('exporting.preparing')} fraction={progress} onCancel={cancelExport} />
     );
 
   return (

@@ -1,32 +1,35 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../components/toast/ToastProvider';
 import { StackScreen } from '../../components/StackScreen';
+import { useFormat } from '../../hooks/useFormat';
+import { usePools } from '../../hooks/usePools';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { useExclusiveWrite } from '../../hooks/useWrite';
-import type { ImportDraft } from '../../services/exchange/exchangeService';
+import type { ImportPreview } from '../../services/exchange/import/previewImport';
 import { ImportSummary } from './ImportSummary';
 
 interface DoneStepProps {
-  draft: ImportDraft;
+  preview: ImportPreview;
   onUndone: () => void;
   onSeeHistory: () => void;
   onBack: () => void;
 }
 
-export function DoneStep({ draft, onUndone, onSeeHistory, onBack }: DoneStepProps): ReactNode {
-  const { t } = useTranslation();
+export function DoneStep({ preview, onUndone, onSeeHistory, onBack }: DoneStepProps): ReactNode {
+  const { t, formatList } = useFormat();
   const { exchange } = useServices();
   const { settings, updateSettings } = useSettings();
   const { runWrite, isWriting } = useExclusiveWrite();
   const { showToast } = useToast();
   const showUndoToast = useUndoToast();
-  const { preview, fileName } = draft;
+  const pools = usePools().filter(({ id }) =>
+    preview.poolAssignments.some(({ destinationId }) => destinationId === id),
+  );
   const removeRecords = (): Promise<void> => exchange.undoImport(preview.records);
 
   async function undoImport(): Promise<void> {
@@ -36,9 +39,8 @@ export function DoneStep({ draft, onUndone, onSeeHistory, onBack }: DoneStepProp
   }
 
   async function openHistory(): Promise<void> {
-    const poolIds = preview.poolAssignments.flatMap(({ destinationId }) => destinationId ?? []);
-    if (!poolIds.some((id) => id === settings.activePoolId)) {
-      await updateSettings({ activePoolId: poolIds[0] });
+    if (!pools.some(({ id }) => id === settings.activePoolId)) {
+      await updateSettings({ activePoolId: pools[0]?.id ?? null });
     }
     showUndoToast(t('importing.done'), removeRecords);
     onSeeHistory();
@@ -57,7 +59,11 @@ export function DoneStep({ draft, onUndone, onSeeHistory, onBack }: DoneStepProp
         />
       }
     >
-      <Notice tone="success" title={t('importing.done')} message={fileName} />
+      <Notice
+        tone="success"
+        title={t('importing.done')}
+        message={formatList(pools.map(({ name }) => name))}
+      />
       <ImportSummary preview={preview} />
       <Button label={t('importing.undo')} isBusy={isWriting} onPress={undoImport} />
     </StackScreen>

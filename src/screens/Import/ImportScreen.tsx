@@ -30,7 +30,7 @@ export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>):
   if (step.kind === 'done') {
     return (
       <DoneStep
-        draft={step.draft}
+        preview={step.draft.preview}
         onUndone={() => setStep({ ...step, kind: 'preview' })}
         onSeeHistory={() => navigation.popTo('Home', { screen: 'History' })}
         onBack={navigation.goBack}

@@ -79,13 +79,13 @@ export function PreviewStep({
               })}
             />
           )}
-          {dateSettings && <DateFields settings={dateSettings} onChoose={onChoose} />}
           <PoolFields
             assignments={preview.poolAssignments}
             onChoose={(key, destinationId) =>
               onChoose({ destinations: new Map(choices.destinations).set(key, destinationId) })
             }
           />
+          {dateSettings && <DateFields settings={dateSettings} onChoose={onChoose} />}
         </Stack>
         {skippedCells.length > 0 && <SkippedList skippedCells={skippedCells} />}
         {columns.length > 0 && <ColumnList columns={columns} onChoose={chooseColumn} />}

@@ -15,6 +15,7 @@ export function UnitField({ units, value, onChange }: UnitFieldProps): ReactNode
   const format = useFormat();
   return (
     <SegmentedField
+      isCompact={units.length > 3}
       label={format.t('importing.columns.unit')}
       options={units.map((unit) => ({ value: unit, label: formatSourceUnit(unit, format) }))}
       value={value}

@@ -8,6 +8,7 @@ import {
   buildUserData,
   NOW,
 } from '../../../../test/builders';
+import { createPickedFile } from '../../../../test/doubles/fakeFiles';
 import { setUpExchange } from '../../../../test/exchange';
 import { readStoredData } from '../../../../test/testPlatform';
 import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
@@ -212,6 +213,14 @@ describe('refusals', () => {
   ])('names the cause %s', async (kind, content) => {
     const { previewFile } = await setUpExchange(buildUserData());
     expect(await previewFile(content).catch(getImportRefusal)).toEqual({ kind });
+  });
+
+  test.each([
+    [200_000, 'table'],
+    [200_001, 'tooLarge'],
+  ])('a file of %d rows gives %s', async (rowCount, kind) => {
+    const file = createPickedFile('log', `Date,pH\r\n${'1,7.4\r\n'.repeat(rowCount)}`);
+    expect((await readImportFile(file, {}).catch(getImportRefusal)).kind).toBe(kind);
   });
 
   test('a file over 50 MB is not read', async () => {

@@ -18,6 +18,23 @@ const SIGNATURE_LENGTH = 64;
 const WORKBOOK_SIGNATURE = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
 const JSON_SIGNATURE = /^(\xef\xbb\xbf)?[\s[]*\{/;
 
+const LINE_BREAK_BYTES = [0x0a, 0x0d];
+/** CRLF in UTF-16. */
+const MAX_LINE_BREAK_SIZE = 4;
+
+/** Each line break but a final one starts a row under the header. */
+function exceedsRowLimit(bytes: Uint8Array): boolean {
+  const body = bytes.subarray(0, -MAX_LINE_BREAK_SIZE);
+  return LINE_BREAK_BYTES.some((lineBreak) => {
+    let index = -1;
+    for (let count = 0; count <= IMPORT_LIMITS.rowCount; count += 1) {
+      index = body.indexOf(lineBreak, index + 1);
+      if (index < 0) return false;
+    }
+    return true;
+  });
+}
+
 /** Judges the file by its content, because its name and MIME type are unreliable. */
 export async function readImportFile(
   file: PickedFile,
@@ -31,7 +48,8 @@ export async function readImportFile(
     const { records } = await parseSnapshot(await file.readText(), options.signal);
     return { kind: 'snapshot', records };
   }
-  // Detection blocks for as long as the file is large, so the busy state is painted first.
+  if (exceedsRowLimit(bytes)) throw new ImportError(TOO_LARGE);
+  // Detection scans the whole file in one blocking call, so the busy state is painted first.
   await yieldToEventLoop(options.signal);
   const text = legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined);
   return { kind: 'table', table: await parseTable(text, options) };

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { type TaskOptions, yieldToEventLoop } from '../../../scheduling/timeSlicing';
-import { IMPORT_LIMITS, ImportError, type ImportRefusal, TOO_LARGE } from '../../importError';
+import { ImportError, type ImportRefusal } from '../../importError';
 import type { Row } from './row';
 
 /** In characters. It exceeds the longest valid row, so a chunk without a row means an open quote. */
@@ -56,8 +56,6 @@ export function parseRows(
     const refusal = findQuoteRefusal(chunk, nextNumber);
     if (refusal) throw new ImportError(refusal);
     for (const row of createRows(chunk.data, nextNumber)) rows.push(row);
-    // The limit does not count the header.
-    if (rows.length - 1 > IMPORT_LIMITS.rowCount) throw new ImportError(TOO_LARGE);
     nextNumber += chunk.data.length;
     onProgress?.(chunk.meta.cursor / text.length);
     await yieldToEventLoop(signal);

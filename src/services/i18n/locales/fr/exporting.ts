@@ -2,7 +2,7 @@ import type { exporting as english } from '../en/exporting';
 
 export const exporting: typeof english = {
   title: 'Exporter',
-  scope: 'Quoi exporter',
+  scope: 'À exporter',
   allPools: 'Tous les bassins',
   fileTypeLabel: 'Type de fichier',
   fileType: {

@@ -70,9 +70,9 @@ export const importing: typeof english = {
     orderExample: '{{example}} tombe en {{month}}',
   },
   dateOrder: {
-    mdy: 'Mois en premier',
-    dmy: 'Jour en premier',
-    ymd: 'Année en premier',
+    mdy: 'Mois d’abord',
+    dmy: 'Jour d’abord',
+    ymd: 'Année d’abord',
   },
   pools: {
     destination: 'Ajouter à',
