@@ -11,6 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { formatCleanupStep } from '../../services/i18n/careText';
 import type { Formatter } from '../../services/i18n/formatter';
+import { formatAdjustment } from '../../services/i18n/productText';
 import type { CleanupProgress } from '../../services/logbook/cleanup/cleanupProgress';
 import {
   type CleanupDoseStep,
@@ -62,6 +63,11 @@ export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProg
       ) : (
         <Text>{t(`cleanup.instruction.${step.kind}`)}</Text>
       )}
+      {step.kind === 'waitBetweenDoses' && (
+        <Text variant="label">
+          {t('cleanup.nextDose', { name: formatAdjustment(step, format) })}
+        </Text>
+      )}
       {(step.kind === 'dose' || skippableParameter) && (
         <ButtonRow>
           {step.kind === 'dose' && (
@@ -74,7 +80,7 @@ export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProg
           {skippableParameter && (
             <Button
               isCompact
-              label={t('cleanup.action.skip')}
+              label={t(`cleanup.action.skip.${skippableParameter}`)}
               onPress={() => skipParameter(skippableParameter)}
             />
           )}

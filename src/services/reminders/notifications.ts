@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { MAX_FC_FOR_PH_TEST } from '../chemistry/dosing/phTestValidity';
 import type { Parameter } from '../chemistry/parameters';
 import type { Formatter } from '../i18n/formatter';
 import { formatMaintenanceItem } from '../i18n/maintenanceText';
@@ -50,7 +51,10 @@ function createGroupedReminders<T>(
 }
 
 function listRetestReminders(input: WaterInput, format: Formatter): Reminder[] {
-  const retests = Object.values(assessWater(input).states)
+  const { states, expectedWater } = assessWater(input);
+  const isPhReadable = expectedWater.readings.fc <= MAX_FC_FOR_PH_TEST;
+  const retests = Object.values(states)
+    .filter(({ parameter }) => parameter !== 'ph' || isPhReadable)
     .flatMap(({ parameter, pendingRetest }) =>
       pendingRetest
         ? { at: postponePastQuietHours(pendingRetest.retestAt), subject: parameter }

@@ -2,6 +2,7 @@ import {
   buildAddition,
   buildFormatter,
   buildPool,
+  buildTest,
   buildUserData,
   NOW,
 } from '../../../test/builders';
@@ -69,6 +70,17 @@ test.each([
   clock.time = doseTime;
   await syncNotifications(format);
   expect(notifier.pending).toMatchObject([{ body: 'Time to retest pH.', trigger: { at } }]);
+});
+
+test('no pH retest is announced at shock level, where pH reads false', async () => {
+  const at = getJulyTime(15, 12);
+  const { notifier, syncNotifications } = await openServices({
+    pools: [buildNotifyingPool()],
+    tests: [buildTest({ fc: 16 }, { at })],
+    additions: [buildAddition({ at })],
+  });
+  await syncNotifications(format);
+  expect(notifier.pending).toEqual([]);
 });
 
 test('overdue items share one notification at the next reminder time', async () => {

@@ -42,10 +42,14 @@ export const cleanup = {
     logDose: 'I added this',
     changeAmount: 'Change amount',
     logReplacement: 'Log the replacement',
-    skip: 'Skip',
+    skip: {
+      ph: 'Skip pH',
+      cya: 'Skip stabilizer',
+    },
     finish: 'Finish clean-up',
     leave: 'Done for now',
   },
+  nextDose: 'Next: {{name}}',
   limitedDose: 'This is the most that is safe to add at once.',
   doseLogged: 'Logged: {{name}}, {{amount}}',
   level: {

@@ -45,10 +45,14 @@ export const cleanup: typeof english = {
     logDose: 'Ya lo añadí',
     changeAmount: 'Cambiar cantidad',
     logReplacement: 'Anotar la renovación',
-    skip: 'Omitir',
+    skip: {
+      ph: 'Omitir el pH',
+      cya: 'Omitir el estabilizante',
+    },
     finish: 'Terminar',
     leave: 'Listo por ahora',
   },
+  nextDose: 'Después: {{name}}',
   limitedDose: 'Es lo máximo que se puede añadir de una vez.',
   doseLogged: 'Anotado: {{name}}, {{amount}}',
   level: {

@@ -45,10 +45,14 @@ export const cleanup: typeof english = {
     logDose: 'Je l’ai ajouté',
     changeAmount: 'Modifier la quantité',
     logReplacement: 'Noter le renouvellement',
-    skip: 'Passer',
+    skip: {
+      ph: 'Passer le pH',
+      cya: 'Passer le stabilisant',
+    },
     finish: 'Terminer',
     leave: 'C’est tout pour l’instant',
   },
+  nextDose: 'Ensuite\u00a0: {{name}}',
   limitedDose: 'C’est le maximum à ajouter en une fois.',
   doseLogged: 'Noté\u00a0: {{name}}, {{amount}}',
   level: {
