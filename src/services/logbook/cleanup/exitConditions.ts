@@ -9,7 +9,7 @@ export const MAX_COMBINED_CHLORINE = 0.5;
 /** The conditions must hold together, so an older result has to be repeated. */
 const MAX_RESULT_AGE_MS = 2 * DAY_MS;
 
-export interface ExitCondition {
+interface ExitCondition {
   isMet: boolean;
   /** In ppm. Absent until it is measured. */
   value?: number;

@@ -4,7 +4,7 @@ import { getLastDrainTime } from '../water/timeline';
 import type { WaterHistory } from '../water/waterHistory';
 import { type DecayModel, listSegments, type Segment, simulateDecay } from './decayModel';
 
-export type LossEstimate =
+type LossEstimate =
   /** `dailyLoss` is the median in ppm, at the FC levels that the pool really had. */
   | { kind: 'estimate'; decayRate: number; dailyLoss: number }
   | { kind: 'tooFewTests'; missingTestCount: number };

@@ -72,7 +72,7 @@ export function listScheduledItems(
 }
 
 /** The trade's rule: US gallons / 3 / bathers per day. */
-export function computeWaterChangeDays(volumeLitres: number, bathersPerDay: number): number {
+function computeWaterChangeDays(volumeLitres: number, bathersPerDay: number): number {
   const days = convertUnit(volumeLitres, 'L', 'gal') / GALLONS_PER_BATHER_DAY / bathersPerDay;
   return Math.min(Math.max(Math.floor(trimFloatError(days)), 1), MAX_WATER_CHANGE_DAYS);
 }
