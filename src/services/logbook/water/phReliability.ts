@@ -1,9 +1,8 @@
-import { MAX_FC_FOR_PH_TEST } from '../../chemistry/dosing/phTestValidity';
+import { MAX_SANITIZER_FOR_PH_TEST } from '../../chemistry/dosing/phTestValidity';
+import { getSanitizerParameter } from '../../chemistry/targets/presets';
 import { DAY_MS } from '../time';
 import { getComparableValue, getReadingsAsOf } from './timeline';
 import type { WaterHistory } from './waterHistory';
-
-const MAX_BROMINE_FOR_PH_TEST = 20;
 
 /** True when sanitizer was too high in the latest pH test, or last measured so in the day before. */
 export function isPhUnreliable({ pool, log, readings: { ph } }: WaterHistory): boolean {
@@ -13,6 +12,6 @@ export function isPhUnreliable({ pool, log, readings: { ph } }: WaterHistory): b
   const sanitizer = (isBromine ? [bromine] : [fc, tc]).find(
     (reading) => reading && ph.at - reading.at <= DAY_MS,
   );
-  const limit = isBromine ? MAX_BROMINE_FOR_PH_TEST : MAX_FC_FOR_PH_TEST;
+  const limit = MAX_SANITIZER_FOR_PH_TEST[getSanitizerParameter(pool.sanitizer)];
   return sanitizer !== undefined && getComparableValue(sanitizer) > limit;
 }

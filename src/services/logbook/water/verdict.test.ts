@@ -81,6 +81,18 @@ it.each([
     { kind: 'cleanup' },
   ],
   [
+    'a clean-up whose acid dose was never retested',
+    {
+      pool: { cleanup: { startedAt: NOW - 2 * DAY_MS, level: 'slam' } },
+      tests: [
+        buildTest({ fc: 1, ph: 7.8, ta: 80, cya: 40 }, { at: NOW - 2 * DAY_MS }),
+        buildTest({ fc: 16 }),
+      ],
+      additions: [buildAddition({ at: NOW - 2 * DAY_MS })],
+    },
+    { kind: 'cleanup' },
+  ],
+  [
     'a full drain',
     { tests: [DAILY_TEST], maintenanceEvents: [buildMaintenanceEvent({ replacedPct: 100 })] },
     { kind: 'retest', reason: 'refilled', parameters: ['fc', 'ph'] },

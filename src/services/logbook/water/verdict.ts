@@ -41,7 +41,7 @@ function isUnconfirmed(
   { pool }: WaterHistory,
   states: ParameterStates,
 ): boolean {
-  if (kind === 'phUnreliable') return !pool.cleanup;
+  if (kind === 'phUnreliable') return true;
   if (kind !== 'retestStale') return category === 'retest' && kind !== 'retestAfterDose';
   return isEssentialParameter(parameter, pool) || states[parameter].measured?.status !== 'ok';
 }
@@ -58,15 +58,24 @@ function getSettledVerdict(
 
   const unconfirmed = guidance.filter((item) => isUnconfirmed(item, history, states));
   if (unconfirmed.length > 0) return createRetestVerdict('unconfirmed', unconfirmed);
-  if (pending.length === 0) {
-    return { kind: history.targets.fc.source.kind === 'cleanup' ? 'cleanup' : 'inRange' };
-  }
+  if (pending.length === 0) return { kind: 'inRange' };
 
   const parameters = listParameters(pending);
   const retestTimes = parameters.flatMap(
     (parameter) => states[parameter].pendingRetest?.retestAt ?? [],
   );
   return { kind: 'waitingForRetest', retestAt: Math.min(...retestTimes), parameters };
+}
+
+/** pH cannot be tested at the shock level, so a clean-up waits only for FC. */
+function getCleanupVerdict(
+  history: WaterHistory,
+  states: ParameterStates,
+  guidance: Guidance[],
+): Verdict {
+  const fcGuidance = guidance.filter(({ parameter }) => parameter === 'fc');
+  const verdict = getSettledVerdict(history, states, fcGuidance);
+  return verdict.kind === 'inRange' ? { kind: 'cleanup' } : verdict;
 }
 
 export function getVerdict(
@@ -84,7 +93,8 @@ export function getVerdict(
     const status = getCurrentValue(states[parameter])?.status ?? 'ok';
     return category === 'action' && status !== 'ok' ? [{ parameter, status }] : [];
   });
-  return problems.length > 0
-    ? { kind: 'outOfRange', problems }
+  if (problems.length > 0) return { kind: 'outOfRange', problems };
+  return history.targets.fc.source.kind === 'cleanup'
+    ? getCleanupVerdict(history, states, guidance)
     : getSettledVerdict(history, states, guidance);
 }
