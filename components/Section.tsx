@@ -13,10 +13,11 @@ interface SectionProps {
   children: ReactNode;
 }
 
-/** An edge-to-edge surface with a divider between its children. */
+/** An edge-to-edge surface with a divider between its children. Empty, it renders nothing. */
 export function Section({ title, footnote, children }: SectionProps): ReactNode {
   const { colors } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <View>
       {title !== undefined && (
