@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
@@ -13,11 +13,15 @@ export function useAutomaticBackup(): void {
   const { backup } = useServices();
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const hasReportedFailureRef = useRef(false);
 
   const runTasks = useEffectEvent(async () => {
-    // It rejects only if the history failed to load, which the start-up failure screen reports.
+    // A rejection is a storage failure, and the next run repeats the work.
     const failure = await backup.runAutomaticTasks().catch(() => null);
-    if (failure) showToast({ message: t('backup.automatic.failed'), isError: true });
+    // Reported once per launch, and only while the toast can be seen.
+    if (!failure || hasReportedFailureRef.current || AppState.currentState !== 'active') return;
+    hasReportedFailureRef.current = true;
+    showToast({ message: t('backup.automatic.failed'), isError: true });
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { LabelledHeadline } from '../../../components/LabelledHeadline';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -29,11 +30,11 @@ export function LastBackup({ lastBackup }: { lastBackup: WrittenBackup | undefin
   const location = backup.getLocation(lastBackup.directoryUri);
   const locationText = t(`backup.savedTo.${location}`);
   return (
-    <Stack gap="xs">
-      <Text variant="captionBold" color="textMuted">
-        {t('backup.last')}
-      </Text>
-      <Text variant="headline">{formatDayAndTime(createTimestamp(lastBackup.createdAt), now)}</Text>
+    <Stack gap="sm">
+      <LabelledHeadline
+        label={t('backup.last')}
+        value={formatDayAndTime(createTimestamp(lastBackup.createdAt), now)}
+      />
       {location === 'phoneDirectory' ? (
         <Notice tone="warning" message={locationText} />
       ) : (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
+import { LabelledHeadline } from '../../../components/LabelledHeadline';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -45,11 +46,11 @@ export function RestoreConfirmation({
   );
   return (
     <StackScreen title={t('backup.restore.title')} layout="flush" footer={footer} onBack={onCancel}>
-      <Stack gap="xs" padding="lg">
-        <Text variant="captionBold" color="textMuted">
-          {t('backup.restore.date')}
-        </Text>
-        <Text variant="headline">{formatDayAndTime(createTimestamp(snapshot.createdAt), now)}</Text>
+      <Stack gap="md" padding="lg">
+        <LabelledHeadline
+          label={t('backup.restore.date')}
+          value={formatDayAndTime(createTimestamp(snapshot.createdAt), now)}
+        />
         {removedEntryCount > 0 && <Notice tone="warning" message={removalWarning} />}
       </Stack>
       <Divider />

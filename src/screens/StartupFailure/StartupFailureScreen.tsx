@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
+import { LabelledHeadline } from '../../../components/LabelledHeadline';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Spinner } from '../../../components/Spinner';
@@ -16,12 +17,15 @@ import { type StartupFailureProps, useRecoveryActions } from './useRecoveryActio
 function LatestCopy({ copy }: { copy: Snapshot }): ReactNode {
   const { t, formatDate, formatTime } = useFormat();
   const timestamp = createTimestamp(copy.createdAt);
-  const title = t('backup.startup.latestCopy', {
-    date: formatDate(timestamp),
-    time: formatTime(timestamp),
-  });
+  const title = t('backup.startup.inCopy');
   return (
     <>
+      <Stack padding="lg">
+        <LabelledHeadline
+          label={t('backup.startup.latestCopy')}
+          value={`${formatDate(timestamp)}, ${formatTime(timestamp)}`}
+        />
+      </Stack>
       <Divider />
       <RecordCountTable columns={[{ title, records: copy.records }]} />
     </>

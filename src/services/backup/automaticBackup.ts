@@ -1,7 +1,7 @@
 import type { BackupFailure } from '../logbook/records/backupState';
 import { createTimestamp, getDayIndex } from '../logbook/time';
 import type { BackupContext } from './backupContext';
-import { getBackupState, runBackup } from './cloudBackup';
+import { getBackupState, hasLostMostEntries, runBackup, updateBackupState } from './cloudBackup';
 import type { DataSummary } from './dataSummary';
 import { listLocalCopies, saveLocalCopy } from './localCopies';
 
@@ -26,17 +26,19 @@ function isBackupDue(context: BackupContext, { fingerprint }: DataSummary): bool
 
 /**
  * Saves a local copy if the data changed, and a backup if one is due. Resolves to the reason of a
- * failed backup if it is new and needs the user, which being offline does not.
+ * failed backup if it needs the user, which being offline does not.
  */
 export async function runAutomaticTasks(context: BackupContext): Promise<BackupFailure | null> {
   const summary = await context.readSummary();
   if (summary.data.records.pools.length === 0) return null;
   // A failed copy is retried on the next run, and must not prevent the backup.
   await saveCopyIfChanged(context, summary).catch(() => undefined);
+  const { lastFailure } = getBackupState(context);
+  if (lastFailure === 'fewerEntries' && !hasLostMostEntries(context, summary)) {
+    await updateBackupState(context, { lastFailure: null });
+  }
   if (!isBackupDue(context, summary)) return null;
 
-  const { lastFailure } = getBackupState(context);
   const result = await runBackup(context);
-  if (result.status !== 'failed') return null;
-  return result.reason === lastFailure || result.reason === 'offline' ? null : result.reason;
+  return result.status === 'failed' && result.reason !== 'offline' ? result.reason : null;
 }

@@ -75,7 +75,7 @@ async function writeBackup(context: BackupContext, summary: DataSummary): Promis
   });
 }
 
-function hasLostMostEntries(context: BackupContext, { entryCount }: DataSummary): boolean {
+export function hasLostMostEntries(context: BackupContext, { entryCount }: DataSummary): boolean {
   const lostCount = (getBackupState(context).writtenBackups[0]?.entryCount ?? 0) - entryCount;
   return lostCount > entryCount && lostCount >= MIN_SUSPICIOUS_ENTRY_LOSS;
 }

@@ -1,10 +1,14 @@
-import { type Collection, COLLECTIONS } from '../../logbook/records/recordSet';
+import { COLLECTIONS } from '../../logbook/records/recordSet';
 import { mapInSlices } from '../../scheduling/timeSlicing';
+import type { RawRecords } from './snapshotFormat';
 
 const TYPE_SEEDS = { literal: 1, number: 2, string: 3, array: 4, object: 5 };
+const FNV_PRIME = 0x01000193;
 
 const { imul } = Math;
-const numberView = new DataView(new ArrayBuffer(8));
+const double = new Float64Array(1);
+/** Little-endian on every supported processor. */
+const doubleWords = new Int32Array(double.buffer);
 
 /** A bijection in each argument, so changing one word always changes the result. */
 function mixWord(hash: number, word: number): number {
@@ -12,16 +16,20 @@ function mixWord(hash: number, word: number): number {
   return product ^ (product >>> 15);
 }
 
+/** FNV-1a over UTF-16 code units. */
 function hashText(text: string, seed: number): number {
+  const { length } = text;
   let hash = seed;
-  for (let index = 0; index < text.length; index += 1) hash = mixWord(hash, text.charCodeAt(index));
-  return mixWord(hash, text.length);
+  for (let index = 0; index < length; index += 1) {
+    hash = imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  }
+  return hash;
 }
 
 function hashNumber(value: number): number {
   // Adding 0 turns -0 into 0, as JSON does.
-  numberView.setFloat64(0, value + 0);
-  return mixWord(mixWord(TYPE_SEEDS.number, numberView.getInt32(0)), numberView.getInt32(4));
+  double[0] = value + 0;
+  return mixWord(mixWord(TYPE_SEEDS.number, doubleWords[0] as number), doubleWords[1] as number);
 }
 
 /** Sums the properties' hashes, so their order does not matter. */
@@ -48,10 +56,27 @@ function hashValue(value: unknown, keyHashes: Map<string, number>): number {
   return value.map((item) => hashValue(item, keyHashes)).reduce(mixWord, TYPE_SEEDS.array);
 }
 
+/** A backup hashes the same immutable records twice: to detect a change, and for its header. */
+const recordHashCache = new WeakMap<RawRecords, number>();
+
+async function hashRecords(records: RawRecords, signal?: AbortSignal): Promise<number> {
+  const keyHashes = new Map<string, number>();
+  let hash = TYPE_SEEDS.array;
+
+  function addRecord(record: unknown): void {
+    hash = mixWord(hash, hashValue(record, keyHashes));
+  }
+
+  for (const collection of COLLECTIONS)
+    await mapInSlices(records[collection], addRecord, { signal });
+  recordHashCache.set(records, hash);
+  return hash;
+}
+
 interface ChecksumInput {
   createdAt: number;
   settings: unknown;
-  records: Record<Collection, readonly unknown[]>;
+  records: RawRecords;
 }
 
 /**
@@ -62,8 +87,7 @@ export async function computeChecksum(
   { createdAt, settings, records }: ChecksumInput,
   signal?: AbortSignal,
 ): Promise<string> {
-  const keyHashes = new Map<string, number>();
-  const values = [createdAt, settings].concat(...COLLECTIONS.map((name) => records[name]));
-  const hashes = await mapInSlices(values, (value) => hashValue(value, keyHashes), { signal });
-  return (hashes.reduce(mixWord, TYPE_SEEDS.array) >>> 0).toString(16).padStart(8, '0');
+  const recordHash = recordHashCache.get(records) ?? (await hashRecords(records, signal));
+  const hash = mixWord(recordHash, hashValue([createdAt, settings], new Map()));
+  return (hash >>> 0).toString(16).padStart(8, '0');
 }

@@ -18,12 +18,11 @@ import {
   FORMAT_TAG,
   FORMAT_VERSION,
   headerSchema,
+  type RawRecords,
   type RecordCounts,
   type Snapshot,
   SnapshotError,
 } from './snapshotFormat';
-
-type RawRecords = Record<Collection, readonly unknown[]>;
 
 const taggedSchema = z.looseObject({ format: z.literal(FORMAT_TAG) });
 const versionSchema = z.number().int().positive();

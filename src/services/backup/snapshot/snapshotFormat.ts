@@ -17,6 +17,8 @@ export const headerSchema = z.object({
   counts: z.record(z.enum(COLLECTIONS), z.number().int().nonnegative()),
 });
 
+/** Records that may not be validated yet. */
+export type RawRecords = Record<Collection, readonly unknown[]>;
 export type RecordCounts = Record<Collection, number>;
 
 /** The content of a backup or a JSON export. */
@@ -36,7 +38,7 @@ export class SnapshotError extends Error {
   }
 }
 
-export function countRecords(records: Record<Collection, readonly unknown[]>): RecordCounts {
+export function countRecords(records: RawRecords): RecordCounts {
   const entries = COLLECTIONS.map((collection) => [collection, records[collection].length]);
   return Object.fromEntries(entries) as RecordCounts;
 }

@@ -35,10 +35,6 @@ export const backup = {
   share: {
     title: 'Send a backup file',
     description: 'To keep elsewhere, or to move between iPhone and Android',
-    shared: 'Backup file sent',
-    cancelled: 'Sharing was cancelled, so the file was not sent.',
-    unknown: 'If you chose an app, it has the file now.',
-    unavailable: 'Sharing is not available, so the file was not sent.',
   },
   fewerEntries: {
     title: 'Back up a much shorter log?',
@@ -129,7 +125,8 @@ export const backup = {
       emptied:
         'This phone had a log, but it is now empty. The system may have removed a damaged file.',
     },
-    latestCopy: 'Automatic copy on this phone, made {{date}} at {{time}}',
+    latestCopy: 'Latest automatic copy on this phone',
+    inCopy: 'In the copy',
     noCopy: 'There is no usable automatic copy on this phone.',
     restoreCopy: 'Restore this copy',
     retry: 'Try again',

@@ -38,10 +38,6 @@ export const backup: typeof english = {
   share: {
     title: 'Enviar un archivo de copia',
     description: 'Para guardarlo en otro sitio o pasar entre iPhone y Android',
-    shared: 'Archivo de copia enviado',
-    cancelled: 'Se canceló el envío, así que el archivo no se envió.',
-    unknown: 'Si elegiste una aplicación, ya tiene el archivo.',
-    unavailable: 'No se puede compartir, así que el archivo no se envió.',
   },
   fewerEntries: {
     title: '¿Copiar un registro mucho más corto?',
@@ -135,7 +131,8 @@ export const backup: typeof english = {
       emptied:
         'Este teléfono tenía un registro, pero ahora está vacío. Puede que el sistema haya eliminado un archivo dañado.',
     },
-    latestCopy: 'Copia automática en este teléfono, del {{date}} a las {{time}}',
+    latestCopy: 'Última copia automática en este teléfono',
+    inCopy: 'En la copia',
     noCopy: 'No hay ninguna copia automática utilizable en este teléfono.',
     restoreCopy: 'Restaurar esta copia',
     retry: 'Reintentar',

@@ -38,10 +38,6 @@ export const backup: typeof english = {
   share: {
     title: 'Envoyer un fichier de sauvegarde',
     description: 'Pour le garder ailleurs, ou passer entre iPhone et Android',
-    shared: 'Fichier de sauvegarde envoyé',
-    cancelled: 'Le partage a été annulé : le fichier n’a pas été envoyé.',
-    unknown: 'Si vous avez choisi une application, elle a reçu le fichier.',
-    unavailable: 'Le partage n’est pas disponible : le fichier n’a pas été envoyé.',
   },
   fewerEntries: {
     title: 'Sauvegarder un journal bien plus court ?',
@@ -136,7 +132,8 @@ export const backup: typeof english = {
       emptied:
         'Ce téléphone avait un journal, mais il est maintenant vide. Le système a peut-être supprimé un fichier endommagé.',
     },
-    latestCopy: 'Copie automatique sur ce téléphone, du {{date}} à {{time}}',
+    latestCopy: 'Dernière copie automatique sur ce téléphone',
+    inCopy: 'Dans la copie',
     noCopy: 'Il n’y a aucune copie automatique utilisable sur ce téléphone.',
     restoreCopy: 'Restaurer cette copie',
     retry: 'Réessayer',
