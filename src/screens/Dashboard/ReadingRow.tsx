@@ -30,6 +30,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
   const format = useFormat();
   const openReading = useOpenReading(snapshot);
   const isAdvised = isAdvisedParameter(parameter, pool.sanitizer);
+  const isReliable = parameter !== 'ph' || !assessment.isPhUnreliable;
   const age = measured && format.formatAge(measured, now);
   const advice = formatAdvice(snapshot, parameter, format);
   const unit = format.formatParameterUnit(parameter);
@@ -53,7 +54,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
             <Text variant="label">{format.t(`parameters.name.${parameter}`)}</Text>
             {measured && (
               <Row wrap style={styles.status}>
-                {isAdvised && <StatusBadge status={measured.status} />}
+                {isAdvised && isReliable && <StatusBadge status={measured.status} />}
                 <Text variant="caption" color="textMuted">
                   {age}
                 </Text>

@@ -27,9 +27,11 @@ function formatIndexNote(
   format: Formatter,
 ): string | undefined {
   const index = snapshot.assessment.indices[parameter];
-  return index.kind === 'value'
-    ? formatAdvice(snapshot, parameter, format)
-    : formatNoIndexReason(index, format);
+  if (index.kind !== 'value') return formatNoIndexReason(index, format);
+  const { measured } = snapshot.assessment.states[parameter];
+  return measured?.isStale
+    ? format.t('dashboard.quality.staleInput', { age: format.formatAge(measured, snapshot.now) })
+    : formatAdvice(snapshot, parameter, format);
 }
 
 function listExpectedValues(

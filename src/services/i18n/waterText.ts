@@ -10,6 +10,17 @@ import type { Formatter } from './formatter';
 
 const MAX_NAMED_PARAMETERS = 2;
 
+const RETEST_KEYS = {
+  addition: {
+    waiting: 'dashboard.guidance.retestAfterDose',
+    due: 'dashboard.guidance.retestAfterDoseDue',
+  },
+  replacement: {
+    waiting: 'dashboard.guidance.retestAfterReplacement',
+    due: 'dashboard.guidance.retestAfterReplacementDue',
+  },
+} as const;
+
 /** "free chlorine and pH", for use inside a sentence. */
 export function formatParameterList(parameters: readonly Parameter[], format: Formatter): string {
   return format.formatList(
@@ -90,17 +101,14 @@ function formatShortTime(at: number, format: Formatter, now: number): string {
 
 /** "Added 10:42, retest after 14:42." */
 export function formatPendingRetest(
-  { addedAt, retestAt, isDue }: PendingRetest,
+  { treatment, addedAt, retestAt, isDue }: PendingRetest,
   format: Formatter,
   now: number,
 ): string {
-  return format.t(
-    isDue ? 'dashboard.guidance.retestAfterDoseDue' : 'dashboard.guidance.retestAfterDose',
-    {
-      addedAt: formatShortTime(addedAt, format, now),
-      retestAt: formatShortTime(retestAt, format, now),
-    },
-  );
+  return format.t(RETEST_KEYS[treatment.kind][isDue ? 'due' : 'waiting'], {
+    addedAt: formatShortTime(addedAt, format, now),
+    retestAt: formatShortTime(retestAt, format, now),
+  });
 }
 
 /** "Raise free chlorine to 6 ppm." */

@@ -81,6 +81,8 @@ export const dashboard = {
     followsCsi: 'Go by the CSI, which also counts salt and borate.',
     harmlessLowIndex: 'Nothing to add: a low index harms only plaster and grout.',
     noTreatment: 'Nothing to add for this.',
+    retestAfterReplacement: 'Water replaced {{addedAt}}, retest after {{retestAt}}.',
+    retestAfterReplacementDue: 'Water replaced {{addedAt}}. Retest now.',
   },
   noIndex: {
     missingInput: 'Test {{names}} to see this index.',
@@ -140,6 +142,7 @@ export const dashboard = {
     indexNote: '{{name}}: {{note}}',
     bromine: 'Bromine and its range',
     expectedIndices: 'Expected after what you added: {{values}}.',
+    staleInput: 'Uses a reading from {{age}}. Retest to update it.',
   },
   insight: {
     title: 'A closer look',

@@ -13,7 +13,7 @@ export const targets = {
   reset: 'Reset to preset',
   resetDone: 'Target reset',
   enabled: 'Track this',
-  enabledHint: 'Show it on the dashboard and give advice on it',
+  enabledHint: 'Listed in tests, on the Water tab and in advice',
   bound: {
     min: 'Minimum',
     ideal: 'Ideal',

@@ -86,6 +86,8 @@ export const dashboard: typeof english = {
     followsCsi: 'Guíate por el CSI, que también cuenta la sal y los boratos.',
     harmlessLowIndex: 'No añadas nada: un índice bajo solo daña el cemento y las juntas.',
     noTreatment: 'No hace falta añadir nada.',
+    retestAfterReplacement: 'Agua renovada: {{addedAt}}. Próxima medición: {{retestAt}}.',
+    retestAfterReplacementDue: 'Agua renovada: {{addedAt}}. Ya puedes volver a medir.',
   },
   noIndex: {
     missingInput: 'Mide {{names}} para ver este índice.',
@@ -146,6 +148,7 @@ export const dashboard: typeof english = {
     indexNote: '{{name}}: {{note}}',
     bromine: 'El bromo y su rango',
     expectedIndices: 'Previsto tras lo añadido: {{values}}.',
+    staleInput: 'Usa una lectura de {{age}}. Vuelve a medir para actualizarlo.',
   },
   insight: {
     title: 'Más a fondo',

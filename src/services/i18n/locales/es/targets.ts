@@ -15,7 +15,7 @@ export const targets: typeof english = {
   reset: 'Restablecer',
   resetDone: 'Objetivo restablecido',
   enabled: 'Hacer seguimiento',
-  enabledHint: 'Aparece en la pestaña Agua y en los consejos',
+  enabledHint: 'Aparece en los análisis, la pestaña Agua y los consejos',
   bound: {
     min: 'Mínimo',
     ideal: 'Ideal',

@@ -89,6 +89,9 @@ export const dashboard: typeof english = {
     followsCsi: 'Fiez-vous au CSI, qui tient aussi compte du sel et des borates.',
     harmlessLowIndex: 'Rien à ajouter\u00a0: un indice bas n’abîme que les enduits et les joints.',
     noTreatment: 'Aucun produit à ajouter.',
+    retestAfterReplacement:
+      'Eau renouvelée\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+    retestAfterReplacementDue: 'Eau renouvelée\u00a0: {{addedAt}}. Vous pouvez remesurer.',
   },
   noIndex: {
     missingInput: 'Mesurez {{names}} pour obtenir cet indice.',
@@ -149,6 +152,7 @@ export const dashboard: typeof english = {
     indexNote: '{{name}}\u00a0: {{note}}',
     bromine: 'Le brome et sa plage',
     expectedIndices: 'Attendu après vos ajouts\u00a0: {{values}}.',
+    staleInput: 'Repose sur une mesure faite {{age}}. Remesurez pour l’actualiser.',
   },
   insight: {
     title: 'Pour aller plus loin',

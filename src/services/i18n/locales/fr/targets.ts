@@ -15,7 +15,7 @@ export const targets: typeof english = {
   reset: 'Réinitialiser',
   resetDone: 'Cible réinitialisée',
   enabled: 'Suivre ce paramètre',
-  enabledHint: 'Apparaît dans l’onglet Eau et dans les conseils',
+  enabledHint: 'Figure dans les analyses, l’onglet Eau et les conseils',
   bound: {
     min: 'Minimum',
     ideal: 'Idéal',
