@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
@@ -18,8 +18,12 @@ import { RememberProductButton } from './RememberProductButton';
 import { ReplacementResult } from './ReplacementResult';
 import { UnitButton } from './UnitButton';
 
+/** Fits "100 fl oz". With large text the unit button wraps instead of splitting the amount. */
+const MIN_FIGURE_WIDTH = 200;
+
 function DoseAnswer({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { result, parameter } = dose;
   if (result.kind === 'replacement')
     return <ReplacementResult result={result} parameter={parameter} pool={water.pool} />;
@@ -28,8 +32,8 @@ function DoseAnswer({ water, choices, dose, onChange }: DoseModeProps): ReactNod
   const { product, part, partCount, whole } = result;
   return (
     <View>
-      <Row gap="xs" align="flex-start">
-        <View style={styles.figure}>
+      <Row wrap gap="xs" align="flex-start">
+        <View style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}>
           <DoseFigure product={product} amount={part} pool={water.pool} />
         </View>
         <UnitButton
@@ -79,4 +83,4 @@ export function DoseCard(props: DoseModeProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexShrink: 1 } });
