@@ -13,7 +13,7 @@ import { type CsvRow, type CsvStyle, listCsvColumns } from './csvColumns';
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 /** Entries of one collection in a batch. Small, because a time slice runs several batches. */
-const BATCH_SIZE = 16;
+const BATCH_SIZE = 8;
 
 /** One pool's entries with `startTime <= at <= endTime`. */
 interface Batch {

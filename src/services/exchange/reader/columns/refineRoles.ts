@@ -8,6 +8,7 @@ import {
   type Column,
   type ColumnRole,
   findColumn,
+  isDataColumn,
   isParameterRole,
   OWN_FORMAT_ROLES,
 } from './column';
@@ -75,14 +76,14 @@ function ignoreForeignAdditions(columns: CandidateColumn[]): CandidateColumn[] {
   );
 }
 
-/** Finds the dates under an unknown or missing title, or under "Time". */
+/** Finds the dates under a missing, unknown or misleading title, such as "Time". */
 function detectDateColumn(columns: CandidateColumn[]): CandidateColumn[] {
   if (columns.some(({ role, rank }) => role === 'date' && rank > MATCH_RANKS.none)) return columns;
   // A short number such as 7.5 is a valid date without a year, but far more likely a reading.
   const isEvidentDate = (cell: string): boolean =>
     isDate(cell) && (!isQuantity(cell) || /^\d{10}/.test(cell));
   const dateColumn = columns.find(
-    (column) => ['time', 'ignored'].includes(column.role) && hasMostly(column, isEvidentDate),
+    (column) => !isDataColumn(column) && hasMostly(column, isEvidentDate),
   );
   return assignRole(columns, dateColumn, 'date');
 }

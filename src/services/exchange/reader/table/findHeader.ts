@@ -1,3 +1,4 @@
+import { parseUnit } from '../cells/sourceUnits';
 import { isBlankCell } from '../cells/words';
 import { isParameterRole } from '../columns/column';
 import { matchHeader } from '../columns/matchHeader';
@@ -50,6 +51,13 @@ function isGroupRow(row: Row): boolean {
   return hasLaterCells && hasOnlyLabels(row) && !/[:=#]/.test(getCell(row, 0));
 }
 
+/** More names or units directly under the header, or units under a row of targets. */
+function findSubheaderRow([first, second]: readonly Row[]): Row | undefined {
+  if (first && hasOnlyLabels(first)) return first;
+  const hasUnits = second && hasOnlyLabels(second) && second.cells.some((cell) => parseUnit(cell));
+  return hasUnits ? second : undefined;
+}
+
 /** A merged cell is saved in its first column only, so it extends over the names under it. */
 function listTitleParts(headerRows: readonly Row[]): string[][] {
   const columnCount = Math.max(...headerRows.map((row) => row.cells.length));
@@ -70,17 +78,17 @@ function listTitleParts(headerRows: readonly Row[]): string[][] {
 export function splitAtHeader(rows: Row[], headerRow: Row): Omit<Table, 'isTransposed'> {
   const headerIndex = rows.findIndex((row) => row.number === headerRow.number);
   const above = rows[headerIndex - 1];
-  const below = rows[headerIndex + 1];
+  const laterRows = rows.slice(headerIndex + 1);
+  const below = findSubheaderRow(laterRows);
   const hasGroupRow = above?.number === headerRow.number - 1 && isGroupRow(above);
   const startIndex = hasGroupRow ? headerIndex - 1 : headerIndex;
-  const endIndex = below && hasOnlyLabels(below) ? headerIndex + 2 : headerIndex + 1;
   return {
     preamble: rows
       .slice(0, startIndex)
       .flatMap((row) => row.cells)
       .join(' '),
     headerRow,
-    titleParts: listTitleParts(rows.slice(startIndex, endIndex)),
-    rows: rows.slice(endIndex),
+    titleParts: listTitleParts(rows.slice(startIndex, headerIndex + 1).concat(below ?? [])),
+    rows: laterRows.filter((row) => row !== below),
   };
 }

@@ -25,6 +25,15 @@ test.each([
   expect({ values, skipReasons }).toEqual({ values: [{ ph: 7.4, fc: 3 }], skipReasons: [] });
 });
 
+test('reads the units beside the targets of a shop’s result sheet', async () => {
+  const { values } = await readCsv([
+    'Test,Ideal,Unit,6/14/2026',
+    'pH,7.2-7.8,,7.5',
+    'Phosphates,0-100,ppb,5',
+  ]);
+  expect(values).toEqual([{ ph: 7.5, phosphate: 0.005 }]);
+});
+
 test('numbers skipped rows as a spreadsheet does', async () => {
   const { skippedCells } = await readCsv([
     'Log',
