@@ -5,7 +5,7 @@ import { Section } from '../../../components/Section';
 import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
 import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
-import { formatAssumptions } from './assumptionText';
+import { formatAssumptions } from '../../services/i18n/assumptionText';
 import type { Plan } from '../../services/logbook/plan/createPlan';
 import { listFinalValues } from '../../services/logbook/plan/finalValues';
 import type { Pool } from '../../services/logbook/records/pool';

@@ -4,6 +4,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { useFormat } from '../../hooks/useFormat';
 import { roundDose } from '../../services/chemistry/amounts/roundDose';
+import type { Formatter } from '../../services/i18n/formatter';
 import {
   formatAdjustment,
   formatDoseAmount,
@@ -14,24 +15,42 @@ import type { Step } from '../../services/logbook/plan/steps';
 import type { Pool } from '../../services/logbook/records/pool';
 import { formatPurpose } from './stepText';
 
+function formatTotal(
+  { lastStep, stepCount, totalMgPerL }: StepGroup,
+  pool: Pool,
+  format: Formatter,
+): string | undefined {
+  if (lastStep.kind === 'dose') {
+    const options = { pool, doseSystem: format.units.dose };
+    return formatDoseAmount(roundDose(lastStep.product, totalMgPerL, options), format);
+  }
+  if (lastStep.kind !== 'replacement') return undefined;
+  const share = format.formatPercent(lastStep.replacedPct);
+  return stepCount > 1 ? `${stepCount} × ${share}` : share;
+}
+
 function GroupRow({ group, pool }: { group: StepGroup; pool: Pool }): ReactNode {
-  const { lastStep, stepCount, totalMgPerL } = group;
+  const { lastStep: step, stepCount } = group;
   const format = useFormat();
   const { t } = format;
-  const description = t('plan.later.rounds', {
-    count: stepCount,
-    purpose: formatAdjustment(lastStep, format),
-  });
-  if (lastStep.kind !== 'dose') {
-    return <ListRow title={formatPurpose(lastStep, format)} description={description} />;
-  }
-  const { product } = lastStep;
-  const totalDose = roundDose(product, totalMgPerL, { pool, doseSystem: format.units.dose });
+  const purpose = formatAdjustment(step, format);
+  const mayBeUnneeded =
+    step.kind === 'dose'
+      ? step.product.hazardClass === 'reducer'
+      : step.kind === 'replacement' && stepCount === 1;
   return (
     <ListRow
-      title={formatProductLabel(product, format)}
-      value={formatDoseAmount(totalDose, format)}
-      description={product.hazardClass === 'reducer' ? t('plan.later.ifStillHigh') : description}
+      title={
+        step.kind === 'dose'
+          ? formatProductLabel(step.product, format)
+          : formatPurpose(step, format)
+      }
+      value={formatTotal(group, pool, format)}
+      description={
+        mayBeUnneeded
+          ? t('plan.later.ifStillHigh', { purpose })
+          : t('plan.later.rounds', { count: stepCount, purpose })
+      }
     />
   );
 }

@@ -40,11 +40,12 @@ function formatNote({ note, states }: PlanNoticeProps, format: Formatter, now: n
 function NoteButton({ note, poolId }: PlanNoticeProps): ReactNode {
   const { t } = useFormat();
   const { navigate } = useNavigation();
+  if (note.kind === 'cleanup' || (note.kind === 'guidance' && note.guidance.kind === 'shock')) {
+    return (
+      <Button label={t('more.link.Cleanup')} onPress={() => navigate('Cleanup', { poolId })} />
+    );
+  }
   switch (note.kind) {
-    case 'cleanup':
-      return (
-        <Button label={t('more.link.Cleanup')} onPress={() => navigate('Cleanup', { poolId })} />
-      );
     case 'missingAlkalinity':
       return (
         <Button

@@ -25,6 +25,9 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
   const plan = usePlan(pool, assessment);
   const actions = usePlanActions(pool.id, plan.choices.testId);
   const { todaySteps, completedSteps } = plan;
+  const drainIndex = todaySteps.findIndex(
+    (step) => step.kind === 'replacement' && step.replacedPct === 100,
+  );
 
   return (
     <StackScreen
@@ -34,14 +37,7 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
       pool={pool}
       layout="flush"
       onBack={navigation.goBack}
-      footer={
-        <PlanFooter
-          poolId={pool.id}
-          nextStep={todaySteps[0]}
-          assessment={assessment}
-          actions={actions}
-        />
-      }
+      footer={<PlanFooter poolId={pool.id} plan={plan} assessment={assessment} actions={actions} />}
     >
       <Stack gap="md" padding="lg">
         {todaySteps.length === 0 && <NoSteps plan={plan} verdict={assessment.verdict} />}
@@ -53,6 +49,7 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
               stepNumber={completedSteps.length + index + 1}
               isCurrent={index === 0 && step.waitMinutes === 0}
               isOffScale={assessment.states[step.parameter].measured?.offScale !== undefined}
+              precedesDrain={index < drainIndex}
               pool={pool}
               actions={actions}
             />

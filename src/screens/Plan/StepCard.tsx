@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../components/theme/ThemeProvider';
+import { BORDER_WIDTH } from '../../../components/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import type { Step } from '../../services/logbook/plan/steps';
 import type { Pool } from '../../services/logbook/records/pool';
@@ -21,6 +25,8 @@ interface StepCardProps {
   isCurrent: boolean;
   /** The step's reading was at the end of the kit's scale. */
   isOffScale: boolean;
+  /** A later step today replaces all of the water. */
+  precedesDrain: boolean;
   pool: Pool;
   actions: PlanActions;
 }
@@ -46,39 +52,46 @@ function renderDetails({ step, isCurrent, pool, actions }: StepCardProps): React
 }
 
 export function StepCard(props: StepCardProps): ReactNode {
-  const { step, stepNumber, isOffScale, pool, actions } = props;
+  const { step, stepNumber, isCurrent, isOffScale, precedesDrain, pool, actions } = props;
   const format = useFormat();
   const { t } = format;
+  const { colors } = useTheme();
   const [isEditingAmount, setIsEditingAmount] = useState(false);
   const title = t('plan.stepTitle', { stepNumber, purpose: formatPurpose(step, format) });
   const skipLabel = t(step.kind === 'decay' ? 'plan.decay.skip' : 'plan.skip');
 
   return (
-    <Card>
+    <Card style={[styles.card, isCurrent && [styles.current, { borderColor: colors.primary }]]}>
       <Text role="heading" variant="captionBold" color="textMuted">
         {title}
       </Text>
       {renderDetails(props)}
       {step.motive && <Notice message={t(`plan.motive.${step.motive}`)} />}
       {isOffScale && <Notice message={t('calculator.caution.offScaleReading')} />}
-      <ButtonRow>
-        {step.kind === 'dose' && (
+      {precedesDrain && <Notice message={t('plan.precedesDrain')} />}
+      <View>
+        <Divider />
+        <ButtonRow>
+          {step.kind === 'dose' && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('plan.changeAmount')}
+              accessibilityLabel={`${t('plan.changeAmount')}, ${title}`}
+              isDisabled={actions.isBusy}
+              onPress={() => setIsEditingAmount(true)}
+            />
+          )}
           <Button
+            variant="text"
             isCompact
-            label={t('plan.changeAmount')}
-            accessibilityLabel={`${t('plan.changeAmount')}, ${title}`}
+            label={skipLabel}
+            accessibilityLabel={`${skipLabel}, ${title}`}
             isDisabled={actions.isBusy}
-            onPress={() => setIsEditingAmount(true)}
+            onPress={() => actions.skipStep(step)}
           />
-        )}
-        <Button
-          isCompact
-          label={skipLabel}
-          accessibilityLabel={`${skipLabel}, ${title}`}
-          isDisabled={actions.isBusy}
-          onPress={() => actions.skipStep(step)}
-        />
-      </ButtonRow>
+        </ButtonRow>
+      </View>
       {isEditingAmount && step.kind === 'dose' && (
         <AmountSheet
           step={step}
@@ -92,3 +105,8 @@ export function StepCard(props: StepCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
+  current: { borderWidth: BORDER_WIDTH },
+});

@@ -1,6 +1,10 @@
 import type { Formatter } from '../../services/i18n/formatter';
-import { formatAdjustment, formatProductName } from '../../services/i18n/productText';
-import type { DoseStep, ProductReason } from '../../services/logbook/plan/steps';
+import {
+  formatAdjustment,
+  formatDoseAmount,
+  formatProductName,
+} from '../../services/i18n/productText';
+import type { DoseStep, ProductReason, Step } from '../../services/logbook/plan/steps';
 import type { StepPurpose } from '../../services/logbook/records/planChoices';
 
 /** "Lower pH", "Replace water". */
@@ -10,6 +14,12 @@ export function formatPurpose(purpose: StepPurpose, format: Formatter): string {
   return t(`plan.purpose.${purpose.kind}`, {
     name: t(`parameters.inSentence.${purpose.parameter}`),
   });
+}
+
+/** "Liquid chlorine, 38 fl oz". */
+export function formatStepSummary(step: Step, format: Formatter): string {
+  if (step.kind !== 'dose') return formatPurpose(step, format);
+  return `${formatProductName(step.product, format)}, ${formatDoseAmount(step.dose, format)}`;
 }
 
 function formatProductReason(reason: ProductReason, format: Formatter): string | undefined {

@@ -8,7 +8,7 @@ import { convertAmountToDose } from '../../chemistry/products/concentration';
 import type { Adjustment, Product } from '../../chemistry/products/product';
 import { canDose, getMargin, isNeeded } from './needs';
 import { limitDoseByPh } from './phLimit';
-import type { PlanState } from './planState';
+import { isCleanupRunning, type PlanState } from './planState';
 import { selectProduct } from './selectProduct';
 import { isPostponed } from './separation';
 import type { DoseStep } from './steps';
@@ -47,7 +47,9 @@ function calculateDose(
   const maxMgPerL = limitDoseByPh(state, product, upperBound);
 
   const canWaitForPh =
-    parameter !== 'ph' && !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
+    parameter !== 'ph' &&
+    !isCleanupRunning(state) &&
+    !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
   if (maxMgPerL <= (canWaitForPh ? MIN_PH_LIMITED_SHARE * upperBound : 0)) return undefined;
 
   const dose = roundDose(product, Math.min(partialMgPerL, maxMgPerL), state, maxMgPerL);

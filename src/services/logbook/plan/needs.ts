@@ -6,7 +6,11 @@ import { getCurrentValue, type MeasuredValue } from '../water/parameterStates';
 import { isSkipped } from './choices';
 import { isAwaitingRetest, type PlanState } from './planState';
 
-const MODEL_MARGINS: Partial<Record<MeasuredParameter, number>> = { ph: 0.05, salt: 30 };
+const MODEL_MARGINS: Partial<Record<MeasuredParameter, number>> = {
+  ph: 0.05,
+  salt: 30,
+  copper: 0.01,
+};
 
 /** Covers the shift in pH that a dose of hypochlorite causes through ionic strength alone. */
 export const NEGLIGIBLE_CHANGE = 0.002;

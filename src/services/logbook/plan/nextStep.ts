@@ -30,11 +30,11 @@ const CLEANUP_RULES: Rule[] = [
   (state) => planCorrection(state, { parameter: 'ta', direction: 'up' }),
   planPhCorrection,
   (state) => planCorrection(state, { parameter: 'cya', direction: 'up' }),
-  planPhRiseForStabilizer,
 ];
 
 const EVERYDAY_RULES: Rule[] = [
   ...CLEANUP_RULES,
+  planPhRiseForStabilizer,
   planCalcium,
   planSalt,
   (state) => planCorrection(state, { parameter: 'borate', direction: 'up' }),

@@ -86,9 +86,10 @@ export function planAlkalinityReduction(state: PlanState): Step | undefined {
   if (isSkipped(state.choices, { kind: 'dose', ...LOWER_PH })) return undefined;
   const { ta, ph } = state.water.readings;
   const { ideal, max } = state.targets.ta;
-  // A TA that is only within the margin of its maximum is not worth a low pH.
+  // pH may fall under 7.2 only for a TA that is out of range, not merely within its margin.
+  const canAddAcid = canDose(state, LOWER_PH) && (ta > max || ph >= CORRECTED_PH_RANGE.min);
   const goal = ta > max ? Math.max(max - TA_INSET, ideal) : max - 3 * getMargin('ta');
-  const acid = canDose(state, LOWER_PH) ? planDose(state, LOWER_TA, goal) : undefined;
+  const acid = canAddAcid ? planDose(state, LOWER_TA, goal) : undefined;
   if (acid || ph >= CORRECTED_PH_RANGE.min) return acid;
 
   const isAcidPending = isAwaitingRetest(state, 'ph') || isAwaitingRetest(state, 'ta');

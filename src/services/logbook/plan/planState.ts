@@ -109,7 +109,8 @@ export function createPlanState(input: PlanInput, completedSteps: CompletedStep[
     targets: assessment.targets,
     retestTimes: getRetestTimes(assessment, completedSteps),
     lastAdditionTimes,
-    isFirstDose: assessment.isFirstDose,
+    // A clean-up aims at the minimum CYA, so no share of the dose is held back.
+    isFirstDose: isCleanupRunning(assessment) ? {} : assessment.isFirstDose,
     hasWaitedForDecay: hasWaitedForDecay(input),
   };
 }
@@ -128,6 +129,6 @@ export function isAwaitingRetest(state: PlanState, key: keyof PlanState['retestT
 }
 
 /** A bromine pool's targets ignore a clean-up. */
-export function isCleanupRunning({ targets }: PlanState): boolean {
+export function isCleanupRunning({ targets }: Pick<PlanState, 'targets'>): boolean {
   return targets.cya.source.kind === 'cleanup';
 }

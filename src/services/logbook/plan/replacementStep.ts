@@ -1,10 +1,12 @@
 import { type Replacement, solveReplacement } from '../../chemistry/dosing/replacement';
 import { replaceWater } from '../../chemistry/model/replaceWater';
-import { MEASURED_PARAMETERS, type MeasuredParameter } from '../../chemistry/parameters';
+import { isInRange, MEASURED_PARAMETERS, type MeasuredParameter } from '../../chemistry/parameters';
 import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { DILUTED_PARAMETERS } from '../water/pendingRetests';
+import { MAX_SWIMMING_COPPER } from '../water/swimWarnings';
 import { isSkipped } from './choices';
 import { getMargin, getPlannedStatus } from './needs';
+import { PLANNED_PH_RANGE } from './phLimit';
 import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
 import { getPlannedSaltRise } from './saltSteps';
 import type { ReplacementStep } from './steps';
@@ -38,9 +40,9 @@ function isTooHigh(state: PlanState, parameter: MeasuredParameter): boolean {
 
 function isDilutionAdvised(state: PlanState, parameter: MeasuredParameter): boolean {
   if (isCleanupRunning(state)) return parameter === 'cya';
-  return !state.assessment.guidance.some(
-    (item) => item.parameter === parameter && item.kind === 'adjustIonizer',
-  );
+  // Moderate copper in ionized water is corrected at the ionizer.
+  const isIonizerCopper = parameter === 'copper' && state.pool.sanitizer === 'ionized';
+  return !isIonizerCopper || (state.water.readings.copper ?? 0) > MAX_SWIMMING_COPPER;
 }
 
 /** The parameters that replacing water has yet to lower, now or after a retest. */
@@ -76,6 +78,12 @@ function solveShortestReplacement(
   return shortest;
 }
 
+/** Fill water can take a pH that is still being corrected out of the safe range. */
+function needsPhCorrectionFirst(state: PlanState, phAfter: number): boolean {
+  const isBeingCorrected = isAwaitingRetest(state, 'ph') && getPlannedStatus(state, 'ph') !== 'ok';
+  return isBeingCorrected && !isInRange(phAfter, PLANNED_PH_RANGE);
+}
+
 /** One round for whichever of `parameters` needs the most fresh water. */
 export function planReplacement(
   state: PlanState,
@@ -89,12 +97,14 @@ export function planReplacement(
     })
     .sort((left, right) => right.totalPct - left.totalPct);
   if (!largest) return undefined;
+  const waterAfter = replaceWater(state.water, state.pool.fillWater, largest.roundPct / 100);
+  if (needsPhCorrectionFirst(state, waterAfter.readings.ph)) return undefined;
   return {
     kind: 'replacement',
     parameter: largest.parameter,
     direction: 'down',
     replacedPct: largest.roundPct,
     waterBefore: state.water,
-    waterAfter: replaceWater(state.water, state.pool.fillWater, largest.roundPct / 100),
+    waterAfter,
   };
 }

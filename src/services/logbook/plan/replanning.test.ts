@@ -79,7 +79,7 @@ test('low sanitizer is dosed today, after at most one step that raises a low pH'
         tests: [buildTest({ ...values, [parameter]: 0 })],
       });
       const [first, second] = todaySteps;
-      const isPhFirst = first.parameter === 'ph' && first.direction === 'up' && values.ph < 7.3;
+      const isPhFirst = values.ph < 7.3 && first.waterAfter.readings.ph > values.ph;
       expect(isPhFirst ? second : first).toMatchObject({
         kind: 'dose',
         parameter,

@@ -7,30 +7,49 @@ import { getPhGoal } from './phGoal';
 import { isBelowSafePh } from './phLimit';
 import { planPhCorrection, planPhRise } from './phSteps';
 import { getTargetsAtExpectedCya, isAwaitingRetest, type PlanState } from './planState';
+import { listDilutionNeeds } from './replacementStep';
 import type { Step } from './steps';
+
+/** pH cannot be tested at the shock level, and the sun destroys a shock without stabilizer. */
+function planShock(state: PlanState, adjustment: Adjustment): Step | undefined {
+  const dose = planCorrection(state, adjustment);
+  if (!dose) return undefined;
+  return (
+    planPhCorrection(state) ?? planCorrection(state, { parameter: 'cya', direction: 'up' }) ?? dose
+  );
+}
+
+/** One step only. With low TA it is bicarbonate, which raises both. */
+function planUrgentPhRise(state: PlanState): Step | undefined {
+  const hasBaseSinceTest =
+    (state.lastAdditionTimes.base ?? -Infinity) >=
+    (state.assessment.states.ph.measured?.at ?? Infinity);
+  if (hasBaseSinceTest || isAwaitingRetest(state, 'ph') || isAwaitingRetest(state, 'aeration')) {
+    return undefined;
+  }
+  return (
+    planCorrection(state, { parameter: 'ta', direction: 'up' }) ??
+    planPhCorrection(state) ??
+    planPhRise(state, getPhGoal(state))
+  );
+}
 
 /** The dose for low sanitizer, or a step that must precede it. */
 export function planLowSanitizer(state: PlanState): Step | undefined {
   const parameter = getSanitizerParameter(state.pool.sanitizer);
   const adjustment: Adjustment = { parameter, direction: 'up' };
   if (!isNeeded(state, adjustment)) return undefined;
-  // After a replacement, the ideal for the measured CYA would be too high for the diluted one.
-  const targets = isAwaitingRetest(state, 'replacement')
-    ? getTargetsAtExpectedCya(state)
-    : state.targets;
-  const dose = planDose(state, adjustment, targets[parameter].ideal);
-  if (!dose) return undefined;
 
-  // pH cannot be tested at the shock level, and the sun destroys a shock without stabilizer.
-  if (state.targets[parameter].source.kind === 'cleanup') {
-    return (
-      planPhCorrection(state) ??
-      planCorrection(state, { parameter: 'cya', direction: 'up' }) ??
-      dose
-    );
-  }
-  if (!isBelowSafePh(dose.waterAfter)) return dose;
-  return planPhCorrection(state) ?? planPhRise(state, getPhGoal(state)) ?? dose;
+  // After a replacement, the ideal for the measured CYA would be too high for the diluted one.
+  const isDiluted = isAwaitingRetest(state, 'replacement');
+  const target = (isDiluted ? getTargetsAtExpectedCya(state) : state.targets)[parameter];
+  const isShock = target.source.kind === 'cleanup';
+  if (isShock && !isDiluted && listDilutionNeeds(state).length === 0)
+    return planShock(state, adjustment);
+
+  // A shock waits until the water has been replaced, so the everyday level applies until then.
+  const dose = planDose(state, adjustment, isShock ? target.recommended.ideal : target.ideal);
+  return dose && isBelowSafePh(dose.waterAfter) ? (planUrgentPhRise(state) ?? dose) : dose;
 }
 
 /** A wait, and neutralizer only once the wait has failed or was skipped. */

@@ -6,7 +6,8 @@ import { getRetestMinutes } from '../../chemistry/products/product';
 
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
 
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../time';
+import { REPLACEMENT_RETEST_MS } from '../water/treatments';
 import { AERATION_RETEST_MS } from './completedSteps';
 import { isNeeded } from './needs';
 import {
@@ -19,8 +20,6 @@ import { getEarliestAdditionTime, isPostponed } from './separation';
 import type { DoseStep, Step } from './steps';
 
 type RetestTimes = PlanState['retestTimes'];
-
-const REPLACEMENT_RETEST_MS = { pool: 8 * HOUR_MS, spa: 30 * MINUTE_MS };
 
 function getStartTime(state: PlanState, step: Step): number {
   if (step.kind === 'dose') return getEarliestAdditionTime(state, step.product.hazardClass);

@@ -42,6 +42,7 @@ export const plan = {
     csi: 'This reading is in range. The step is for the calcite index, to prevent scale or etching.',
     cya: 'Stabilizer is acidic, so pH has to rise first.',
   },
+  precedesDrain: 'This protects the water until you drain it. Skip it if you drain right away.',
   wait: {
     planned: 'Wait {{duration}}',
     pump: 'Keep the pump running',
@@ -82,20 +83,20 @@ export const plan = {
   },
   done: {
     title: 'Done',
-    retestLater: '{{doneAt}}. Retest {{retestAt}} or later.',
-    retestNow: '{{doneAt}}. Ready to retest.',
+    retestLater: '{{doneAt}}\nRetest {{retestAt}} or later.',
+    retestNow: '{{doneAt}}\nReady to retest.',
     pending: 'Nothing more is added for {{names}} until you retest.',
   },
   later: {
     title: 'After you retest',
     rounds_one: '{{purpose}}',
     rounds_other: '{{purpose}}, in about {{count}} rounds',
-    ifStillHigh: 'Only if it is still high',
+    ifStillHigh: '{{purpose}}, only if the test reads high',
     footnote: 'Estimated totals, not to add now. Each test gives the next exact amount.',
   },
   finalWater: {
     title: 'The water at the end',
-    change: '{{before}} to about {{after}}',
+    change: 'from {{before}} to about {{after}}',
   },
   note: {
     cleanup:

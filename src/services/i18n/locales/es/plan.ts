@@ -44,6 +44,7 @@ export const plan: typeof english = {
     csi: 'Este valor está en rango. El paso corrige el índice de calcita, para evitar cal o corrosión.',
     cya: 'El estabilizante es ácido, así que antes hay que subir el pH.',
   },
+  precedesDrain: 'Protege el agua hasta que la vacíes. Omítelo si vas a vaciar ahora mismo.',
   wait: {
     planned: 'Espera {{duration}}',
     pump: 'Deja la bomba en marcha',
@@ -84,15 +85,15 @@ export const plan: typeof english = {
   },
   done: {
     title: 'Hecho',
-    retestLater: '{{doneAt}}. Repite el análisis {{retestAt}} o después.',
-    retestNow: '{{doneAt}}. Ya puedes repetir el análisis.',
+    retestLater: '{{doneAt}}\nRepite el análisis {{retestAt}} o después.',
+    retestNow: '{{doneAt}}\nYa puedes repetir el análisis.',
     pending: 'No se añade nada más para {{names}} hasta que repitas el análisis.',
   },
   later: {
     title: 'Tras repetir el análisis',
     rounds_one: '{{purpose}}',
     rounds_other: '{{purpose}}, en unas {{count}} tandas',
-    ifStillHigh: 'Solo si sigue alto',
+    ifStillHigh: '{{purpose}}, solo si el análisis da un valor alto',
     footnote:
       'Totales estimados: no los añadas ahora. Cada análisis da la siguiente cantidad exacta.',
   },

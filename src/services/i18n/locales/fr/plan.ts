@@ -44,6 +44,8 @@ export const plan: typeof english = {
     csi: 'Cette valeur est correcte. L’étape corrige l’indice de calcite, contre le tartre ou la corrosion.',
     cya: 'Le stabilisant est acide\u00a0: il faut d’abord monter le pH.',
   },
+  precedesDrain:
+    'Cette étape protège l’eau jusqu’à la vidange. Ignorez-la si vous videz tout de suite.',
   wait: {
     planned: 'Attendez {{duration}}',
     pump: 'Laissez tourner la filtration',
@@ -84,15 +86,15 @@ export const plan: typeof english = {
   },
   done: {
     title: 'Fait',
-    retestLater: '{{doneAt}}. Nouvelle analyse {{retestAt}} ou plus tard.',
-    retestNow: '{{doneAt}}. Vous pouvez refaire l’analyse.',
+    retestLater: '{{doneAt}}\nNouvelle analyse {{retestAt}} ou plus tard.',
+    retestNow: '{{doneAt}}\nVous pouvez refaire l’analyse.',
     pending: 'Plus aucun ajout pour {{names}} avant une nouvelle analyse.',
   },
   later: {
     title: 'Après une nouvelle analyse',
     rounds_one: '{{purpose}}',
     rounds_other: '{{purpose}}, en {{count}} fois environ',
-    ifStillHigh: 'Seulement si le taux reste élevé',
+    ifStillHigh: '{{purpose}}, seulement si la mesure est trop haute',
     footnote:
       'Totaux estimés, à ne pas ajouter maintenant. Chaque analyse donne la dose exacte suivante.',
   },
