@@ -74,6 +74,17 @@ export function formatAdditionName(
   return isBuiltInProductId(chemicalId) ? t(`products.name.${chemicalId}`) : name;
 }
 
+/** Like `formatProductLabel`, with the name and strength that were logged. */
+export function formatAdditionLabel(
+  addition: Pick<Addition, 'chemicalId' | 'name' | 'strengthPct'>,
+  settings: ProductSettings | undefined,
+  format: Formatter,
+): string {
+  const customName = formatAdditionName(addition, format);
+  const { strengthPct } = addition;
+  return formatProductLabel({ builtInId: null, customName, strengthPct, settings }, format);
+}
+
 /** A rounded dose with its significant zeros: "0.30 gal". Logged amounts use `formatAmount`. */
 export function formatDoseAmount(amount: Amount, format: Formatter): string {
   return format.formatAmount(amount, getAmountDecimals(amount.amount));

@@ -18,7 +18,7 @@ export function resolveAdditionProduct(
 }
 
 /** The unrounded cost of `amount`, or undefined when the product has no pack price. */
-function computeCost(product: CatalogProduct, amount: Amount): number | undefined {
+export function computeCost(product: CatalogProduct, amount: Amount): number | undefined {
   const { pack } = product.settings;
   if (!pack) return undefined;
   const amountInPackUnit = convertAmount(product, amount, pack.size.unit);
