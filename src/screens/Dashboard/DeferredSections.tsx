@@ -1,4 +1,5 @@
 import { memo, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Insights } from './Insights';
 import { LowerReadings } from './LowerReadings';
@@ -18,6 +19,14 @@ const Sections = memo(function Sections({ snapshot }: { snapshot: DashboardSnaps
 /** Everything below the first screenful, rendered after the rest has painted. */
 export function DeferredSections({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   const deferredSnapshot = useDeferredValue<DashboardSnapshot | null>(snapshot, null);
-  // One pool's values must never appear under another's name.
-  return deferredSnapshot?.pool.id === snapshot.pool.id && <Sections snapshot={deferredSnapshot} />;
+  if (!deferredSnapshot) return null;
+  // One pool's values must never appear under another's name. Hiding is cheaper than unmounting.
+  const isOtherPool = deferredSnapshot.pool.id !== snapshot.pool.id;
+  return (
+    <View style={isOtherPool && styles.hidden}>
+      <Sections snapshot={deferredSnapshot} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

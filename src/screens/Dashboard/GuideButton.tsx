@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,7 +11,10 @@ interface GuideButtonProps {
   parameter: Parameter;
 }
 
-export function GuideButton({ poolId, parameter }: GuideButtonProps): ReactNode {
+export const GuideButton = memo(function GuideButton({
+  poolId,
+  parameter,
+}: GuideButtonProps): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
   return (
@@ -22,4 +25,4 @@ export function GuideButton({ poolId, parameter }: GuideButtonProps): ReactNode 
       onPress={() => navigation.navigate('GuideArticle', { poolId, topic: parameter })}
     />
   );
-}
+});

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { useFormat } from '../../hooks/useFormat';
 
-export function QuickActions({ poolId }: { poolId: string }): ReactNode {
+export const QuickActions = memo(function QuickActions({ poolId }: { poolId: string }): ReactNode {
   const { t } = useFormat();
   const navigation = useNavigation();
   return (
@@ -27,4 +27,4 @@ export function QuickActions({ poolId }: { poolId: string }): ReactNode {
       />
     </ButtonRow>
   );
-}
+});

@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { StackScreen } from '../../components/StackScreen';
-import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
-import { useFormExit } from '../../hooks/useFormExit';
 import { useActivePool, usePools } from '../../hooks/usePools';
+import { useSettings } from '../../hooks/useSettings';
 import { MAX_POOL_COUNT } from '../../services/logbook/records/pool';
 import type { StackScreenProps } from '../navigation/routes';
 import { PoolRow } from './PoolRow';
@@ -17,9 +16,14 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
   const { t } = useFormat();
   const pools = usePools();
   const activePoolId = useActivePool().id;
-  const actions = useActions();
-  const { saveAndExit } = useFormExit(false);
+  const { updateSettings } = useSettings();
   const isFull = pools.length >= MAX_POOL_COUNT;
+
+  async function selectPool(poolId: string): Promise<void> {
+    const isStored = await updateSettings({ activePoolId: poolId });
+    // After a double tap, the first write has already closed the screen.
+    if (isStored && navigation.isFocused()) navigation.goBack();
+  }
 
   const footer = (
     <>
@@ -50,7 +54,7 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
           <PoolRow
             pool={pool}
             isActive={pool.id === activePoolId}
-            onSelect={() => saveAndExit(() => actions.updateSettings({ activePoolId: pool.id }))}
+            onSelect={() => selectPool(pool.id)}
             onEdit={() => navigation.navigate('PoolEditor', { poolId: pool.id })}
           />
         )}
