@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from './theme/ThemeProvider';
+import { TILE_OPACITIES } from './theme/tokens';
 
 const TILE_SIZE = 14;
 const GROUT_WIDTH = 1.5;
-const TILE_OPACITIES = [0.85, 0.35, 0.55, 0.35, 0.85, 0.55, 0.35, 0.35, 0.85, 0.35, 0.35, 0.55];
 
 /** One decorative row of tiles that fills its parent's width. High contrast draws a line. */
 export const TileStrip = memo(function TileStrip({

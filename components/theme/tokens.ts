@@ -8,3 +8,8 @@ export const TOUCH_TARGET = 56;
 export const MIN_TOUCH_TARGET = 48;
 
 export const BORDER_WIDTH = 2;
+
+/** The repeating pattern of the tile strip. */
+export const TILE_OPACITIES = [
+  0.85, 0.35, 0.55, 0.35, 0.85, 0.55, 0.35, 0.35, 0.85, 0.35, 0.35, 0.55,
+];

@@ -15,7 +15,7 @@ import { type Parameter, PARAMETERS } from '../../services/chemistry/parameters'
 import { resolveTargets } from '../../services/chemistry/targets/resolveTargets';
 import type { Pool } from '../../services/logbook/records/pool';
 import type { Series } from '../../services/logbook/series/series';
-import { formatStatistics, STATISTIC_NAMES } from './statisticsText';
+import { formatStatistics, STATISTIC_NAMES } from '../../services/i18n/statisticsText';
 
 interface GraphHeaderProps {
   pool: Pool;

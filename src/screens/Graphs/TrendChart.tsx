@@ -9,8 +9,8 @@ import { useFormat } from '../../hooks/useFormat';
 import type { AdditionMark } from '../../services/logbook/series/additionMarks';
 import type { Series } from '../../services/logbook/series/series';
 import type { TestReading } from '../../services/logbook/testReadings';
-import { formatStatistics } from './statisticsText';
-import { createTimeAxis, createValueAxis } from './trendAxes';
+import { formatStatistics } from '../../services/i18n/statisticsText';
+import { createTimeAxis, createValueAxis } from '../../components/trendAxes';
 import { ADDITION_MARK_STYLES, TrendLegend } from './TrendLegend';
 
 const CHART_HEIGHT = 240;

@@ -1,5 +1,5 @@
-import type { Formatter } from '../../services/i18n/formatter';
-import type { Series } from '../../services/logbook/series/series';
+import type { Formatter } from './formatter';
+import type { Series } from '../logbook/series/series';
 
 export const STATISTIC_NAMES = ['lowest', 'mean', 'highest', 'inRange'] as const;
 

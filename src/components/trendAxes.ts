@@ -1,18 +1,18 @@
-import { type Axis, createLinearAxis } from '../../../components/chart/axis';
-import { isDerivedParameter } from '../../services/chemistry/parameters';
+import { type Axis, createLinearAxis } from '../../components/chart/axis';
+import { isDerivedParameter } from '../services/chemistry/parameters';
 import {
   convertToDisplayValue,
   convertToStoredValue,
   getDisplayDecimals,
-} from '../../services/chemistry/unitPreferences';
-import type { Formatter } from '../../services/i18n/formatter';
+} from '../services/chemistry/unitPreferences';
+import type { Formatter } from '../services/i18n/formatter';
 import {
   type CalendarUnit,
   listTimeTicks,
   type TimeSpan,
-} from '../../services/logbook/series/periods';
-import type { Series } from '../../services/logbook/series/series';
-import { createTimestamp } from '../../services/logbook/time';
+} from '../services/logbook/series/periods';
+import type { Series } from '../services/logbook/series/series';
+import { createTimestamp } from '../services/logbook/time';
 
 /** Keeps the extreme readings off the frame, as a fraction of the values' span. */
 const MARGIN_FRACTION = 0.05;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { buildFormatter, buildLog, buildPool, buildTest } from '../../../test/builders';
-import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS } from '../../services/chemistry/parameters';
-import { ALL_TIME, expandToWholeDays } from '../../services/logbook/series/periods';
-import { createReadingCache } from '../../services/logbook/series/readingCache';
-import { createSeries } from '../../services/logbook/series/series';
+import { buildFormatter, buildLog, buildPool, buildTest } from '../../test/builders';
+import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS } from '../services/chemistry/parameters';
+import { ALL_TIME, expandToWholeDays } from '../services/logbook/series/periods';
+import { createReadingCache } from '../services/logbook/series/readingCache';
+import { createSeries } from '../services/logbook/series/series';
 import { createTimeAxis, createValueAxis } from './trendAxes';
 
 const US_FORMAT = buildFormatter();
