@@ -20,7 +20,7 @@ export interface PoolAssignment extends SourcePool {
 /** The user's destination ids, by source pool key. */
 export type DestinationChoices = ReadonlyMap<string, string | null>;
 
-export interface AssignmentContext {
+interface AssignmentContext {
   pools: readonly Pool[];
   /** The pool from which the import was opened. */
   currentPoolId: string;

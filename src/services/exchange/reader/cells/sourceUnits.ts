@@ -3,7 +3,7 @@ import { type AmountUnit, convertUnit, type ReadingUnit } from '../../../chemist
 import { splitWords } from './words';
 
 /** Units that meters and laboratories report, and that the app never displays. */
-export type LaboratoryUnit =
+type LaboratoryUnit =
   'clarkDegree' | 'mmolPerL' | 'meqPerL' | 'volt' | 'ppmAsCa' | 'ppmAsP' | 'ppmAsN';
 
 export type SourceUnit = ReadingUnit | LaboratoryUnit;

@@ -21,7 +21,7 @@ export const OWN_FORMAT_ROLES = [
 ] as const;
 
 /** 'parameter', 'value' and 'unit' describe a file with one reading per row. */
-export type FieldRole =
+type FieldRole =
   | (typeof OWN_FORMAT_ROLES)[number]
   | 'date'
   | 'time'
