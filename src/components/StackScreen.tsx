@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormat } from '../hooks/useFormat';
 import type { Pool } from '../services/logbook/records/pool';
 
-interface StackScreenProps extends Omit<ScreenProps, 'header'> {
+export interface StackScreenProps extends Omit<ScreenProps, 'header'> {
   title: string;
   /** Its name and volume are shown under the title. */
   pool?: Pool;

@@ -13,7 +13,7 @@ import {
   getAdditionValues,
 } from '../../components/dose/additionForm';
 import { EntryFields } from '../../components/form/EntryFields';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -117,20 +117,14 @@ export function AdditionEditorScreen({
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(original ? 'additions.editTitle' : 'additions.newTitle')}
       pool={pool}
       onClose={navigation.goBack}
-      footer={
-        <Button
-          variant="action"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit((output) =>
-            saveAndExit(() => writeAddition(output), exitAfterSave),
-          )}
-        />
-      }
+      isSaving={isSaving}
+      onSave={form.handleSubmit((output) =>
+        saveAndExit(() => writeAddition(output), exitAfterSave),
+      )}
     >
       {values.chemicalId === '' && (
         <RecentAdditions
@@ -157,6 +151,6 @@ export function AdditionEditorScreen({
           onPress={() => saveAndExit(() => deleteEntry('additions', original))}
         />
       )}
-    </StackScreen>
+    </FormScreen>
   );
 }

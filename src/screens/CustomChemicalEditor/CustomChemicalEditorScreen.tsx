@@ -5,7 +5,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { FormSegmentedField } from '../../components/form/FormSegmentedField';
 import { FormTextField } from '../../components/form/FormTextField';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -69,18 +69,12 @@ export function CustomChemicalEditorScreen({
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(original ? 'chemicals.editTitle' : 'chemicals.newTitle')}
       pool={pool}
       onClose={navigation.goBack}
-      footer={
-        <Button
-          variant="action"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={saveChemical}
-        />
-      }
+      isSaving={isSaving}
+      onSave={saveChemical}
     >
       <FormTextField
         control={control}
@@ -106,6 +100,6 @@ export function CustomChemicalEditorScreen({
           onPress={() => deleteChemical(original)}
         />
       )}
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '../../../components/Button';
 import { FieldRow } from '../../../components/FieldRow';
 import { Text } from '../../../components/Text';
 import { FormNumberField } from '../../components/form/FormNumberField';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -45,18 +44,12 @@ export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWat
   );
 
   return (
-    <StackScreen
+    <FormScreen
       title={t('targets.fillWater.title')}
       pool={pool}
       onClose={navigation.goBack}
-      footer={
-        <Button
-          variant="action"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={saveFillWater}
-        />
-      }
+      isSaving={isSaving}
+      onSave={saveFillWater}
     >
       <Text color="textMuted">{t('targets.fillWater.introduction')}</Text>
       <FieldRow>
@@ -72,6 +65,6 @@ export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWat
           />
         ))}
       </FieldRow>
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/toast/ToastProvider';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
 import { usePools } from '../../hooks/usePools';
@@ -99,18 +99,12 @@ export function PoolEditorScreen({ navigation, route }: StackScreenProps<'PoolEd
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={pool ? t(`pools.editTitle.${pool.kind}`) : t('pools.newTitle')}
       pool={pool}
       onClose={navigation.goBack}
-      footer={
-        <Button
-          variant="action"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit(submitDetails)}
-        />
-      }
+      isSaving={isSaving}
+      onSave={form.handleSubmit(submitDetails)}
     >
       <PoolFields
         form={form}
@@ -131,6 +125,6 @@ export function PoolEditorScreen({ navigation, route }: StackScreenProps<'PoolEd
           onClose={() => setUnconfirmedDetails(null)}
         />
       )}
-    </StackScreen>
+    </FormScreen>
   );
 }

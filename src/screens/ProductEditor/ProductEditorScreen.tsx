@@ -3,14 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -60,19 +59,14 @@ export function ProductEditorScreen({
   });
 
   return (
-    <StackScreen
+    <FormScreen
       title={formatProductName(product, format)}
       pool={pool}
       onClose={navigation.goBack}
       layout="flush"
-      footer={
-        <Button
-          variant="action"
-          label={t(product.isRateUnconfirmed ? 'chemicals.confirmAndSave' : 'common.save')}
-          isBusy={isSaving}
-          onPress={saveSettings}
-        />
-      }
+      saveLabel={t(product.isRateUnconfirmed ? 'chemicals.confirmAndSave' : 'common.save')}
+      isSaving={isSaving}
+      onSave={saveSettings}
     >
       <FormProvider {...form}>
         <Stack gap="lg" padding="lg">
@@ -108,6 +102,6 @@ export function ProductEditorScreen({
           <PackagingFields product={product} />
         </Stack>
       </FormProvider>
-    </StackScreen>
+    </FormScreen>
   );
 }

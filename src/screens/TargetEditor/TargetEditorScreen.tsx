@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -74,19 +74,13 @@ export function TargetEditorScreen({
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(`parameters.name.${parameter}`)}
       pool={pool}
       layout="flush"
       onClose={navigation.goBack}
-      footer={
-        <Button
-          variant="action"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={form.handleSubmit(saveTarget)}
-        />
-      }
+      isSaving={isSaving}
+      onSave={form.handleSubmit(saveTarget)}
     >
       <Section>
         <Controller
@@ -114,6 +108,6 @@ export function TargetEditorScreen({
           <Button label={t('targets.reset')} onPress={resetRange} />
         )}
       </Stack>
-    </StackScreen>
+    </FormScreen>
   );
 }

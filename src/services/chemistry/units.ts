@@ -2,8 +2,8 @@ import Decimal from 'decimal.js';
 
 export const VOLUME_UNITS = ['gal', 'impGal', 'L', 'm3'] as const;
 export const LENGTH_UNITS = ['ft', 'm'] as const;
-export const MASS_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
-export const LIQUID_UNITS = ['ml', 'L', 'floz', 'gal', 'impFloz', 'impGal'] as const;
+const MASS_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
+const LIQUID_UNITS = ['ml', 'L', 'floz', 'gal', 'impFloz', 'impGal'] as const;
 export const AMOUNT_UNITS = [...MASS_UNITS, ...LIQUID_UNITS] as const;
 
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
