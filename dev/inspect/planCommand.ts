@@ -15,7 +15,7 @@ import type { Pool } from '../../src/services/logbook/records/pool';
 import { assessWater } from '../../src/services/logbook/water/assessWater';
 import { mapRows, readNumber, readOption, readReadings, type Row } from './table';
 
-export type PrintedStep =
+type PrintedStep =
   | { chemical: string; mg_per_l: number }
   | { wait_minutes: number }
   | { replace_fraction: number }

@@ -14,7 +14,7 @@ interface NoStepsProps {
 
 function getReason({ plan, verdict }: NoStepsProps): 'inRange' | 'testDue' | 'done' | 'blocked' {
   if (verdict.kind === 'inRange') return 'inRange';
-  if (verdict.kind === 'retest' || verdict.kind === 'noTests') return 'testDue';
+  if (plan.isTestDue) return 'testDue';
   return verdict.kind === 'waitingForRetest' || plan.completedSteps.length > 0 ? 'done' : 'blocked';
 }
 

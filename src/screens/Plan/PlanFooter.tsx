@@ -6,7 +6,6 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { Plan } from '../../services/logbook/plan/createPlan';
-import type { WaterAssessment } from '../../services/logbook/water/assessWater';
 import { formatStepSummary } from './stepText';
 import type { PlanActions } from './usePlanActions';
 
@@ -16,12 +15,11 @@ const MAX_CAPTION_SCALE = 1.4;
 interface PlanFooterProps {
   poolId: string;
   plan: Plan;
-  assessment: WaterAssessment;
   actions: PlanActions;
 }
 
 /** The current step's button. While there is nothing to log, it leads on to the chores. */
-export function PlanFooter({ poolId, plan, assessment, actions }: PlanFooterProps): ReactNode {
+export function PlanFooter({ poolId, plan, actions }: PlanFooterProps): ReactNode {
   const format = useFormat();
   const { t } = format;
   const navigation = useNavigation();
@@ -45,8 +43,7 @@ export function PlanFooter({ poolId, plan, assessment, actions }: PlanFooterProp
     );
   }
 
-  const { kind } = assessment.verdict;
-  const isTestDue = !canLogNextStep && (kind === 'retest' || kind === 'noTests');
+  const isTestDue = !canLogNextStep && plan.isTestDue;
   return (
     <ButtonRow>
       <Button

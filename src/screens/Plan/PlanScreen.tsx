@@ -37,7 +37,7 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
       pool={pool}
       layout="flush"
       onBack={navigation.goBack}
-      footer={<PlanFooter poolId={pool.id} plan={plan} assessment={assessment} actions={actions} />}
+      footer={<PlanFooter poolId={pool.id} plan={plan} actions={actions} />}
     >
       <Stack gap="md" padding="lg">
         {todaySteps.length === 0 && <NoSteps plan={plan} verdict={assessment.verdict} />}

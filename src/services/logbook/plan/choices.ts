@@ -8,7 +8,7 @@ export function getPlanChoices({ planChoices }: Pool, testId: string): PlanChoic
 }
 
 /** Only doses differ by parameter: one replacement, for example, dilutes them all. */
-export function isSamePurpose(left: StepPurpose, right: StepPurpose): boolean {
+function isSamePurpose(left: StepPurpose, right: StepPurpose): boolean {
   if (left.kind !== right.kind) return false;
   return (
     left.kind !== 'dose' ||

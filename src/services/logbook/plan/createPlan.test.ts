@@ -114,6 +114,15 @@ describe('the log', () => {
     expect(getStepNames(plan.laterSteps)).toEqual(['hydrochloric-acid']);
   });
 
+  test.each([
+    [1, false],
+    [5, true],
+  ])('%d hours after chlorine and acid, isTestDue is %s', (hours, expected) => {
+    const additions = [buildAddition(CHLORINE_DOSE), buildAddition({ at: NOW + 30 * MINUTE_MS })];
+    const plan = planValues({ fc: 1, ph: 8 }, { additions, now: NOW + hours * HOUR_MS });
+    expect(plan.isTestDue).toBe(expected);
+  });
+
   test('a stale value is reported and not dosed', () => {
     const plan = planValues(
       { ch: undefined },

@@ -24,6 +24,8 @@ export interface Plan {
   finalTargets: Targets;
   notes: PlanNote[];
   choices: PlanChoices;
+  /** A test now would advance the plan. */
+  isTestDue: boolean;
 }
 
 interface Schedule {
@@ -51,6 +53,14 @@ function scheduleSteps(
   return { steps, finalState: state };
 }
 
+/** A retest that fell due before the last step, such as chlorine's before acid, does not count. */
+function isTestDue({ assessment, now }: PlanInput, completedSteps: CompletedStep[]): boolean {
+  const { kind } = assessment.verdict;
+  const lastStep = completedSteps.at(-1);
+  if (!lastStep) return kind === 'retest' || kind === 'noTests';
+  return completedSteps.some(({ retestAt }) => retestAt > lastStep.at && retestAt <= now);
+}
+
 /** The ordered steps that bring the water into range. Derived from the log and never stored. */
 export function createPlan(input: PlanInput): Plan {
   const { catalog, log, assessment, now } = input;
@@ -63,13 +73,15 @@ export function createPlan(input: PlanInput): Plan {
   // Algae consume chlorine at an unknown rate, so a clean-up has no forecast.
   const advanceTime = isCleanupRunning(today.finalState) ? undefined : simulateRetest;
   const { steps: laterSteps, finalState } = scheduleSteps(today.finalState, advanceTime);
+  const completedSteps = recentSteps.filter(({ orderTime }) => orderTime >= testTime);
   return {
-    completedSteps: recentSteps.filter(({ orderTime }) => orderTime >= testTime),
+    completedSteps,
     todaySteps: today.steps,
     laterSteps,
     finalWater: finalState.water,
     finalTargets: finalState.targets,
     notes: listPlanNotes(today.finalState, finalState),
     choices: finalState.choices,
+    isTestDue: isTestDue(input, completedSteps),
   };
 }

@@ -36,7 +36,7 @@ export interface AerationStep extends StepBase {
 }
 
 /** Waiting for high sanitizer to fall. The loss is not predicted, so the water is unchanged. */
-export interface DecayStep extends StepBase {
+interface DecayStep extends StepBase {
   kind: 'decay';
 }
 
