@@ -53,6 +53,19 @@ describe('order and waits', () => {
     expect(getTodayNames({ fc: 9, cya: 70, ch: 150, ta: 40 })).toEqual(['replacement']);
   });
 
+  test('salt that bleach lifts just past its maximum is diluted only after the CYA retest', () => {
+    const values = { fc: 0, cya: 50, salt: 3_600 };
+    const { todaySteps, laterSteps } = planValues(values, {
+      pool: { sanitizer: 'salt', liner: 'vinyl' },
+    });
+    expect(getStepNames(todaySteps)).toEqual(['sodium-hypochlorite', 'cyanuric-acid']);
+    const replacementIndex = getStepNames(laterSteps).indexOf('replacement');
+    const elapsedMinutes = laterSteps
+      .slice(0, replacementIndex + 1)
+      .reduce((sum, step) => sum + step.waitMinutes, 0);
+    expect(elapsedMinutes).toBeGreaterThanOrEqual(7 * 24 * 60);
+  });
+
   test('a bromine spa gets bromine, alkalinity and pH doses 30 minutes apart', () => {
     const tests = [buildTest({ bromine: 1, ph: 8.4, ta: 40, ch: 250 })];
     const { todaySteps } = planScenario({ pool: { ...SPA, sanitizer: 'bromine' }, tests });

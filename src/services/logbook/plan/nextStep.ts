@@ -8,7 +8,7 @@ import {
   planPhRiseForStabilizer,
 } from './phSteps';
 import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
-import { listDilutionNeeds, planReplacement } from './replacementStep';
+import { listDilutionNeeds, planFinalReplacement, planReplacement } from './replacementStep';
 import { planSalt } from './saltSteps';
 import { planHighSanitizer, planLowSanitizer } from './sanitizerSteps';
 import { planSaturationStep } from './saturationStep';
@@ -60,7 +60,7 @@ function planReplacementOrBalancing(state: PlanState): Step | undefined {
   if (isAwaitingRetest(state, 'replacement') || isAwaitingRetest(state, 'aeration'))
     return undefined;
   const parameters = listDilutionNeeds(state);
-  if (parameters.length === 0) return planBalancing(state);
+  if (parameters.length === 0) return planBalancing(state) ?? planFinalReplacement(state);
 
   const phStep = state.pool.kind === 'pool' ? planPhCorrection(state) : undefined;
   const isPhFirst = phStep?.kind === 'dose' || isBelowSafePh(state.water);

@@ -28,12 +28,12 @@ function getPlannedRise(state: PlanState, parameter: MeasuredParameter): number 
   return parameter === 'salt' ? getPlannedSaltRise(state) : 0;
 }
 
-function isTooHigh(state: PlanState, parameter: MeasuredParameter): boolean {
+/** False for a slight excess that is only a side effect of other steps. */
+function isClearlyHigh(state: PlanState, parameter: MeasuredParameter): boolean {
   const status = getPlannedStatus(state, parameter);
   if (!status || status === 'low') return false;
-  const isConfirmed =
-    state.isForecast || state.assessment.states[parameter].measured?.status === 'high';
-  if (status === 'high' && isConfirmed) return true;
+  if (status === 'high' && state.assessment.states[parameter].measured?.status === 'high')
+    return true;
   const finalValue = (state.water.readings[parameter] ?? 0) + getPlannedRise(state, parameter);
   return finalValue > MIN_ESTIMATED_EXCESS * state.targets[parameter].max;
 }
@@ -45,18 +45,21 @@ function isDilutionAdvised(state: PlanState, parameter: MeasuredParameter): bool
   return !isIonizerCopper || (state.water.readings.copper ?? 0) > MAX_SWIMMING_COPPER;
 }
 
+function canDilute(state: PlanState, parameter: MeasuredParameter): boolean {
+  if (!isDilutionAdvised(state, parameter)) return false;
+  if (isSkipped(state.choices, { kind: 'replacement', parameter, direction: 'down' })) return false;
+  const fillValue = resolveFillWater(state.pool.fillWater)[parameter] ?? 0;
+  // Partial rounds approach the fill water's value but never reach it.
+  const lowestValue = fillValue + (state.pool.kind === 'spa' ? 0 : 2 * getMargin(parameter));
+  const isAboveFill = (state.water.readings[parameter] ?? 0) > fillValue + getMargin(parameter);
+  return isAboveFill && lowestValue <= state.targets[parameter].max;
+}
+
 /** The parameters that replacing water has yet to lower, now or after a retest. */
 export function listDilutionNeeds(state: PlanState): MeasuredParameter[] {
-  return CANDIDATES.filter((parameter) => {
-    if (!isTooHigh(state, parameter) || !isDilutionAdvised(state, parameter)) return false;
-    if (isSkipped(state.choices, { kind: 'replacement', parameter, direction: 'down' }))
-      return false;
-    const fillValue = resolveFillWater(state.pool.fillWater)[parameter] ?? 0;
-    // Partial rounds approach the fill water's value but never reach it.
-    const lowestValue = fillValue + (state.pool.kind === 'spa' ? 0 : 2 * getMargin(parameter));
-    const isAboveFill = (state.water.readings[parameter] ?? 0) > fillValue + getMargin(parameter);
-    return isAboveFill && lowestValue <= state.targets[parameter].max;
-  });
+  return CANDIDATES.filter(
+    (parameter) => isClearlyHigh(state, parameter) && canDilute(state, parameter),
+  );
 }
 
 function solveShortestReplacement(
@@ -67,8 +70,9 @@ function solveShortestReplacement(
   const plannedRise = getPlannedRise(state, parameter);
   const { ideal, max } = targets[parameter];
   const lowestGoal = Math.max(ideal, resolveFillWater(pool.fillWater)[parameter] ?? 0);
+  const needsSaltRoom = parameter === 'salt' && isClearlyHigh(state, parameter);
   let shortest: Replacement | undefined;
-  for (const share of parameter === 'salt' ? SALT_GOAL_SHARES : GOAL_SHARES) {
+  for (const share of needsSaltRoom ? SALT_GOAL_SHARES : GOAL_SHARES) {
     const goal = max - share * (max - lowestGoal) - plannedRise;
     const result = solveReplacement(water, pool, parameter, goal);
     if (result.kind !== 'replacement') continue;
@@ -107,4 +111,13 @@ export function planReplacement(
     waterBefore: state.water,
     waterAfter,
   };
+}
+
+/** Removes a slight excess that the plan itself caused, once every other step has been retested. */
+export function planFinalReplacement(state: PlanState): ReplacementStep | undefined {
+  if (!state.isForecast || Object.keys(state.retestTimes).length > 0) return undefined;
+  const parameters = CANDIDATES.filter(
+    (parameter) => getPlannedStatus(state, parameter) === 'high' && canDilute(state, parameter),
+  );
+  return planReplacement(state, parameters);
 }
