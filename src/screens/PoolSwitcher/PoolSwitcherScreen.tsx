@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { ListCell } from '../../../components/ListCell';
 import { Text } from '../../../components/Text';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -49,6 +50,7 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
     >
       <FlashList
         data={pools}
+        CellRendererComponent={ListCell}
         keyExtractor={(pool) => pool.id}
         renderItem={({ item: pool }) => (
           <PoolRow
