@@ -35,6 +35,7 @@ export function Input({
   leading,
   trailing,
   style,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...props
@@ -59,11 +60,13 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        // Android also selects all when a focused input moves, so the next key would erase the text.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         style={[
           styles.input,
           TEXT_STYLES[variant],
           isCentered && styles.centered,
-          props.multiline && styles.multiline,
+          props.multiline ? styles.multiline : styles.singleLine,
           { color: colors.text },
         ]}
         onFocus={(event) => {
@@ -100,5 +103,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   centered: { textAlign: 'center', paddingHorizontal: SPACING.xs },
+  // With a line height, iOS draws a single-line input's text below its centre.
+  singleLine: { lineHeight: undefined },
   multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 const TOAST_DURATION_MS = 10_000;
 
@@ -25,6 +25,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The system keyboard would cover the toast until it expires.
+    if (toast.action || toast.isError) Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
