@@ -33,8 +33,6 @@ interface PrintedTest {
   at: string;
   values: Record<string, number>;
   note: string;
-  /** Only for a test with a cell such as "<0.5". */
-  off_scale?: WaterTest['offScale'];
 }
 
 interface PrintedLog {
@@ -66,7 +64,6 @@ function formatTest(test: WaterTest): PrintedTest {
     at: new Date(getLocalTimeMs(test)).toISOString().slice(0, 'yyyy-mm-ddThh:mm'.length),
     values,
     note: test.note,
-    off_scale: test.offScale,
   };
 }
 

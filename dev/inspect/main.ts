@@ -4,6 +4,9 @@ import { inspectDoses, inspectEffects, inspectIndices, inspectPhDoses } from './
 import { inspectPlans } from './planCommand';
 import { Refusal } from './refusal';
 
+// The app shows UTC times in the device's zone. In this zone they print as the file has them.
+process.env.TZ = 'UTC';
+
 /** A command maps a file's bytes to a JSON value, or to a promise of one. */
 const COMMANDS = new Map<string, (file: Uint8Array) => unknown>([
   ['ph-doses', inspectPhDoses],

@@ -18,6 +18,8 @@ const CHORE_ROLES: ColumnRole[] = ['backwash', 'clean-filter', 'vacuum', 'brush'
 const FILE_COLUMN_ROLES: ColumnRole[] = [
   'ignored',
   'date',
+  'month',
+  'year',
   'time',
   'note',
   ...MEASURED_PARAMETERS,

@@ -223,6 +223,11 @@ describe('refusals', () => {
     expect((await readImportFile(file, {}).catch(getImportRefusal)).kind).toBe(kind);
   });
 
+  test('blank rows do not count toward the row limit', async () => {
+    const file = createPickedFile('log', `Date,pH\r\n2026-06-14,7.4\r\n${',\r\n'.repeat(200_001)}`);
+    expect((await readImportFile(file, {})).kind).toBe('table');
+  });
+
   test('a file over 50 MB is not read', async () => {
     const file = { name: 'log', sizeBytes: 50_000_001, readBytes: jest.fn(), readText: jest.fn() };
     expect(await readImportFile(file, {}).catch(getImportRefusal)).toMatchObject({
@@ -230,4 +235,14 @@ describe('refusals', () => {
     });
     expect(file.readBytes).not.toHaveBeenCalled();
   });
+});
+
+test('UTC times imported in another time zone are not added again', async () => {
+  const storedTest = buildTest(
+    { ph: 7.4 },
+    { at: Date.UTC(2026, 5, 14, 8), utcOffsetMinutes: 345 },
+  );
+  const { previewFile } = await setUpExchange(buildUserData({ tests: [storedTest] }));
+  const { records } = await previewFile('Date,pH\n2026-06-14T08:00:00Z,7.4');
+  expect(records.tests).toEqual([]);
 });

@@ -19,19 +19,26 @@ const WORKBOOK_SIGNATURE = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
 const JSON_SIGNATURE = /^(\xef\xbb\xbf)?[\s[]*\{/;
 
 const LINE_BREAK_BYTES = [0x0a, 0x0d];
-/** CRLF in UTF-16. */
-const MAX_LINE_BREAK_SIZE = 4;
+/** What a spreadsheet writes for a blank row, with the NULs of UTF-16. */
+const BLANK_ROW_BYTES = new Set([...',;\t|" \r\n\0'].map((character) => character.charCodeAt(0)));
 
-/** Each line break but a final one starts a row under the header. */
+/** The index after the first non-blank row from `startIndex` on, or -1 if there is none. */
+function findRowEnd(bytes: Uint8Array, lineBreak: number, startIndex: number): number {
+  let index = startIndex;
+  while (BLANK_ROW_BYTES.has(bytes[index] ?? -1)) index += 1;
+  if (index >= bytes.length) return -1;
+  const lineBreakIndex = bytes.indexOf(lineBreak, index);
+  return lineBreakIndex < 0 ? bytes.length : lineBreakIndex + 1;
+}
+
+/** Blank rows do not count: Excel saves a million of them once whole columns are formatted. */
 function exceedsRowLimit(bytes: Uint8Array): boolean {
-  const body = bytes.subarray(0, -MAX_LINE_BREAK_SIZE);
   return LINE_BREAK_BYTES.some((lineBreak) => {
-    let index = -1;
-    for (let count = 0; count <= IMPORT_LIMITS.rowCount; count += 1) {
-      index = body.indexOf(lineBreak, index + 1);
-      if (index < 0) return false;
+    let index = findRowEnd(bytes, lineBreak, 0);
+    for (let rowCount = 0; index >= 0 && rowCount <= IMPORT_LIMITS.rowCount; rowCount += 1) {
+      index = findRowEnd(bytes, lineBreak, index);
     }
-    return true;
+    return index >= 0;
   });
 }
 

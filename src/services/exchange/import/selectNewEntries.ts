@@ -51,19 +51,28 @@ export async function selectNewEntries(
     const newEntries: RecordTypes[Key][] = [];
     const storedIds = new Set<string>();
     const storedCounts = new Map<string, number>();
+    const storedOffsetsByTime = new Map<number, number>();
 
     function indexStoredEntry(entry: RecordTypes[Key]): void {
       const key = getEntryKey(collection, entry);
       storedIds.add(entry.id);
+      storedOffsetsByTime.set(entry.at, entry.utcOffsetMinutes);
       storedCounts.set(key, (storedCounts.get(key) ?? 0) + 1);
+    }
+
+    function consumeEqualEntry(entry: RecordTypes[Key]): boolean {
+      const key = getEntryKey(collection, entry);
+      const count = storedCounts.get(key) ?? 0;
+      if (count > 0) storedCounts.set(key, count - 1);
+      return count > 0;
     }
 
     function consumeDuplicate(entry: RecordTypes[Key]): boolean {
       if (storedIds.size === 0) return false;
-      const key = getEntryKey(collection, entry);
-      const count = storedCounts.get(key) ?? 0;
-      if (count > 0) storedCounts.set(key, count - 1);
-      return count > 0 || storedIds.has(entry.id);
+      if (consumeEqualEntry(entry) || storedIds.has(entry.id)) return true;
+      // A UTC time keeps its instant, but gets another local time once the device changes zone.
+      const utcOffsetMinutes = storedOffsetsByTime.get(entry.at);
+      return utcOffsetMinutes !== undefined && consumeEqualEntry({ ...entry, utcOffsetMinutes });
     }
 
     function addIncomingEntry(sourceEntry: RecordTypes[Key]): void {

@@ -17,13 +17,16 @@ const MAX_QUANTITY_LENGTH = 60;
 const QUANTITY_PATTERN =
   /^['="~≈]*\s*([<>≤≥]?)=?\s*([-−+]?[.,]?\d[\d.,'’ ]*)(?:e([-+]?\d{1,2}))?(\+?)(.*)$/i;
 
+/** Spanish handwriting has 7'4 for 7.4. Before three digits, an apostrophe groups thousands. */
+const DECIMAL_APOSTROPHE_PATTERN = /^(\d+)['’](\d{1,2} *)$/;
+
 function getOffScaleSide(sign: string): OffScaleSide | undefined {
   if (sign === '') return undefined;
   return sign === '<' || sign === '≤' ? 'below' : 'above';
 }
 
 function listCandidates(numberText: string, exponent: string | undefined): number[] {
-  const parsed = parseNumber(numberText);
+  const parsed = parseNumber(numberText.replace(DECIMAL_APOSTROPHE_PATTERN, '$1.$2'));
   if (parsed.kind === 'blank' || parsed.kind === 'invalid') return [];
   const value = parsed.kind === 'number' ? parsed.value : parsed.asDecimal;
   if (exponent !== undefined) return [trimFloatError(value * 10 ** Number(exponent))];

@@ -56,7 +56,7 @@ export function parseReading(cell: string, format: ReadingFormat): Reading | Rea
   const { parameter } = format;
   const quantity = parseQuantity(cell);
   if (!quantity) return 'notANumber';
-  const cellUnit = quantity.unit && resolveUnit(parameter, quantity.unit);
+  const cellUnit = quantity.unit && resolveUnit(parameter, quantity.unit, format.unit);
   if (quantity.unit && !cellUnit) return 'wrongUnit';
   const value = cellUnit
     ? getStoredValue(parameter, quantity, cellUnit)

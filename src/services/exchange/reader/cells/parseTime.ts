@@ -16,8 +16,10 @@ const UTC_PATTERN = /^(z|utc|gmt)$/i;
 /** An abbreviation such as "EDT" does not identify one offset, so it is read as the local clock. */
 const LOCAL_ZONE_PATTERN = /^([A-Z]{1,4}T)?$/;
 const DAY_FRACTION_PATTERN = /^0?[.,](\d+)$/;
+const NOON_PATTERN = /^((12 ?)?noon|midday|mediod[ií]a|midi)$/i;
 
 export const MAX_OFFSET_MINUTES = 14 * 60;
+export const NOON: TimeOfDay = { msSinceMidnight: 12 * HOUR_MS };
 
 /** Spreadsheets store a time as a fraction of a day. `digits` are that fraction's decimals. */
 export function convertDayFraction(digits: string): TimeOfDay {
@@ -40,6 +42,7 @@ function convertTo24Hours(hours: number, meridiem: string | undefined): number {
 
 /** Reads "08:30", "8h30", "0830", "6:05:41 p. m.", "08:30:00+02:00" and "0.354". */
 export function parseTime(text: string): TimeOfDay | undefined {
+  if (NOON_PATTERN.test(text)) return NOON;
   const fractionDigits = DAY_FRACTION_PATTERN.exec(text)?.[1];
   if (fractionDigits !== undefined) return convertDayFraction(fractionDigits);
 

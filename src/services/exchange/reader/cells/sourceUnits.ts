@@ -85,7 +85,13 @@ export function listSourceUnits(parameter: MeasuredParameter): SourceUnit[] {
 }
 
 /** What `unit` means for `parameter`, or undefined if it cannot measure that parameter. */
-export function resolveUnit(parameter: MeasuredParameter, unit: NamedUnit): SourceUnit | undefined {
+export function resolveUnit(
+  parameter: MeasuredParameter,
+  unit: NamedUnit,
+  headerUnit?: SourceUnit,
+): SourceUnit | undefined {
+  // "mg/L" beside "Nitrate as N" still counts nitrogen.
+  if (unit === 'ppm' && headerUnit?.startsWith('ppmAs')) return headerUnit;
   // Logs with a unit column often fill it with "ppm" on pH rows too.
   if (parameter === 'ph' && unit === 'ppm') return 'none';
   // French logs write °F for French degrees of hardness.

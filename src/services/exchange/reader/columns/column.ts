@@ -24,6 +24,8 @@ export const OWN_FORMAT_ROLES = [
 type FieldRole =
   | (typeof OWN_FORMAT_ROLES)[number]
   | 'date'
+  | 'month'
+  | 'year'
   | 'time'
   | 'utcOffset'
   | 'pool'
@@ -47,6 +49,8 @@ export interface Column {
   role: ColumnRole;
   /** The role that the title alone suggests. */
   headerRole: ColumnRole;
+  /** Groups and orders the columns of each test in a row: 0 for "pH AM", more for "pH PM". */
+  testIndex: number;
   /** Set when the column covers only the rows with this label: see createRowLabelGetter. */
   rowLabel?: string;
   /** The column that holds each cell's unit. */

@@ -75,7 +75,7 @@ describe('headers', () => {
   });
 
   test('lists a second, different value of one parameter', async () => {
-    const { skipReasons } = await readCsv(['Date,pH AM,pH PM', '2026-06-14,7.4,7.5']);
+    const { skipReasons } = await readCsv(['Date,pH strip,pH meter', '2026-06-14,7.4,7.5']);
     expect(skipReasons).toEqual(['repeatedParameter']);
   });
 
@@ -164,4 +164,22 @@ describe('cells', () => {
     const { tests } = await readColumn('FC', cell);
     expect(tests).toMatchObject([{ values: { fc }, offScale: { fc: side } }]);
   });
+});
+
+test.each([
+  ['Date,Nitrate as N', '2026-06-14,2 mg/L'],
+  ['Date,Nitrate as N,Unit', '2026-06-14,2,mg/L'],
+  ['Date,Analyte,Result,Unit', '2026-06-14,Nitrate as N,2,mg/L'],
+])('converts nitrogen to nitrate despite a plain mg/L under %s', async (header, row) => {
+  expect((await readCsv([header, row])).values).toEqual([{ nitrate: 8.854 }]);
+});
+
+test('reads an apostrophe as a decimal mark, or as a thousands separator', async () => {
+  const { values } = await readCsv(['Fecha;pH;Sal', "14/06/2026;7'4;3'200"]);
+  expect(values).toEqual([{ ph: 7.4, salt: 3200 }]);
+});
+
+test('reads the abbreviations HARD, CRL and CRC', async () => {
+  const { values } = await readCsv(['Date,HARD,CRL,CRC', '2026-06-14,240,1.2,0.2']);
+  expect(values).toEqual([{ ch: 240, fc: 1.2, cc: 0.2 }]);
 });

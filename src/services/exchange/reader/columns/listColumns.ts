@@ -21,6 +21,7 @@ function createColumn(
     headerRole: match.role,
     title: titleParts.join(' '),
     samples: [],
+    testIndex: 0,
   };
 }
 

@@ -30,6 +30,10 @@ function isDate(cell: string): boolean {
   return !isClockTime(cell) && parseDate(splitDateTime(cell).dateText) !== undefined;
 }
 
+function isDateWithYear(cell: string): boolean {
+  return parseDate(splitDateTime(cell).dateText)?.hasYear === true;
+}
+
 function isClockTime(cell: string): boolean {
   return /^\d{1,2}:/.test(cell) && parseTime(cell) !== undefined;
 }
@@ -61,6 +65,8 @@ function refineByContents(column: CandidateColumn): CandidateColumn {
     return { ...column, ...NO_MATCH };
   }
   if (role !== 'date' || hasMostly(column, isDate)) return column;
+  // "Day" may hold weekday names.
+  if (!column.samples.some((cell) => /\d/.test(cell))) return { ...column, ...NO_MATCH };
   return {
     ...column,
     role: hasMostly(column, isClockTime) ? 'time' : role,
@@ -86,6 +92,16 @@ function detectDateColumn(columns: CandidateColumn[]): CandidateColumn[] {
     (column) => !isDataColumn(column) && hasMostly(column, isEvidentDate),
   );
   return assignRole(columns, dateColumn, 'date');
+}
+
+/** "Month" and "Year" count only where they complete the date column. */
+function ignoreRedundantDateParts(columns: CandidateColumn[]): CandidateColumn[] {
+  const dateColumns = columns.filter(({ role }) => role === 'date');
+  const hasDates = (isMatch: (cell: string) => boolean): boolean =>
+    dateColumns.some((column) => hasMostly(column, isMatch));
+  const isRedundant = ({ role }: Column): boolean =>
+    (role === 'month' && hasDates(isDate)) || (role === 'year' && hasDates(isDateWithYear));
+  return columns.map((column) => (isRedundant(column) ? { ...column, ...NO_MATCH } : column));
 }
 
 /** The column that names the most parameters, beside one of numeric values. */
@@ -120,5 +136,6 @@ function detectTotalAvailableChlorine(columns: CandidateColumn[]): CandidateColu
 
 export function refineRoles(headerColumns: CandidateColumn[]): CandidateColumn[] {
   const columns = ignoreForeignAdditions(headerColumns).map(refineByContents);
-  return detectReadingPerRow(detectDateColumn(detectTotalAvailableChlorine(columns)));
+  const datedColumns = ignoreRedundantDateParts(detectDateColumn(columns));
+  return detectReadingPerRow(detectTotalAvailableChlorine(datedColumns));
 }

@@ -1,6 +1,7 @@
 import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { parseUnit, resolveUnit, listSourceUnits } from '../cells/sourceUnits';
 import type { Table } from '../table/row';
+import { assignTestIndexes } from './assignTestIndexes';
 import { type Column, type ColumnChoices, type ColumnRole, isParameterRole } from './column';
 import { inferUnit } from './inferUnit';
 import { type CandidateColumn, listFileColumns, listLabelColumns } from './listColumns';
@@ -41,7 +42,7 @@ function linkUnitColumn(column: CandidateColumn, next: Column | undefined): Cand
   const { role } = column;
   if (!isParameterRole(role) || next?.role !== 'unit') return column;
   const namedUnit = parseUnit(next.samples[0] ?? '');
-  const unit = namedUnit && resolveUnit(role, namedUnit);
+  const unit = namedUnit && resolveUnit(role, namedUnit, column.unit);
   return unit ? { ...column, unit, unitIndex: next.index } : column;
 }
 
@@ -67,5 +68,6 @@ export async function resolveColumns(
     candidates.map((column, index) => linkUnitColumn(column, candidates[index + 1])),
   );
   const labelColumns = applyChoices(await listLabelColumns(table, fileColumns, { signal }));
-  return mapInSlices([...fileColumns, ...labelColumns], addReadingFormat, { signal });
+  const columns = [...assignTestIndexes(fileColumns), ...labelColumns];
+  return mapInSlices(columns, addReadingFormat, { signal });
 }

@@ -24,8 +24,8 @@ export const DISTINCTIVE_NAMES: Names = {
 
 /** Names that count only when every other word of the header is neutral. */
 export const EXACT_NAMES: Names = {
-  fc: 'free, libre, fcl, f cl, f chlorine, free chlor, free available chlorine, residual chlorine, cloro residual, chlore residuel, chlore disponible, clr, dpd1',
-  cc: 'cc, cac, ccl, c cl, combined, combine, combinado, cl comb, comb chlorine, combined available chlorine, cloro combinado residual, chloramine, chloramines, cloraminas',
+  fc: 'free, libre, fcl, f cl, f chlorine, free chlor, free available chlorine, residual chlorine, cloro residual, chlore residuel, chlore disponible, clr, crl, dpd1',
+  cc: 'cc, cac, ccl, crc, c cl, combined, combine, combinado, cl comb, comb chlorine, combined available chlorine, cloro combinado residual, chloramine, chloramines, cloraminas',
   tc: 'tc, tcl, t cl, t chlorine, tot cl, tot chlorine, total chlor, total available chlorine, oto, chlorine oto, dpd3',
   bromine: 'br, br2, bromine, total bromine, total br, bromo, bromo total, brome, brome total',
   ph: 'p h, ph phenol red',
@@ -52,6 +52,8 @@ export const EXACT_NAMES: Names = {
   'open-pool': 'opened, puesta marcha, remise route',
   winterize: 'winterize, winterized, closed, invernaje, hivernage',
   date: 'date time, time stamp, date stamp, last changed, fecha hora, date heure, horodatage, horodateur, marca temporal',
+  month: 'month, mes, mois',
+  year: 'year, ano, annee',
   time: 'time, time day, hour, hora, heure',
   utcOffset: 'utc offset h, desfase utc h, decalage utc h',
   note: 'memo, obs',
@@ -72,7 +74,7 @@ export const EXACT_NAMES: Names = {
 /** Exact names that give way to a more specific column: "Total hardness" to "Calcium". */
 export const GENERIC_NAMES: Names = {
   fc: 'chlorine, chlor, cl, cl2, cloro, chlore',
-  ch: 'th, hardness, total hardness, dureza, dureza total, durete, durete totale, titre hydrotimetrique',
+  ch: 'th, hard, hardness, total hard, total hardness, dureza, dureza total, durete, durete totale, titre hydrotimetrique',
   cya: 'stabilizer, stabiliser, stab, conditioner, estabilizante, estabilizador, estab, stabilisant, stabilisateur',
   temperature: 't',
   value: 'measurement, level, concentration, state',
@@ -84,14 +86,24 @@ function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split(/\s+/));
 }
 
+/** Words that tell a row's tests apart, in the order in which those tests are taken. */
+const PERIOD_NAMES = [
+  'am morning opening before manana apertura antes matin ouverture avant',
+  'noon midday mediodia midi',
+  'pm afternoon tarde after despues apres',
+  'evening night closing noche cierre soir fermeture',
+];
+
+export const PERIOD_WORDS = PERIOD_NAMES.map(createWordSet);
+
 /** Words that do not change what a column holds. */
 export const NEUTRAL_WORDS = createWordSet(`water pool spa test tested sample level levels value
   values reading readings result results measured measurement concentration actual current taken
   local avg average strip kit meter probe sensor dpd fas pl lr hr hh mm ss utc degrees
-  am pm morning evening before of the in on
+  ${PERIOD_NAMES.join(' ')} of the in on
   and as at deg caco3 agua piscina nivel valor lectura medida medido medicion resultado analisis
-  muestra manana tarde antes de del la el en y eau piscine bassin taux valeur mesure mesuree releve
-  resultat analyse matin soir avant du d l le et`);
+  muestra de del la el en y eau piscine bassin taux valeur mesure mesuree releve
+  resultat analyse du d l le et`);
 
 /** Words that mark a target, a dose, equipment, or something other than the pool's own water. */
 export const NON_READING_WORDS = createWordSet(`target targets goal ideal desired recommended

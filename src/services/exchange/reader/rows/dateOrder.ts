@@ -1,5 +1,6 @@
 import { DATE_FORMATS, type DateFormat } from '../../../logbook/records/settings';
 import type { ParsedDate } from '../cells/parseDate';
+import { type Column, findColumn } from '../columns/column';
 
 export interface DateOrder {
   /** Undefined when the user has to choose. */
@@ -16,6 +17,13 @@ const TITLE_HINTS: [DateFormat, RegExp][] = [
   ['dmy', /\b(dd?|jj)\Wmm?\b/i],
   ['mdy', /\bmm?\W(dd?|jj)\b/i],
 ];
+
+function findHintedOrder(columns: readonly Column[]): DateFormat | undefined {
+  // A date split over columns is joined day first.
+  if (findColumn(columns, 'month')) return 'dmy';
+  const title = findColumn(columns, 'date')?.title ?? '';
+  return TITLE_HINTS.find(([, pattern]) => pattern.test(title))?.[0];
+}
 
 function listDays(dates: readonly ParsedDate[], order: DateFormat): number[] {
   return dates.flatMap(({ days }) => days[order] ?? []);
@@ -49,18 +57,17 @@ function listPlausibleOrders(dates: readonly ParsedDate[]): DateFormat[] {
 /** One field order for the whole file. `datesByText` holds its distinct dates. */
 export function resolveDateOrder(
   datesByText: ReadonlyMap<string, ParsedDate>,
-  columnTitle: string,
+  columns: readonly Column[],
 ): DateOrder {
   const entries = [...datesByText].filter(([, date]) => hasDifferentDays(date, DATE_FORMATS));
   const orders = listPlausibleOrders(entries.map(([, date]) => date));
   const conflicts = entries.filter(([, date]) => hasDifferentDays(date, orders));
-  const hintedOrder = TITLE_HINTS.find(([, pattern]) => pattern.test(columnTitle))?.[0];
   const example =
     conflicts.find(([, { days }]) => orders.every((order) => days[order])) ??
     conflicts[0] ??
     entries[0];
   return {
-    value: conflicts.length > 0 ? hintedOrder : orders[0],
+    value: conflicts.length > 0 ? findHintedOrder(columns) : orders[0],
     options: DATE_FORMATS.filter((order) => entries.some(([, { days }]) => days[order])),
     example: example && { text: example[0], days: example[1].days },
   };

@@ -144,3 +144,25 @@ describe('dates without a year', () => {
     expect(localTimes.at(-1)).toBe('2026-01-04T12:00');
   });
 });
+
+test.each([
+  ['Year,Month,Day', '2026,6,4', '2026-06-04T12:00'],
+  ['Jour,Mois,Année', '4,juin,26', '2026-06-04T12:00'],
+  ['Year,Month,Day,Date', '2026,6,Thu,4', '2026-06-04T12:00'],
+  ['Year,Date', '2025,4-Jun', '2025-06-04T12:00'],
+  ['Year,Month,Date', '2026,6,6/14/2026', '2026-06-14T12:00'],
+  ['Date,Time,AM/PM', '2026-06-04,6:30,PM', '2026-06-04T18:30'],
+])('joins the columns %s holding %s', async (titles, cells, expectedTime) => {
+  const { localTimes } = await readCsv([`${titles},pH`, `${cells},7.4`]);
+  expect(localTimes).toEqual([expectedTime]);
+});
+
+test('an empty month or year cell repeats the one above', async () => {
+  const { localTimes } = await readCsv(['Year,Month,Day,pH', '2026,6,4,7.4', ',,5,7.5']);
+  expect(localTimes).toEqual(['2026-06-04T12:00', '2026-06-05T12:00']);
+});
+
+test('"noon" is a time', async () => {
+  const { skipReasons } = await readCsv(['Date,Time,pH', '2026-06-14,Noon,7.4']);
+  expect(skipReasons).toEqual([]);
+});

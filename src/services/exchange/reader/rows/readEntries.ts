@@ -11,13 +11,12 @@ import { createId, MAX_NOTE_LENGTH } from '../../../logbook/records/fields';
 import type { Timestamp } from '../../../logbook/time';
 import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { unescapeCellText } from '../../spreadsheetText';
-import type { Reading } from '../cells/parseReading';
 import { isBlankCell } from '../cells/words';
 import { type Column, findColumn } from '../columns/column';
 import { getCell, type Row, type Table } from '../table/row';
 import { createRowFilter } from './filterRows';
 import { groupReadings } from './groupReadings';
-import { createReadingsReader } from './readReadings';
+import { createTestReader } from './readTests';
 import type { DatedRow } from './readTimestamps';
 import { createWorkReader } from './readWork';
 import type { ReportSkip } from './skippedCell';
@@ -41,15 +40,6 @@ function isNewestFirst(rows: readonly DatedRow[]): boolean {
   const first = rows.find(({ timestamp }) => timestamp)?.timestamp;
   const last = rows.findLast(({ timestamp }) => timestamp)?.timestamp;
   return (first?.at ?? 0) > (last?.at ?? 0);
-}
-
-function createTest(entry: Entry, readings: readonly Reading[]): WaterTest {
-  const test: WaterTest = { ...entry, values: {} };
-  for (const { parameter, value, offScale } of readings) {
-    test.values[parameter] = value;
-    if (offScale) test.offScale = { ...test.offScale, [parameter]: offScale };
-  }
-  return test;
 }
 
 function createNoteReader({ table, columns, reportSkip }: EntrySource): (row: Row) => string {
@@ -78,7 +68,7 @@ export async function readEntries(
 ): Promise<PoolLog> {
   const { table, columns, now, format, reportSkip } = source;
   const isEntryRow = createRowFilter(table, columns, now, reportSkip);
-  const readReadings = createReadingsReader(columns, reportSkip);
+  const readTests = createTestReader(columns, reportSkip);
   const { readAddition, readMaintenance } = createWorkReader(columns, reportSkip);
   const readNote = createNoteReader(source);
   const poolIndex = findColumn(columns, 'pool')?.index;
@@ -99,12 +89,12 @@ export async function readEntries(
     const { row, timestamp, unreadableTime } = datedRow;
     if (!isEntryRow(datedRow) || !timestamp) return;
     const entry = createRowEntry(row, timestamp);
-    const readings = readReadings(row);
+    const rowTests = readTests(row, entry);
     const addition = readAddition(row);
     const maintenance = readMaintenance(row);
-    const hasTest = readings.length > 0;
+    const hasTest = rowTests.length > 0;
 
-    if (hasTest) tests.push(createTest(entry, readings));
+    tests.push(...rowTests);
     if (addition) additions.push({ ...entry, ...addition });
     if (maintenance) {
       const note = hasTest ? '' : entry.note;

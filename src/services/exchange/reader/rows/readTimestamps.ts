@@ -1,14 +1,14 @@
 import type { DateFormat } from '../../../logbook/records/settings';
-import { createTimestamp, HOUR_MS, MINUTE_MS, type Timestamp } from '../../../logbook/time';
+import { createTimestamp, MINUTE_MS, type Timestamp } from '../../../logbook/time';
 import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { memoize } from '../../memoize';
 import { createPhaseOptions } from '../../taskPhase';
-import { parseDate, type ParsedDate, splitDateTime } from '../cells/parseDate';
+import { type ParsedDate, splitDateTime } from '../cells/parseDate';
 import { parseUngroupedNumber } from '../cells/parseQuantity';
-import { MAX_OFFSET_MINUTES, parseTime, type TimeOfDay } from '../cells/parseTime';
-import { isBlankCell } from '../cells/words';
+import { MAX_OFFSET_MINUTES, NOON, parseTime, type TimeOfDay } from '../cells/parseTime';
 import { type Column, findColumn } from '../columns/column';
 import { getCell, type Row, type Table } from '../table/row';
+import { createDateCellReader, type DateCells } from './dateCells';
 import { type DateOrder, resolveDateOrder } from './dateOrder';
 import { createYearAssigner, findTitleYear } from './missingYears';
 
@@ -31,14 +31,6 @@ export interface DatedRow {
   /** A time that could not be read, in place of which the row got noon. */
   unreadableTime?: string;
 }
-
-interface DateCells {
-  row: Row;
-  date: ParsedDate | undefined;
-  timeText: string;
-}
-
-const NOON: TimeOfDay = { msSinceMidnight: 12 * HOUR_MS };
 
 /** The instant at which the device's clock showed `localTimeMs`, read as UTC fields. */
 function getDeviceInstant(localTimeMs: number): number {
@@ -64,28 +56,6 @@ function hasUtcTitle(columns: readonly Column[]): boolean {
   );
 }
 
-/** Parses each row's date, and adds each distinct one to `datesByText`. */
-function createDateCellReader(
-  columns: readonly Column[],
-  datesByText: Map<string, ParsedDate>,
-): (row: Row) => DateCells {
-  const dateIndex = findColumn(columns, 'date')?.index;
-  const timeIndex = findColumn(columns, 'time')?.index;
-  const parameterIndex = findColumn(columns, 'parameter')?.index;
-  let previousDateCell = '';
-  return (row) => {
-    const timeCell = getCell(row, timeIndex);
-    // Sheets name a day once, above its further times or parameters.
-    const isContinuation = timeCell !== '' || getCell(row, parameterIndex) !== '';
-    const dateCell = getCell(row, dateIndex) || (isContinuation ? previousDateCell : '');
-    previousDateCell = dateCell;
-    const { dateText, timeText } = splitDateTime(dateCell);
-    const date = datesByText.get(dateText) ?? parseDate(dateText);
-    if (date) datesByText.set(dateText, date);
-    return { row, date, timeText: isBlankCell(timeCell) ? timeText : timeCell };
-  };
-}
-
 /** A time column may repeat a date before the time. */
 function parseTimeCell(cell: string): TimeOfDay | undefined {
   return cell === '' ? undefined : (parseTime(cell) ?? parseTime(splitDateTime(cell).timeText));
@@ -102,7 +72,7 @@ export async function readTimestamps(
   const readDateCells = createDateCellReader(columns, datesByText);
   const rows = await mapInSlices(table.rows, readDateCells, createPhaseOptions(options, 0, 0.5));
 
-  const detectedOrder = resolveDateOrder(datesByText, findColumn(columns, 'date')?.title ?? '');
+  const detectedOrder = resolveDateOrder(datesByText, columns);
   const order = choices.dateOrder ?? detectedOrder.value;
   const firstYear = choices.firstYear ?? findTitleYear(table.preamble);
   const yearlessText = [...datesByText].find(([, date]) => !date.hasYear)?.[0];

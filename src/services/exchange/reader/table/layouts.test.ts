@@ -126,6 +126,39 @@ test.each([
   await expect(readCsv(lines)).rejects.toMatchObject({ refusal });
 });
 
+describe('several tests in one row', () => {
+  test.each([
+    'Date,pH AM,pH PM,TA',
+    'Date,pH before,pH after,TA',
+    'Fecha,pH mañana,pH tarde,Alcalinidad',
+    'Date,pH matin,pH après-midi,TAC',
+  ])('splits the readings under %s', async (header) => {
+    const { values } = await readCsv([header, '2026-06-14,7.4,7.6,90']);
+    expect(values).toEqual([{ ph: 7.4, ta: 90 }, { ph: 7.6 }]);
+  });
+
+  test.each([
+    ['Date,Time,pH,Time,pH', '2026-06-14,8:00,7.4,16:30,7.6'],
+    ['Date,AM time,AM pH,PM time,PM pH', '2026-06-14,8:00,7.4,4:30,7.6'],
+  ])('gives each test its own time under %s', async (header, row) => {
+    const { localTimes } = await readCsv([header, row]);
+    expect(localTimes).toEqual(['2026-06-14T08:00', '2026-06-14T16:30']);
+  });
+
+  test('sorts tests without times by their period', async () => {
+    const { tests } = await readCsv(['Date,pH PM,pH AM', '2026-06-14,7.6,7.4']);
+    expect([...tests].sort(compareEntries).map(({ values }) => values.ph)).toEqual([7.4, 7.6]);
+  });
+
+  test('does not give a table beside the first one its dates', async () => {
+    const { values } = await readCsv([
+      'Date,Time,pH,Date,Time,pH',
+      '2026-05-14,8:00,7.4,2026-06-14,9:00,7.6',
+    ]);
+    expect(values).toEqual([{ ph: 7.4 }]);
+  });
+});
+
 describe('a long file', () => {
   const createText = (rowCount: number, row = ROW) =>
     `${HEADER}\r\n${`${row}\r\n`.repeat(rowCount)}`;

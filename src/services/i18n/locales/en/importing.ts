@@ -45,7 +45,7 @@ export const importing = {
     tooLarge:
       'This file is too large. The limits are {{megabytes}} MB, {{rows}} rows and {{columns}} columns. Split it and import each part.',
     unclosedQuote:
-      'Row {{row}} has a stray quotation mark ("), so the rows after it cannot be told apart. Remove it and try again.',
+      'Row {{row}} has a stray quotation mark (") or a cell that is far too long, so the rows after it cannot be read. Correct it and try again.',
   },
   question: {
     dateColumn: 'No date column was found. Which column holds the date of each test?',
@@ -85,6 +85,8 @@ export const importing = {
   },
   role: {
     ignored: 'Not imported',
+    month: 'Month',
+    year: 'Year',
     time: 'Time',
     parameter: 'Name of each reading',
     value: 'Value of each reading',

@@ -47,7 +47,7 @@ export const importing: typeof english = {
     tooLarge:
       'Este archivo es demasiado grande. Los límites son {{megabytes}} MB, {{rows}} filas y {{columns}} columnas. Divídelo e importa cada parte.',
     unclosedQuote:
-      'La fila {{row}} tiene unas comillas (") sueltas y no se distinguen las filas siguientes. Quítalas e inténtalo de nuevo.',
+      'La fila {{row}} tiene unas comillas sueltas (") o una celda demasiado larga, y no se pueden leer las filas siguientes. Corrígela y vuelve a intentarlo.',
   },
   question: {
     dateColumn:
@@ -88,6 +88,8 @@ export const importing: typeof english = {
   },
   role: {
     ignored: 'No se importa',
+    month: 'Mes',
+    year: 'Año',
     time: 'Hora',
     parameter: 'Nombre de cada lectura',
     value: 'Valor de cada lectura',

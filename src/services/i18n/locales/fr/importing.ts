@@ -50,7 +50,7 @@ export const importing: typeof english = {
     tooLarge:
       'Ce fichier est trop volumineux. Les limites sont de {{megabytes}} Mo, {{rows}} lignes et {{columns}} colonnes. Scindez-le et importez chaque partie.',
     unclosedQuote:
-      'La ligne {{row}} contient un guillemet (") isolé qui empêche de séparer les lignes suivantes. Supprimez-le et réessayez.',
+      'La ligne {{row}} contient un guillemet isolé (") ou une cellule bien trop longue, ce qui empêche de lire les suivantes. Corrigez-la et réessayez.',
   },
   question: {
     dateColumn:
@@ -91,6 +91,8 @@ export const importing: typeof english = {
   },
   role: {
     ignored: 'Non importée',
+    month: 'Mois',
+    year: 'Année',
     time: 'Heure',
     parameter: 'Nom de chaque mesure',
     value: 'Valeur de chaque mesure',
