@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { useTheme } from '../../../components/theme/ThemeProvider';
 import { SPACING } from '../../../components/theme/tokens';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -68,6 +69,7 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       testID="history-list"
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       onEndReached={loadMore}
