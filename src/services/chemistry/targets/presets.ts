@@ -1,9 +1,19 @@
 import type { Parameter } from '../parameters';
-import { type PoolTraits, PRESET_IDS, type PresetId, type Sanitizer } from '../poolTraits';
+import {
+  type PoolKind,
+  type PoolTraits,
+  PRESET_IDS,
+  type PresetId,
+  type Sanitizer,
+} from '../poolTraits';
+import type { UnitSystem } from '../unitPreferences';
+import { convertUnit } from '../units';
 import { createRange, type TargetRange } from './targetRange';
 
 export interface PresetTraits extends Omit<PoolTraits, 'volumeLitres'> {
   presetId: PresetId;
+  /** Selects the scale in which the temperature target is whole degrees. Defaults to Celsius. */
+  unitSystemAtCreation?: UnitSystem;
 }
 
 /** FC and total chlorine are absent because they are computed from CYA. */
@@ -73,6 +83,16 @@ const SALT_PLASTER_RANGES: Partial<PresetRanges> = {
   ch: createRange(250, 400, 550),
   csi: createRange(-0.3, -0.15, 0.3),
   lsi: createRange(-0.3, -0.15, 0.3),
+};
+
+function createFahrenheitRange(min: number, ideal: number, max: number): TargetRange {
+  const toCelsius = (value: number): number => convertUnit(value, 'fahrenheit', 'celsius');
+  return createRange(toCelsius(min), toCelsius(ideal), toCelsius(max));
+}
+
+const US_RANGES: Record<PoolKind, Partial<PresetRanges>> = {
+  pool: { temperature: createFahrenheitRange(50, 82, 90) },
+  spa: { temperature: createFahrenheitRange(86, 100, 104) },
 };
 
 const COMMON_PARAMETERS: Parameter[] = ['ph', 'ta', 'ch', 'temperature', 'csi', 'lsi'];
@@ -149,5 +169,6 @@ export function getPresetRanges(traits: PresetTraits): PresetRanges {
     traits.kind === 'spa'
       ? { ...SPA_RANGES, ...SPA_SANITIZER_RANGES[traits.sanitizer] }
       : { ...POOL_SANITIZER_RANGES[traits.sanitizer], ...getLinerRanges(traits) };
-  return { ...BASE_RANGES, ...kindRanges, ...getPresetAdjustments(traits) };
+  const unitRanges = traits.unitSystemAtCreation === 'us' ? US_RANGES[traits.kind] : {};
+  return { ...BASE_RANGES, ...kindRanges, ...unitRanges, ...getPresetAdjustments(traits) };
 }
