@@ -27,7 +27,7 @@ export function PoolBar({ pool, onPress }: PoolBarProps): ReactNode {
         onPress={() => onPress()}
         style={styles.bar}
       >
-        <Row gap="xs">
+        <Row gap="xs" style={styles.name}>
           <Text variant="label" color="onHero">
             {pool.name}
           </Text>
@@ -49,5 +49,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
+  // A long name wraps beside the volume. Only large text moves the volume to its own line.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });
