@@ -58,8 +58,12 @@ const DOSES = {
 } satisfies Record<string, Dose>;
 
 /** Kit resolution of the parameters that only a full test measures. */
-const FULL_TEST_RESOLUTIONS: Readings = { ta: 10, ch: 25, cya: 10, salt: 200, temperature: 0.5 };
+const FULL_TEST_RESOLUTIONS: Readings = { ta: 10, ch: 25, cya: 10, salt: 200, temperature: 5 / 9 };
 const FULL_TEST_PERIOD_MS = 8 * DAY_MS;
+const DRIFT_PERIOD_MS = 140 * DAY_MS;
+
+/** The owner doses this far past the ideal, in ppm, so that it lasts until the next test. */
+const SANITIZER_MARGIN = 1.5;
 
 const ROUTINE_TASKS = {
   pool: [
@@ -112,17 +116,24 @@ export function simulateLog(pool: Pool, { testCount, intervalMs, endTime }: Sche
     additions.push({ ...createEntryAt(at), ...dose, amount: Number(amount.toPrecision(2)) });
   }
 
-  function sampleNearIdeal(parameter: MeasuredParameter, step: number): number {
-    return roundToStep(targets[parameter].ideal + (getRandom() - 0.35) * 2 * step, step);
+  /** Drifts one kit step to either side of the ideal, and ends on the ideal. */
+  function sampleNearIdeal(parameter: MeasuredParameter, step: number, at: number): number {
+    const drift = Math.sin((2 * Math.PI * (endTime - at)) / DRIFT_PERIOD_MS);
+    return roundToStep(targets[parameter].ideal + drift * step, step);
   }
 
+  // A salt cell replenishes the chlorine itself, and raises pH faster.
+  const hasSaltCell = pool.sanitizer === 'salt';
+  const dosedLevel = targets[sanitizer].ideal + SANITIZER_MARGIN;
+  let sanitizerLevel = dosedLevel;
   let ph = 7.5;
   for (let index = 0; index < testCount; index += 1) {
     const at = endTime - (testCount - 1 - index) * intervalMs - Math.round(getRandom() * HOUR_MS);
-    const sanitizerLoss = roundToStep(0.5 + getRandom() ** 2 * targets[sanitizer].ideal * 0.5, 0.5);
-    ph += 0.04 + getRandom() * 0.12;
+    const retainedShare = (hasSaltCell ? 0.7 : 0.55) + getRandom() * 0.2;
+    sanitizerLevel = (hasSaltCell ? dosedLevel : sanitizerLevel) * retainedShare;
+    ph += (hasSaltCell ? 0.24 : 0.04) + getRandom() * 0.12;
     const values: Readings = {
-      [sanitizer]: roundToStep(targets[sanitizer].ideal - sanitizerLoss, 0.5),
+      [sanitizer]: roundToStep(sanitizerLevel, 0.5),
       ph: roundToStep(ph, 0.1),
     };
 
@@ -130,7 +141,7 @@ export function simulateLog(pool: Pool, { testCount, intervalMs, endTime }: Sche
       for (const parameter of MEASURED_PARAMETERS) {
         const step = FULL_TEST_RESOLUTIONS[parameter];
         if (step && targets[parameter].enabled)
-          values[parameter] = sampleNearIdeal(parameter, step);
+          values[parameter] = sampleNearIdeal(parameter, step, at);
       }
       maintenanceEvents.push({
         ...createEntryAt(at + 20 * MINUTE_MS),
@@ -140,11 +151,12 @@ export function simulateLog(pool: Pool, { testCount, intervalMs, endTime }: Sche
     const note = NOTES[Math.floor((getRandom() * NOTES.length) / NOTE_PROBABILITY)] ?? '';
     tests.push({ ...createEntryAt(at), values, note });
 
-    if (ph > 7.85) {
-      logDose(at + 5 * MINUTE_MS, DOSES[pool.kind], 1);
-      ph -= 0.4;
+    if (hasSaltCell || ph > 7.85) {
+      logDose(at + 5 * MINUTE_MS, DOSES[pool.kind], (ph - 7.5) / 0.4);
+      ph = 7.5;
     } else {
-      logDose(at + 5 * MINUTE_MS, DOSES[sanitizer], sanitizerLoss);
+      logDose(at + 5 * MINUTE_MS, DOSES[sanitizer], dosedLevel - sanitizerLevel);
+      sanitizerLevel = dosedLevel;
     }
   }
   return { tests, additions, maintenanceEvents };
