@@ -20,8 +20,8 @@ import { useFormExit } from '../../hooks/useFormExit';
 import { useNow } from '../../hooks/useNow';
 import { usePool, usePoolLog, usePools } from '../../hooks/usePools';
 import { useProductCatalog } from '../../hooks/useProductCatalog';
+import { useSaveEntry } from '../../hooks/useSaveEntry';
 import { useServices } from '../../hooks/useServices';
-import { useUndoToast } from '../../hooks/useUndoToast';
 import { formatProductName } from '../../services/i18n/productText';
 import {
   applyEntryDetails,
@@ -45,14 +45,14 @@ export function AdditionEditorScreen({
   const { poolId, additionId, prefill } = route.params;
   const format = useFormat();
   const { t } = format;
-  const { actions, clock } = useServices();
+  const { clock } = useServices();
   const now = useNow();
   const pools = usePools();
   const pool = usePool(poolId);
   const catalog = useProductCatalog(pool);
   const { additions } = usePoolLog(poolId);
   const deleteEntry = useDeleteEntry();
-  const showUndoToast = useUndoToast();
+  const saveEntry = useSaveEntry();
   const [original] = useState(() =>
     additionId === undefined ? undefined : additions.findLast(({ id }) => id === additionId),
   );
@@ -100,15 +100,6 @@ export function AdditionEditorScreen({
     );
   }
 
-  async function writeAddition(output: FormOutput): Promise<void> {
-    const addition = createRecord(output);
-    await actions.saveRecords({ additions: [addition] });
-    if (!original)
-      showUndoToast(t('additions.logged'), () =>
-        actions.deleteRecords({ additions: [addition.id] }),
-      );
-  }
-
   /** The calculator still holds the typed values, and would show the same dose again. */
   function exitAfterSave(): void {
     if (navigation.getState().routes.at(-2)?.name === 'Calculator')
@@ -123,7 +114,7 @@ export function AdditionEditorScreen({
       onClose={navigation.goBack}
       isSaving={isSaving}
       onSave={form.handleSubmit((output) =>
-        saveAndExit(() => writeAddition(output), exitAfterSave),
+        saveAndExit(() => saveEntry('additions', createRecord(output), original), exitAfterSave),
       )}
     >
       {values.chemicalId === '' && (

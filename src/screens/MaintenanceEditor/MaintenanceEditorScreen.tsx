@@ -13,6 +13,7 @@ import { useFormExit } from '../../hooks/useFormExit';
 import { useMaintenanceItems } from '../../hooks/useMaintenanceItems';
 import { useNow } from '../../hooks/useNow';
 import { usePool, usePoolLog, usePools } from '../../hooks/usePools';
+import { useSaveEntry } from '../../hooks/useSaveEntry';
 import { useServices } from '../../hooks/useServices';
 import { createMaintenanceEvent } from '../../services/i18n/maintenanceText';
 import { applyEntryDetails } from '../../services/logbook/entryDetails';
@@ -34,7 +35,8 @@ export function MaintenanceEditorScreen({
   const { poolId, eventId, isVisit } = route.params;
   const format = useFormat();
   const { t } = format;
-  const { actions, clock } = useServices();
+  const { clock } = useServices();
+  const saveEntry = useSaveEntry();
   const deleteEntry = useDeleteEntry();
   const now = useNow();
   const pools = usePools();
@@ -73,7 +75,7 @@ export function MaintenanceEditorScreen({
       format,
     );
     return saveAndExit(
-      () => actions.saveRecords({ maintenanceEvents: [record] }),
+      () => saveEntry('maintenanceEvents', record, event),
       isVisit ? openReport : undefined,
     );
   }

@@ -24,6 +24,5 @@ export const additions = {
   recent: 'Same as before',
   logOnly: '{{description}}. Dose it by its label.',
   largeAmount: 'That is more than one usual dose for {{volume}}. Check the amount and the unit.',
-  logged: 'Addition logged',
   delete: 'Delete this addition',
 };

@@ -48,6 +48,12 @@ export const testEditor = {
     tooEarly: 'That date is too long ago. Check the year.',
     pool: 'Pool or spa',
     poolHint: 'Choose another to move this record there.',
+    logged: {
+      tests: 'Test logged',
+      additions: 'Addition logged',
+      maintenanceEvents: 'Maintenance logged',
+    },
+    moved: 'Moved to {{name}}',
     deleted: {
       tests: 'Test deleted',
       additions: 'Addition deleted',

@@ -26,6 +26,5 @@ export const additions: typeof english = {
   recent: 'Igual que antes',
   logOnly: '{{description}}. Dosifícalo según su etiqueta.',
   largeAmount: 'Es más de una dosis habitual para {{volume}}. Revisa la cantidad y la unidad.',
-  logged: 'Adición registrada',
   delete: 'Eliminar esta adición',
 };

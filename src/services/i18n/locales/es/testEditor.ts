@@ -50,6 +50,12 @@ export const testEditor: typeof english = {
     tooEarly: 'Esa fecha es demasiado antigua. Revisa el año.',
     pool: 'Piscina o spa',
     poolHint: 'Elige otra opción para mover allí este registro.',
+    logged: {
+      tests: 'Análisis registrado',
+      additions: 'Adición registrada',
+      maintenanceEvents: 'Mantenimiento registrado',
+    },
+    moved: 'Registro movido a {{name}}',
     deleted: {
       tests: 'Análisis eliminado',
       additions: 'Adición eliminada',

@@ -27,6 +27,5 @@ export const additions: typeof english = {
   logOnly: '{{description}}. Dosez-le selon son étiquette.',
   largeAmount:
     'C’est plus qu’une dose habituelle pour {{volume}}. Vérifiez la quantité et l’unité.',
-  logged: 'Ajout noté',
   delete: 'Supprimer cet ajout',
 };

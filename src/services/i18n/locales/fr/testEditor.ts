@@ -50,6 +50,12 @@ export const testEditor: typeof english = {
     tooEarly: 'Cette date est trop ancienne. Vérifiez l’année.',
     pool: 'Piscine ou spa',
     poolHint: 'Choisissez un autre bassin pour y déplacer cette entrée.',
+    logged: {
+      tests: 'Analyse notée',
+      additions: 'Ajout noté',
+      maintenanceEvents: 'Entretien noté',
+    },
+    moved: 'Entrée déplacée vers {{name}}',
     deleted: {
       tests: 'Analyse supprimée',
       additions: 'Ajout supprimé',
