@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMaintenanceItems } from '../../hooks/useMaintenanceItems';
 import { usePool } from '../../hooks/usePools';
 import { useUndoToast } from '../../hooks/useUndoToast';
-import { formatMaintenanceItem, formatUsualInterval } from '../../services/i18n/maintenanceText';
+import { formatInterval, formatMaintenanceItem } from '../../services/i18n/maintenanceText';
 import type { CustomMaintenanceItem } from '../../services/logbook/records/customMaintenanceItem';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -55,6 +55,13 @@ export function MaintenanceItemsScreen({
         />
       }
     >
+      <Section>
+        <ListRow
+          title={t('more.link.Reminders')}
+          description={t('maintenance.tasks.remindersHint')}
+          onPress={() => navigation.navigate('Reminders', { poolId: pool.id })}
+        />
+      </Section>
       <Section
         title={t('maintenance.tasks.custom')}
         footnote={customItems.length > 0 ? t('maintenance.tasks.customHint') : undefined}
@@ -74,7 +81,7 @@ export function MaintenanceItemsScreen({
           <ListRow
             key={item.itemId}
             title={formatMaintenanceItem(item, format)}
-            description={formatUsualInterval(item.intervalDays, format)}
+            description={formatInterval(item.intervalDays, format)}
           />
         ))}
       </Section>

@@ -10,7 +10,7 @@ import { useMaintenanceItems } from '../../hooks/useMaintenanceItems';
 import { useNow } from '../../hooks/useNow';
 import { usePoolLog } from '../../hooks/usePools';
 import { formatDueDay } from '../../services/i18n/careText';
-import { formatMaintenanceItem } from '../../services/i18n/maintenanceText';
+import { formatInterval, formatMaintenanceItem } from '../../services/i18n/maintenanceText';
 import type { Pool } from '../../services/logbook/records/pool';
 import { INTERVAL_DAYS_RANGE } from '../../services/logbook/records/reminderSettings';
 import {
@@ -61,7 +61,7 @@ export function ScheduleSection({ pool }: { pool: Pool }): ReactNode {
     .map((item) => ({
       value: item.itemId,
       label: formatMaintenanceItem(item, format),
-      description: t('reminders.interval', { count: getUsualInterval(item.itemId) }),
+      description: formatInterval(getUsualInterval(item.itemId), format),
     }));
 
   return (
@@ -72,7 +72,7 @@ export function ScheduleSection({ pool }: { pool: Pool }): ReactNode {
           <ListRow
             key={item.itemId}
             title={formatMaintenanceItem(item, format)}
-            description={`${t('reminders.interval', { count: item.intervalDays })} · ${formatDueDay(item.daysUntilDue, format)}`}
+            description={`${formatInterval(item.intervalDays, format)} · ${formatDueDay(item.daysUntilDue, format)}`}
             onPress={() => setEditedItemId(item.itemId)}
           />
         ))}

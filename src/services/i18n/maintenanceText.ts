@@ -29,7 +29,7 @@ export function formatMaintenanceEvent(
 }
 
 /** In the largest unit that divides `days`: "Every 3 months". */
-export function formatUsualInterval(days: number | null, { t }: Formatter): string {
+export function formatInterval(days: number | null, { t }: Formatter): string {
   if (days === null) return t('maintenance.interval.asNeeded');
   if (days % 365 === 0) return t('maintenance.interval.years', { count: days / 365 });
   if (days % 30 === 0) return t('maintenance.interval.months', { count: days / 30 });

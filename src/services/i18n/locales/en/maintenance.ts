@@ -28,6 +28,7 @@ export const maintenance = {
       'Offered for all your pools and spas. Renaming or deleting one leaves past entries as they are.',
     noneTitle: 'None yet',
     noneHint: 'Add any job that the list below lacks.',
+    remindersHint: 'A task is only due once you schedule it',
     builtIn: 'Usual tasks',
     add: 'Add a task',
     edit: 'Edit task',

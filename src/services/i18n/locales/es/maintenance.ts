@@ -30,6 +30,7 @@ export const maintenance: typeof english = {
       'Tus tareas aparecen en todas tus piscinas y spas. Los registros anteriores conservan su nombre.',
     noneTitle: 'Todavía no hay ninguna',
     noneHint: 'Añade cualquier trabajo que falte en la lista.',
+    remindersHint: 'Una tarea solo vence si la programas',
     builtIn: 'Tareas habituales',
     add: 'Añadir una tarea',
     edit: 'Editar tarea',

@@ -30,6 +30,7 @@ export const maintenance: typeof english = {
       'Vos tâches sont proposées pour tous vos bassins. Les entrées passées gardent leur nom d’origine.',
     noneTitle: 'Aucune pour l’instant',
     noneHint: 'Ajoutez ce qui manque à la liste ci-dessous.',
+    remindersHint: 'Seules les tâches planifiées ont une échéance',
     builtIn: 'Tâches courantes',
     add: 'Ajouter une tâche',
     edit: 'Modifier la tâche',
