@@ -56,13 +56,17 @@ export function DoseCard(props: DoseModeProps): ReactNode {
   const format = useFormat();
   const { catalog, water, choices, dose, onChange } = props;
   const { result, catalogProduct } = dose;
+  // When only the product has to wait, the user can still choose another.
+  const isParameterBlocked =
+    result.kind === 'awaitingRetest' &&
+    water.assessment.states[dose.parameter].pendingRetest !== undefined;
   return (
     <Card>
       <DoseNotices catalog={catalog} water={water} dose={dose} />
       <Stack gap="md" aria-live="polite" testID="calculator-answer">
         <DoseAnswer {...props} />
       </Stack>
-      {catalogProduct && result.kind !== 'awaitingRetest' && (
+      {catalogProduct && !isParameterBlocked && (
         <ProductFields
           label={format.t('products.chemical')}
           products={listProductsFor(catalog, choices)}

@@ -57,6 +57,7 @@ export function DoseInstructions({ result, pool }: DoseInstructionsProps): React
             </Text>
           )}
           <DoseSafety product={phCorrection.product} poolKind={pool.kind} />
+          <Text>{t('calculator.logAcid')}</Text>
         </>
       )}
       <Divider />

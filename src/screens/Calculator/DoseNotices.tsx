@@ -20,11 +20,11 @@ interface DoseNoticesProps {
 export function DoseNotices({ catalog, water, dose }: DoseNoticesProps): ReactNode {
   const format = useFormat();
   const now = useNow();
-  const { parameter, direction, target, result } = dose;
+  const { parameter, direction, target, pendingRetest, result } = dose;
   if (target === undefined || (result.kind !== 'dose' && result.kind !== 'replacement'))
     return null;
 
-  const { measured, pendingRetest } = water.assessment.states[parameter];
+  const { measured } = water.assessment.states[parameter];
   const cautions = listDoseCautions({
     pool: water.pool,
     parameter,

@@ -10,7 +10,7 @@ import { findMixingConflict } from '../../services/logbook/products/mixingConfli
 import type { ProductCatalog } from '../../services/logbook/products/productCatalog';
 import { createTimestamp } from '../../services/logbook/time';
 
-/** Warns when acid would follow chlorine, or chlorine acid, before the first has mixed in. */
+/** Warns when `product` would follow a logged addition sooner than a plan allows. */
 export function MixingNotice({
   catalog,
   product,
@@ -25,13 +25,16 @@ export function MixingNotice({
   if (!conflict) return null;
   return (
     <Notice
-      tone="danger"
+      tone={conflict.isToxic ? 'danger' : 'warning'}
       title={format.t('calculator.mixing.title', {
-        time: format.formatTime(createTimestamp(conflict.endsAt)),
+        time: format.formatTimePhrase(createTimestamp(conflict.endsAt), now),
       })}
-      message={format.t('calculator.mixing.message', {
-        name: formatAdditionName(conflict.addition, format),
-      })}
+      message={format.t(
+        conflict.isToxic ? 'calculator.mixing.toxicMessage' : 'calculator.mixing.message',
+        {
+          name: formatAdditionName(conflict.addition, format),
+        },
+      )}
     />
   );
 }

@@ -30,9 +30,8 @@ function formatReason(
   now: number,
 ): string {
   const { t } = format;
-  const { parameter } = dose;
+  const { parameter, pendingRetest } = dose;
   const sanitizer = getSanitizerParameter(water.pool.sanitizer);
-  const { pendingRetest } = water.assessment.states[parameter];
   switch (result.kind) {
     case 'awaitingRetest':
       return pendingRetest ? formatPendingRetest(pendingRetest, format, now) : '';

@@ -29,7 +29,7 @@ export function TargetFields({ water, choices, dose, onChange }: DoseModeProps):
   };
 
   function renderChlorineLevels(): ReactNode {
-    const levelTargets = getChlorineTargets(water.pool, water.readings.cya);
+    const levelTargets = getChlorineTargets(water.pool, water);
     return (
       <Segmented
         isCompact

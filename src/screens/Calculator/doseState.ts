@@ -15,6 +15,7 @@ import {
   getChlorineTargets,
   getDefaultTarget,
 } from '../../services/logbook/calculator/calculatorTargets';
+import { findBlockingRetest } from '../../services/logbook/calculator/doseCautions';
 import type {
   CatalogProduct,
   ProductCatalog,
@@ -23,6 +24,7 @@ import {
   getDefaultProduct,
   listProductsFor,
 } from '../../services/logbook/products/productSelection';
+import type { PendingRetest } from '../../services/logbook/water/pendingRetests';
 import { parseReadingText } from './readingInput';
 import type { WaterInputs } from './useWaterInputs';
 
@@ -48,6 +50,7 @@ export interface DoseState extends Adjustment {
   product: CatalogProduct | undefined;
   /** Other inputs whose logged value is missing or unusable. They are shown under the target. */
   requestedInputs: MeasuredParameter[];
+  pendingRetest: PendingRetest | undefined;
   result: DoseResult;
 }
 
@@ -68,7 +71,7 @@ function resolveTarget(
   if (targetText !== undefined)
     return { targetText, target: parseReadingText(parameter, targetText, format.units) };
   const target = chlorineLevel
-    ? getChlorineTargets(water.pool, water.readings.cya)[chlorineLevel]
+    ? getChlorineTargets(water.pool, water)[chlorineLevel]
     : getDefaultTarget(choices, water.targets);
   return { target, targetText: format.formatReadingInput(parameter, target) };
 }
@@ -114,13 +117,11 @@ function listRequestedInputs(
 }
 
 /** The double-dose guard holds until the user enters a current value or a target of their own. */
-function isAwaitingRetest(
+function isEdited(
   { parameter, targetText, chlorineLevel }: DoseChoices,
   water: WaterInputs,
 ): boolean {
-  const isEdited =
-    parameter in water.typedTexts || targetText !== undefined || chlorineLevel !== undefined;
-  return water.assessment.states[parameter].pendingRetest !== undefined && !isEdited;
+  return parameter in water.typedTexts || targetText !== undefined || chlorineLevel !== undefined;
 }
 
 export function resolveDoseState(
@@ -133,9 +134,10 @@ export function resolveDoseState(
   const { pool, readings, saltTarget, isPhUnreliable, assessment } = water;
   const { target, targetText } = resolveTarget(choices, water, format);
   const { catalogProduct, strengthText, product } = resolveProduct(choices, water, catalog, format);
+  const pendingRetest = findBlockingRetest(assessment.states, choices, catalogProduct);
 
   function computeResult(): DoseResult {
-    if (isAwaitingRetest(choices, water)) return { kind: 'awaitingRetest' };
+    if (pendingRetest && !isEdited(choices, water)) return { kind: 'awaitingRetest' };
     if (water.hasInvalidInput || (catalogProduct && !product)) return { kind: 'invalidInput' };
     if (target === undefined) return { kind: 'missingTarget' };
     const isFirstDose =
@@ -143,7 +145,7 @@ export function resolveDoseState(
     return calculateAdjustment({
       parameter,
       direction,
-      pool,
+      pool: { ...pool, fillWater: assessment.fillWater },
       readings,
       target,
       product,
@@ -165,6 +167,7 @@ export function resolveDoseState(
     strengthText,
     product,
     requestedInputs: listRequestedInputs(choices, catalogProduct, water),
+    pendingRetest,
     result: computeResult(),
   };
 }

@@ -19,7 +19,10 @@ function getMainAction(
 ): MainAction {
   if (careItems[0]?.kind === 'cleanup')
     return { label: t('dashboard.action.cleanup'), screen: 'Cleanup' };
-  if (verdict.kind === 'outOfRange' || verdict.kind === 'waitingForRetest') {
+  // Chlorine's retest falls due while the later steps of the same visit are still to do.
+  const isPlanUnfinished =
+    verdict.kind === 'retest' && verdict.reason !== 'oldTest' && stepCount > 0;
+  if (verdict.kind === 'outOfRange' || verdict.kind === 'waitingForRetest' || isPlanUnfinished) {
     const label =
       stepCount > 0
         ? t('dashboard.action.planSteps', { count: stepCount })

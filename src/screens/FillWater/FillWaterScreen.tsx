@@ -9,11 +9,14 @@ import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
-import { usePool } from '../../hooks/usePools';
+import { useNow } from '../../hooks/useNow';
+import { usePool, usePoolLog } from '../../hooks/usePools';
+import { useProductCatalog } from '../../hooks/useProductCatalog';
 import type { MeasuredParameter, Readings } from '../../services/chemistry/parameters';
 import { resolveFillWater } from '../../services/chemistry/targets/fillWater';
 import type { Formatter } from '../../services/i18n/formatter';
 import { getReadingRule } from '../../services/i18n/numberRules';
+import { getMeasuredFillWater } from '../../services/logbook/water/measuredFillWater';
 import type { StackScreenProps } from '../navigation/routes';
 import {
   createFillWaterSchema,
@@ -22,9 +25,13 @@ import {
   getInitialValues,
 } from './fillWaterForm';
 
-function formatAssumedValue(parameter: MeasuredParameter, format: Formatter): string {
+function formatAssumedValue(
+  parameter: MeasuredParameter,
+  measuredValues: Readings,
+  format: Formatter,
+): string {
   if (parameter === 'tds') return format.t('targets.fillWater.estimated');
-  const value = format.formatBound(parameter, resolveFillWater({})[parameter] ?? 0);
+  const value = format.formatBound(parameter, resolveFillWater(measuredValues)[parameter] ?? 0);
   return format.t('targets.fillWater.assumed', { value });
 }
 
@@ -32,6 +39,11 @@ export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWat
   const format = useFormat();
   const { t } = format;
   const pool = usePool(route.params.poolId);
+  const measuredValues = getMeasuredFillWater(
+    useProductCatalog(pool),
+    usePoolLog(pool.id),
+    useNow(),
+  );
   const { updatePool } = useActions();
   const { control, handleSubmit, formState } = useForm<FillWaterFormValues, unknown, Readings>({
     defaultValues: getInitialValues(pool.fillWater, format),
@@ -61,7 +73,7 @@ export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWat
             rule={getReadingRule(parameter, format.units)}
             label={t(`parameters.name.${parameter}`)}
             unit={format.formatParameterUnit(parameter)}
-            hint={formatAssumedValue(parameter, format)}
+            hint={formatAssumedValue(parameter, measuredValues, format)}
           />
         ))}
       </FieldRow>

@@ -15,7 +15,6 @@ import {
   restoreStep,
   skipStep,
 } from '../../services/logbook/plan/choices';
-import { AERATE_ID } from '../../services/logbook/plan/completedSteps';
 import type { AerationStep, DoseStep, ReplacementStep } from '../../services/logbook/plan/steps';
 import { createEntry } from '../../services/logbook/records/entries';
 import type {
@@ -23,6 +22,7 @@ import type {
   PlanChoices,
   StepPurpose,
 } from '../../services/logbook/records/planChoices';
+import { AERATE_ID } from '../../services/logbook/water/aerations';
 import { formatPurpose } from './stepText';
 
 export interface PlanActions {

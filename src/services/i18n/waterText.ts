@@ -19,6 +19,10 @@ const RETEST_KEYS = {
     waiting: 'dashboard.guidance.retestAfterReplacement',
     due: 'dashboard.guidance.retestAfterReplacementDue',
   },
+  aeration: {
+    waiting: 'dashboard.guidance.retestAfterAeration',
+    due: 'dashboard.guidance.retestAfterAerationDue',
+  },
 } as const;
 
 /** "free chlorine and pH", for use inside a sentence. */

@@ -8,7 +8,7 @@ import type { Product } from '../products/product';
 
 /** In mg/L. A pH that 10 kg per m³ does not reach counts as unreachable. */
 const DOSE_SEARCH = { start: 0, step: 20, min: 0, max: 10_000 };
-const PROBE_MG_PER_L = 0.01;
+const PROBE_MG_PER_L = 1;
 
 /** Positive when the dose takes the water above `ph`. Avoids a pH search inside the dose search. */
 function computeExcessAlkalinity(
@@ -22,12 +22,14 @@ function computeExcessAlkalinity(
   return totals.alkalinity + water.alkalinityOffset - required;
 }
 
-/** The way a small dose moves pH. For a buffer such as bicarbonate it depends on the water. */
+/** 'up' if a small or a full dose raises pH. Near pH 8.3, the two can differ for bicarbonate. */
 export function getPhDirection(water: Water, product: Product): Direction {
-  const slope =
-    product.effect.yields.ph ??
-    computeExcessAlkalinity(water, product, PROBE_MG_PER_L, water.readings.ph);
-  return slope > 0 ? 'up' : 'down';
+  const isRaising = [PROBE_MG_PER_L, product.maxDoseMgPerL ?? PROBE_MG_PER_L].some(
+    (mgPerL) =>
+      (product.effect.yields.ph ??
+        computeExcessAlkalinity(water, product, mgPerL, water.readings.ph)) > 0,
+  );
+  return isRaising ? 'up' : 'down';
 }
 
 function solvePhDose(water: Water, product: Product, targetPh: number): number | null {

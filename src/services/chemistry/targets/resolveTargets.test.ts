@@ -146,3 +146,14 @@ it('orders min, ideal and max for every pool and CYA', () => {
     }),
   );
 });
+
+it.each([
+  ['salt', 100],
+  ['chlorine', 60],
+])(
+  'with strips, the CYA range of a %s pool holds a pad and ends at %d',
+  (sanitizer, expectedMax) => {
+    const pool = buildPool({ sanitizer, testEntry: { method: 'strip' } });
+    expect(resolveTargets(pool, 50).cya.max).toBe(expectedMax);
+  },
+);

@@ -1,4 +1,5 @@
 import { type NumberRange, type Parameter, PARAMETERS } from '../parameters';
+import { STRIP_VALUES } from '../testKits';
 import { roundToDecimals, trimFloatError } from '../units';
 import {
   getChlorineRange,
@@ -9,11 +10,17 @@ import {
 import { getPresetRanges, isEnabledByDefault, isOutdoorPool, type PresetTraits } from './presets';
 import { createRange, type TargetRange } from './targetRange';
 
+interface CleanupSettings {
+  level: ShockLevel;
+  skippedParameters?: readonly Parameter[];
+}
+
 /** The fields of a pool that its targets depend on. */
 export interface TargetSettings extends PresetTraits {
   saltRange: NumberRange | null;
   targetOverrides: Partial<Record<Parameter, { enabled?: boolean; range?: TargetRange }>>;
-  cleanup: { level: ShockLevel } | null;
+  cleanup: CleanupSettings | null;
+  testEntry?: { method: string };
 }
 
 export type TargetSource =
@@ -38,6 +45,12 @@ const CLEANUP_MAX_FC_RATIO = 1.25;
 
 function getCellSaltRange({ min, max }: NumberRange): TargetRange {
   return createRange(min, trimFloatError((min + max) / 2), max);
+}
+
+/** A range between two pads would have a strip user add stabilizer and drain water in turn. */
+function getStripCyaRange(range: TargetRange): TargetRange {
+  const firstPad = STRIP_VALUES.cya?.find((value) => value >= range.min) ?? range.max;
+  return { ...range, max: Math.max(range.max, firstPad) };
 }
 
 function getSaltWaterTdsRange(salt: TargetRange, { kind }: TargetSettings): TargetRange {
@@ -65,6 +78,7 @@ function createTarget(
 
 function resolveEverydayTargets(pool: TargetSettings, measuredCya: number | undefined): Targets {
   const ranges = getPresetRanges(pool);
+  if (pool.testEntry?.method === 'strip') ranges.cya = getStripCyaRange(ranges.cya);
   if (pool.sanitizer === 'salt') {
     if (pool.saltRange) ranges.salt = getCellSaltRange(pool.saltRange);
     ranges.tds = getSaltWaterTdsRange(createTarget(pool, 'salt', ranges.salt), pool);
@@ -95,7 +109,7 @@ function getCleanupCyaRange(everyday: TargetRange, cya: number, isOutdoor: boole
 
 function applyCleanup(
   targets: Targets,
-  level: ShockLevel,
+  { level, skippedParameters }: CleanupSettings,
   cya: number,
   isOutdoor: boolean,
 ): Targets {
@@ -104,7 +118,9 @@ function applyCleanup(
   // FC keeps its everyday range until water is replaced.
   if (cya > MAX_MANAGEABLE_CYA) return { ...targets, cya: cyaTarget };
 
-  const shockFc = getShockFc(level, cya);
+  // The stabilizer that a clean-up adds binds chlorine days before it can be retested.
+  const shockCya = skippedParameters?.includes('cya') ? cya : Math.max(cya, cyaTarget.min);
+  const shockFc = getShockFc(level, shockCya);
   const fcRange = createRange(shockFc, shockFc, roundToDecimals(shockFc * CLEANUP_MAX_FC_RATIO, 0));
   return {
     ...targets,
@@ -123,5 +139,5 @@ export function resolveTargets(pool: TargetSettings, measuredCya: number | undef
   const targets = resolveEverydayTargets(pool, measuredCya);
   if (!pool.cleanup || pool.sanitizer === 'bromine') return targets;
   const cya = measuredCya ?? targets.cya.recommended.ideal;
-  return applyCleanup(targets, pool.cleanup.level, cya, isOutdoorPool(pool));
+  return applyCleanup(targets, pool.cleanup, cya, isOutdoorPool(pool));
 }

@@ -1,11 +1,12 @@
 import { buildAddition, buildPool, buildTest, NOW } from '../../../../test/builders';
-import { assessScenario, BALANCED_VALUES } from '../../../../test/waterScenario';
+import { buildProduct } from '../../../../test/chemistry';
+import { assessScenario, BALANCED_VALUES, STABILIZER_DOSE } from '../../../../test/waterScenario';
 import { createProductCatalog } from '../products/productCatalog';
 import { HOUR_MS } from '../time';
 import { getInitialAdjustment, listCalculatorDirections } from './calculatorAdjustments';
 import { getChlorineTargets, getDefaultTarget } from './calculatorTargets';
 import { resolveCalculatorWater } from './calculatorWater';
-import { listDoseCautions } from './doseCautions';
+import { findBlockingRetest, listDoseCautions } from './doseCautions';
 
 const pool = buildPool();
 
@@ -48,6 +49,12 @@ describe('the water', () => {
     expect(resolveWater({ cya: 30 }, { cya: 50 }).targets.fc.min).toBe(3.75);
   });
 
+  test('keeps the FC target of the measured CYA while stabilizer dissolves', () => {
+    expect(resolveWater({ cya: 10 }, {}, [buildAddition(STABILIZER_DOSE)]).targets.fc.ideal).toBe(
+      3,
+    );
+  });
+
   test.each([
     [12, {}, true],
     [12, { fc: 5 }, true],
@@ -61,7 +68,10 @@ describe('the water', () => {
 });
 
 test('an unknown CYA gives the lowest shock levels', () => {
-  expect(getChlorineTargets(pool, undefined)).toMatchObject({ slam: 10, mustard: 12 });
+  expect(getChlorineTargets(pool, resolveWater({ fc: 1 }, {}))).toMatchObject({
+    slam: 10,
+    mustard: 12,
+  });
 });
 
 test('an indoor pool dilutes CYA to its maximum, since 0 is unreachable', () => {
@@ -75,8 +85,28 @@ test.each([
   [['replaceWaterBeforeShock'], { cya: 120, target: 48 }],
   [[], { cya: 120, target: 9 }],
   [['offScaleReading'], { loggedReading: { offScale: 'below' } }],
+  [['inconclusiveReading'], { loggedReading: { offScale: 'above' } }],
   [['staleReading'], { loggedReading: { isStale: true } }],
 ])('a chlorine dose has the cautions %j', (expectedCautions, overrides) => {
   const input = { pool, parameter: 'fc', direction: 'up', cya: 40, target: 6, ...overrides };
   expect(listDoseCautions(input)).toEqual(expectedCautions);
 });
+
+test.each([
+  ['hydrochloric-acid', 'down', NOW + 4 * HOUR_MS],
+  ['sodium-bicarbonate', 'up', undefined],
+])(
+  'after acid, the retest that blocks %s for an in-range TA',
+  (productId, direction, expectedTime) => {
+    const { states } = assessScenario({
+      tests: [buildTest(BALANCED_VALUES)],
+      additions: [buildAddition()],
+    });
+    const retest = findBlockingRetest(
+      states,
+      { parameter: 'ta', direction },
+      buildProduct(productId),
+    );
+    expect(retest?.retestAt).toBe(expectedTime);
+  },
+);

@@ -3,16 +3,17 @@ import type { Adjustment } from '../../chemistry/products/product';
 import { getShockFc, SHOCK_LEVELS } from '../../chemistry/targets/chlorineLevels';
 import { resolveTargets, type Targets } from '../../chemistry/targets/resolveTargets';
 import type { Pool } from '../records/pool';
+import type { CalculatorWater } from './calculatorWater';
 
 export const CHLORINE_LEVELS = ['maintenance', 'ideal', ...SHOCK_LEVELS] as const;
 export type ChlorineLevel = (typeof CHLORINE_LEVELS)[number];
 
-/** The FC of each level. An unknown `cya` gives the lowest shock levels. */
+/** The FC of each level. An unknown CYA gives the lowest shock levels. */
 export function getChlorineTargets(
   pool: Pool,
-  cya: number | undefined,
+  { readings: { cya }, testedCya }: Pick<CalculatorWater, 'readings' | 'testedCya'>,
 ): Record<ChlorineLevel, number> {
-  const { min, ideal } = resolveTargets({ ...pool, cleanup: null }, cya).fc;
+  const { min, ideal } = resolveTargets({ ...pool, cleanup: null }, testedCya).fc;
   return {
     maintenance: min,
     ideal,

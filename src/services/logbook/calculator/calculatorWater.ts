@@ -13,7 +13,8 @@ import { getCurrentValue } from '../water/parameterStates';
 /** The water of one calculation: the log's current values under the typed ones. */
 export interface CalculatorWater {
   readings: Readings;
-  /** FC follows the CYA of `readings`. */
+  /** Typed or measured, never estimated. As on the dashboard, the FC range follows it. */
+  testedCya: number | undefined;
   targets: Targets;
   saltTarget: number | undefined;
   isPhUnreliable: boolean;
@@ -49,7 +50,9 @@ export function resolveCalculatorWater(
         : getCurrentValue(assessment.states[parameter])?.value;
     if (value !== undefined) readings[parameter] = value;
   }
-  const targets = resolveTargets(pool, readings.cya);
+  const testedCya =
+    'cya' in typedReadings ? typedReadings.cya : assessment.states.cya.measured?.value;
+  const targets = resolveTargets(pool, testedCya);
 
   // A typed pH counts as tested at the current sanitizer level. A logged one keeps its own.
   const sanitizer = getSanitizerParameter(pool.sanitizer);
@@ -61,6 +64,7 @@ export function resolveCalculatorWater(
 
   return {
     readings,
+    testedCya,
     targets,
     saltTarget: pool.sanitizer === 'salt' ? targets.salt.ideal : undefined,
     isPhUnreliable,

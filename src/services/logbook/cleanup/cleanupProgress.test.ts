@@ -49,13 +49,18 @@ describe('preparation', () => {
     });
   });
 
-  test('the shock does not wait for stabilizer to dissolve', () => {
+  test('the shock is for CYA 30 while the stabilizer still dissolves', () => {
     const { step } = getProgress({
       hour: 13,
       water: { cya: 10, ph: 7.5 },
       additions: [buildDoseAt(12, STABILIZER_DOSE)],
     });
-    expect(step).toMatchObject({ kind: 'dose', parameter: 'fc' });
+    expect(step).toMatchObject({ parameter: 'fc', dose: { exactMgPerL: 12 } });
+  });
+
+  test('the shock is for the measured CYA when stabilizer is skipped', () => {
+    const { step } = getProgress({ water: { cya: 10 }, cleanup: { skippedParameters: ['cya'] } });
+    expect(step).toMatchObject({ parameter: 'fc', dose: { exactMgPerL: 10 } });
   });
 
   test('CYA over 100 is diluted first', () => {
@@ -106,6 +111,33 @@ describe('preparation', () => {
   });
 });
 
+describe('a pH that needs several doses', () => {
+  const water = { ph: 6.6 };
+  const sodaAsh = buildDoseAt(12, {
+    chemicalId: 'sodium-carbonate',
+    strengthPct: 100,
+    amount: 1,
+    unit: 'lb',
+  });
+
+  test('low chlorine is meanwhile raised to the everyday 6 ppm', () => {
+    expect(getProgress({ hour: 13, water, additions: [sodaAsh] }).step).toMatchObject({
+      parameter: 'fc',
+      dose: { exactMgPerL: 6 },
+    });
+  });
+
+  test('that chlorine does not end the preparation', () => {
+    const { step } = getProgress({
+      hour: 17,
+      water,
+      additions: [sodaAsh, buildDoseAt(13)],
+      tests: [buildTestAt(17, { fc: 3, ph: 6.8 })],
+    });
+    expect(step).toMatchObject({ kind: 'dose', parameter: 'ph' });
+  });
+});
+
 describe('rounds', () => {
   const additions = [buildDoseAt(12)];
 
@@ -118,6 +150,13 @@ describe('rounds', () => {
     expect(
       getProgress({ pool: { products: { dichlor: { preferred: true } } } }).step,
     ).toMatchObject({ product: { id: 'sodium-hypochlorite' } });
+  });
+
+  test('a preferred cal-hypo is replaced by liquid when CH is high', () => {
+    const pool = { products: { 'calcium-hypochlorite': { preferred: true } } };
+    expect(getProgress({ pool, water: { ch: 600 } }).step).toMatchObject({
+      product: { id: 'sodium-hypochlorite' },
+    });
   });
 
   test('chosen cal-hypo is capped at 10 ppm, which is 20 oz', () => {

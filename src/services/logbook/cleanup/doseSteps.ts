@@ -1,9 +1,10 @@
 import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
-import type { Adjustment, Product } from '../../chemistry/products/product';
-import { getSeparationMs } from '../plan/separation';
+import type { Adjustment } from '../../chemistry/products/product';
+import { findMixingConflict } from '../products/mixingConflict';
 import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
 import { getDefaultProduct, listProductsFor } from '../products/productSelection';
+import { getCurrentValue } from '../water/parameterStates';
 import type {
   CleanupAdjustment,
   CleanupContext,
@@ -22,25 +23,19 @@ export function listCleanupProducts(
 }
 
 function selectProduct(
-  { catalog, cleanup }: CleanupContext,
+  { catalog, cleanup, assessment }: CleanupContext,
   adjustment: CleanupAdjustment,
 ): CatalogProduct | undefined {
   const products = listCleanupProducts(catalog, adjustment);
   const defaultProduct = getDefaultProduct(catalog, adjustment, {});
+  const isHardWater = getCurrentValue(assessment.states.ch)?.status === 'high';
+  const suitableProducts = products.filter(({ effect }) => !(isHardWater && effect.yields.ch));
   return (
     products.find(({ id }) => id === cleanup.productIds?.[adjustment.parameter]) ??
-    products.find(({ id }) => id === defaultProduct?.id) ??
+    suitableProducts.find(({ id }) => id === defaultProduct?.id) ??
+    suitableProducts[0] ??
     products[0]
   );
-}
-
-function getEarliestDoseTime({ history }: CleanupContext, product: Product): number {
-  return history.treatments.reduce((earliestTime, treatment) => {
-    if (treatment.kind !== 'addition') return earliestTime;
-    const { hazardClass } = treatment.product;
-    const separationMs = getSeparationMs(hazardClass, product.hazardClass, history.pool.kind);
-    return Math.max(earliestTime, treatment.at + separationMs);
-  }, -Infinity);
 }
 
 /** The step that moves `parameter` from its expected value to `target`. */
@@ -67,9 +62,9 @@ export function createAdjustmentStep(
     return { kind: 'replaceWater', replacedPct: calculation.roundPct };
   }
   if (calculation.kind !== 'dose' || !product) return { kind: 'noDose', ...adjustment };
-  const until = getEarliestDoseTime(context, product);
-  return until > history.now
-    ? { kind: 'waitBetweenDoses', ...adjustment, until }
+  const conflict = findMixingConflict(context.catalog, history.log, product, history.now);
+  return conflict
+    ? { kind: 'waitBetweenDoses', ...adjustment, until: conflict.endsAt }
     : { kind: 'dose', ...adjustment, product, dose: calculation };
 }
 

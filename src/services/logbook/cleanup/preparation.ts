@@ -13,6 +13,9 @@ import { createAdjustmentStep, findRetestStep } from './doseSteps';
 /** How long before the start of the clean-up each reading may have been taken. */
 const MAX_AGE_DAYS = { fc: 1, ph: 1, ta: 14, cya: 14 };
 
+/** Between the highest everyday ideal and the lowest shock level, so rounding crosses neither. */
+const MIN_SHOCK_FC = 9.5;
+
 function isCyaTooHigh(reading: DatedReading | undefined): boolean {
   return reading !== undefined && getComparableValue(reading) > MAX_MANAGEABLE_CYA;
 }
@@ -21,18 +24,39 @@ function isSkipped({ cleanup }: CleanupContext, parameter: 'ph' | 'cya'): boolea
   return cleanup.skippedParameters?.includes(parameter) ?? false;
 }
 
-/** The first chlorine dose from `startTime` on. A dose at an excessive CYA was no shock. */
-export function findFirstShockDose(
+/** False for the everyday dose that is given at an excessive CYA or between two pH doses. */
+function isShockDose(
   { treatments, log }: WaterHistory,
+  orderTime: number,
+  fcRise: number,
+): boolean {
+  const { fc, cya } = getReadingsAsOf(log, orderTime);
+  if (isCyaTooHigh(cya)) return false;
+  const isPhPending = treatments.some(
+    (treatment) =>
+      treatment.orderTime < orderTime &&
+      orderTime < treatment.retestAt &&
+      getCorrectionDirection(treatment, 'ph'),
+  );
+  return !isPhPending || (fc?.value ?? 0) + fcRise >= MIN_SHOCK_FC;
+}
+
+/** The first dose towards the shock level from `startTime` on. */
+export function findFirstShockDose(
+  history: WaterHistory,
   startTime: number,
 ): Treatment | undefined {
-  return treatments.find(
+  return history.treatments.find(
     (treatment) =>
       treatment.orderTime >= startTime &&
       treatment.kind === 'addition' &&
       treatment.product.method !== 'feeder' &&
       getCorrectionDirection(treatment, 'fc') === 'up' &&
-      !isCyaTooHigh(getReadingsAsOf(log, treatment.orderTime).cya),
+      isShockDose(
+        history,
+        treatment.orderTime,
+        treatment.mgPerL * (treatment.product.effect.yields.fc ?? 0),
+      ),
   );
 }
 
@@ -58,16 +82,23 @@ function createTestStep(parameters: MeasuredParameter[]): CleanupStep {
   return { kind: 'preparationTest', parameters };
 }
 
-/** Replacing water can take days, so low chlorine is first raised to its everyday target. */
-function findDilutionStep(context: CleanupContext): CleanupStep | undefined {
-  const { fc, cya } = context.assessment.states;
-  if (!isCyaTooHigh(cya.measured)) return undefined;
+/** Preparation can take days, so low chlorine is meanwhile raised to its everyday target. */
+function findLowChlorineStep(context: CleanupContext): CleanupStep | undefined {
+  const { fc } = context.assessment.states;
   const { min, ideal } = fc.target.recommended;
   const isFcLow = (getCurrentValue(fc)?.value ?? min) < min;
-  if (isFcLow && !fc.pendingRetest && !fc.measured?.isStale) {
-    return createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, ideal);
-  }
+  const isRaiseAdvised = context.assessment.guidance.some(
+    ({ parameter, kind }) => parameter === 'fc' && kind === 'raise',
+  );
+  if (!isFcLow || !isRaiseAdvised) return undefined;
+  return createAdjustmentStep(context, { parameter: 'fc', direction: 'up' }, ideal);
+}
+
+function findDilutionStep(context: CleanupContext): CleanupStep | undefined {
+  const { cya } = context.assessment.states;
+  if (!isCyaTooHigh(cya.measured)) return undefined;
   return (
+    findLowChlorineStep(context) ??
     findRetestStep(context, 'cya', createTestStep(['fc', 'ph', 'cya'])) ??
     createAdjustmentStep(context, { parameter: 'cya', direction: 'down' }, cya.target.max)
   );
@@ -89,8 +120,10 @@ function findPhStep(context: CleanupContext, direction: Direction): CleanupStep 
   if (states.ph.measured?.status !== status || getCurrentValue(states.ph)?.status !== status) {
     return undefined;
   }
+  const retestStep = findRetestStep(context, 'ph', createTestStep(['fc', 'ph']));
+  if (retestStep?.kind === 'waitForRetest') return findLowChlorineStep(context) ?? retestStep;
   return (
-    findRetestStep(context, 'ph', createTestStep(['fc', 'ph'])) ??
+    retestStep ??
     createAdjustmentStep(context, { parameter: 'ph', direction }, states.ph.target.ideal)
   );
 }

@@ -2,7 +2,7 @@ import { type MeasuredParameter, PARAMETER_DEFINITIONS } from '../../chemistry/p
 import type { Adjustment } from '../../chemistry/products/product';
 import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import { getStatus, type Status } from '../../chemistry/targets/targetRange';
-import { getCurrentValue, type MeasuredValue } from '../water/parameterStates';
+import { getCurrentValue, isInconclusive, type MeasuredValue } from '../water/parameterStates';
 import { isSkipped } from './choices';
 import { isAwaitingRetest, type PlanState } from './planState';
 
@@ -26,7 +26,7 @@ export function isPlannable(
   parameter: MeasuredParameter,
 ): boolean {
   const { target, measured } = assessment.states[parameter];
-  if (!target.enabled || !measured || measured.isStale) return false;
+  if (!target.enabled || !measured || measured.isStale || isInconclusive(measured)) return false;
   if (parameter !== 'ph') return isAdvisedParameter(parameter, pool.sanitizer);
   return !assessment.isPhUnreliable && assessment.states.ta.measured !== undefined;
 }

@@ -31,6 +31,7 @@ const FORWARDED_GUIDANCE: readonly GuidanceKind[] = [
   'filterWater',
   'adjustIonizer',
   'testMissing',
+  'retestOffScale',
   'phUnreliable',
 ];
 

@@ -100,7 +100,7 @@ export function createPlanState(input: PlanInput, completedSteps: CompletedStep[
     catalog,
     assessment,
     doseSystem,
-    pool: catalog.pool,
+    pool: { ...catalog.pool, fillWater: assessment.fillWater },
     choices: getPlanChoices(catalog.pool, assessment.latestTest?.id ?? ''),
     time: now,
     isForecast: false,

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildAddition, buildMaintenanceEvent, buildTest, NOW } from '../../../../test/builders';
 import { planRowArbitrary } from '../../../../test/planArbitraries';
 import { NEGLECTED_VALUES, type PlanScenario, planScenario } from '../../../../test/planScenario';
+import { BALANCED_VALUES } from '../../../../test/waterScenario';
 import { PRESET_IDS, SANITIZERS } from '../../chemistry/poolTraits';
 import { MINUTE_MS } from '../time';
 import type { ScheduledStep } from './steps';
@@ -88,4 +89,37 @@ test('low sanitizer is dosed today, after at most one step that raises a low pH'
     }),
     { numRuns: 200 },
   );
+});
+
+test('after a replacement, chlorine clears the minimum of 7.5 that the dashboard shows', () => {
+  const { todaySteps } = planScenario({
+    pool: { sanitizer: 'salt' },
+    tests: [buildTest({ fc: 9, cya: 100 })],
+    maintenanceEvents: [buildMaintenanceEvent({ replacedPct: 25 })],
+  });
+  expect(todaySteps[0].waterAfter.readings.fc).toBeCloseTo(8.5, 1);
+});
+
+test('borax for 5 ppm of borate leads to its acid 30 minutes later', () => {
+  const { todaySteps } = planScenario({
+    tests: [buildTest(BALANCED_VALUES)],
+    additions: [
+      buildAddition({ chemicalId: 'borax-decahydrate', strengthPct: 100, amount: 58, unit: 'oz' }),
+    ],
+  });
+  expect(todaySteps).toMatchObject([{ product: { id: 'hydrochloric-acid' }, waitMinutes: 30 }]);
+});
+
+test('a spa that was refilled with hard water is not drained again', () => {
+  const plan = planScenario({
+    pool: { kind: 'spa' },
+    tests: [buildTest({ fc: 4, ph: 7.5, ch: 320 })],
+    maintenanceEvents: [buildMaintenanceEvent({ at: NOW - 60 * MINUTE_MS, replacedPct: 100 })],
+  });
+  expect(plan).toMatchObject({ todaySteps: [], notes: [{ kind: 'fillWaterTooHigh' }] });
+});
+
+test('FC "5 or beyond" under a minimum of 6 gets no dose', () => {
+  const tests = [buildTest({ fc: 5, cya: 80 }, { offScale: { fc: 'above' } })];
+  expect(planScenario({ pool: { sanitizer: 'salt' }, tests }).todaySteps).toEqual([]);
 });

@@ -1,5 +1,7 @@
 import type { Adjustment } from '../../chemistry/products/product';
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
+import type { Targets } from '../../chemistry/targets/resolveTargets';
+import type { TargetRange } from '../../chemistry/targets/targetRange';
 import { isSkipped } from './choices';
 import { planCorrection, planDose } from './doseStep';
 import { isNeeded } from './needs';
@@ -9,6 +11,8 @@ import { planPhCorrection, planPhRise } from './phSteps';
 import { getTargetsAtExpectedCya, isAwaitingRetest, type PlanState } from './planState';
 import { listDilutionNeeds } from './replacementStep';
 import type { Step } from './steps';
+
+const MIN_RESERVE_PPM = 1;
 
 /** pH cannot be tested at the shock level, and the sun destroys a shock without stabilizer. */
 function planShock(state: PlanState, adjustment: Adjustment): Step | undefined {
@@ -34,21 +38,33 @@ function planUrgentPhRise(state: PlanState): Step | undefined {
   );
 }
 
+/**
+ * After a replacement, the ideal for the measured CYA would be too high for the diluted one. The
+ * goal still clears the minimum for the measured CYA, which the dashboard applies until a retest.
+ */
+function getEverydayGoal(state: PlanState, parameter: 'fc' | 'bromine'): number {
+  const getRange = ({ [parameter]: target }: Targets): TargetRange =>
+    target.source.kind === 'cleanup' ? target.recommended : target;
+  const range = getRange(state.targets);
+  if (!isAwaitingRetest(state, 'replacement')) return range.ideal;
+  const dilutedRange = getRange(getTargetsAtExpectedCya(state));
+  const lowestGoal = Math.min(range.min + MIN_RESERVE_PPM, range.ideal, dilutedRange.max);
+  return Math.max(dilutedRange.ideal, lowestGoal);
+}
+
 /** The dose for low sanitizer, or a step that must precede it. */
 export function planLowSanitizer(state: PlanState): Step | undefined {
   const parameter = getSanitizerParameter(state.pool.sanitizer);
   const adjustment: Adjustment = { parameter, direction: 'up' };
   if (!isNeeded(state, adjustment)) return undefined;
 
-  // After a replacement, the ideal for the measured CYA would be too high for the diluted one.
   const isDiluted = isAwaitingRetest(state, 'replacement');
-  const target = (isDiluted ? getTargetsAtExpectedCya(state) : state.targets)[parameter];
-  const isShock = target.source.kind === 'cleanup';
+  const isShock = state.targets[parameter].source.kind === 'cleanup';
   if (isShock && !isDiluted && listDilutionNeeds(state).length === 0)
     return planShock(state, adjustment);
 
   // A shock waits until the water has been replaced, so the everyday level applies until then.
-  const dose = planDose(state, adjustment, isShock ? target.recommended.ideal : target.ideal);
+  const dose = planDose(state, adjustment, getEverydayGoal(state, parameter));
   return dose && isBelowSafePh(dose.waterAfter) ? (planUrgentPhRise(state) ?? dose) : dose;
 }
 

@@ -3,12 +3,10 @@ import { replaceWater } from '../../chemistry/model/replaceWater';
 import type { Water } from '../../chemistry/model/water';
 import { applyFreshDose } from '../../chemistry/products/applyProduct';
 import { getRetestMinutes } from '../../chemistry/products/product';
-
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
-
 import { MINUTE_MS } from '../time';
+import { AERATION_RETEST_MS } from '../water/aerations';
 import { REPLACEMENT_RETEST_MS } from '../water/treatments';
-import { AERATION_RETEST_MS } from './completedSteps';
 import { isNeeded } from './needs';
 import {
   DECAY_RETEST_MS,

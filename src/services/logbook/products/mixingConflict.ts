@@ -1,37 +1,40 @@
 import type { HazardClass, Product } from '../../chemistry/products/product';
 import { getSeparationMs } from '../plan/separation';
-import { findIndexAfter, type PoolLog } from '../poolLog';
+import { type PoolLog, sliceByTime } from '../poolLog';
 import type { Addition } from '../records/entries';
 import { DAY_MS } from '../time';
+import { listRecentTreatments } from '../water/treatments';
 import type { ProductCatalog } from './productCatalog';
-
-/** The pairs that release toxic gas. */
-const INCOMPATIBLE_CLASSES: Partial<Record<HazardClass, HazardClass[]>> = {
-  acid: ['oxidizer', 'reducer'],
-  oxidizer: ['acid'],
-  reducer: ['acid'],
-};
 
 export interface MixingConflict {
   addition: Addition;
   /** The time from which the product may be added. */
   endsAt: number;
+  /** The two products release toxic gas if they meet. */
+  isToxic: boolean;
 }
 
-/** The latest addition that would release toxic gas with `product` because it is still mixing. */
+function isToxicPair(pair: HazardClass[]): boolean {
+  return pair.includes('acid') && (pair.includes('oxidizer') || pair.includes('reducer'));
+}
+
+/** The logged addition that `product` has to wait for the longest, by the plan's separations. */
 export function findMixingConflict(
   catalog: ProductCatalog,
   log: PoolLog,
   product: Product,
   now: number,
 ): MixingConflict | undefined {
-  const recentAdditions = log.additions.slice(findIndexAfter(log.additions, now - DAY_MS));
-  for (const addition of recentAdditions.reverse()) {
-    const addedClass = catalog.productsById.get(addition.chemicalId)?.hazardClass;
-    if (!addedClass || !INCOMPATIBLE_CLASSES[product.hazardClass]?.includes(addedClass)) continue;
+  const additions = sliceByTime(log.additions, now - DAY_MS, Infinity);
+  let conflict: MixingConflict | undefined;
+  for (const treatment of listRecentTreatments(catalog, { ...log, additions }, now)) {
+    if (treatment.kind !== 'addition') continue;
+    const addedClass = treatment.product.hazardClass;
     const endsAt =
-      addition.at + getSeparationMs(addedClass, product.hazardClass, catalog.pool.kind);
-    if (endsAt > now) return { addition, endsAt };
+      treatment.at + getSeparationMs(addedClass, product.hazardClass, catalog.pool.kind);
+    if (endsAt <= (conflict?.endsAt ?? now)) continue;
+    const isToxic = isToxicPair([addedClass, product.hazardClass]);
+    conflict = { addition: treatment.entry, endsAt, isToxic };
   }
-  return undefined;
+  return conflict;
 }

@@ -29,6 +29,8 @@ export interface WaterAssessment {
   indices: Record<DerivedParameter, SaturationIndex>;
   /** The readings plus the treatments since, unrounded. Doses and plans start from it. */
   expectedWater: Water;
+  /** `pool.fillWater`, over the values tested after the last full drain. */
+  fillWater: Readings;
   /** When true, no pH dose may be offered. */
   isPhUnreliable: boolean;
   /** Whether a dose now would be the first, which adds only a share of the need. */
@@ -77,6 +79,7 @@ export function assessWater(input: WaterInput): WaterAssessment {
     states,
     indices,
     expectedWater: createPoolWater(expectedValues, pool, targets),
+    fillWater: pool.fillWater,
     isPhUnreliable: context.isPhUnreliable,
     isFirstDose: { salt: isFirstDose(history, 'salt'), cya: isFirstDose(history, 'cya') },
     guidance,

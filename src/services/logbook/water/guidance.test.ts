@@ -1,5 +1,16 @@
-import { buildAddition, buildPool, buildTest, NOW } from '../../../../test/builders';
-import { assessScenario, BALANCED_VALUES, STABILIZER_DOSE } from '../../../../test/waterScenario';
+import {
+  buildAddition,
+  buildMaintenanceEvent,
+  buildPool,
+  buildTest,
+  NOW,
+} from '../../../../test/builders';
+import {
+  assessScenario,
+  BALANCED_VALUES,
+  CHLORINE_DOSE,
+  STABILIZER_DOSE,
+} from '../../../../test/waterScenario';
 import { DAY_MS, HOUR_MS } from '../time';
 import { isAlgaeLikely } from './guidance';
 
@@ -81,8 +92,48 @@ describe('readings', () => {
   });
 });
 
+it('asks for a retest when the scale ends under the FC minimum', () => {
+  const tests = [buildTest({ fc: 5, ph: 7.5, cya: 80 }, { offScale: { fc: 'above' } })];
+  expect(listReadingGuidance({ pool: { sanitizer: 'salt' }, tests })).toEqual([
+    'fc retestOffScale',
+  ]);
+});
+
+describe('CH 320 in a spa that was just refilled', () => {
+  const scenario = {
+    pool: { kind: 'spa' },
+    tests: [buildTest({ fc: 4, ph: 7.5, ch: 320 })],
+    maintenanceEvents: [buildMaintenanceEvent({ at: NOW - 3 * HOUR_MS, replacedPct: 100 })],
+  };
+
+  it('comes from the fill water, so no second drain is advised', () => {
+    expect(listReadingGuidance(scenario)).toEqual(['ch fillWaterTooHigh']);
+  });
+
+  it('needs a drain if calcium was added before the test', () => {
+    const additions = [
+      buildAddition({ at: NOW - HOUR_MS, chemicalId: 'calcium-chloride', unit: 'oz' }),
+    ];
+    expect(listReadingGuidance({ ...scenario, additions })).toEqual(['ch replaceWater']);
+  });
+});
+
 describe('pH reliability', () => {
   it.each([
+    [{ ph: 8 }, true],
+    [{ ph: 8, fc: 7 }, false],
+  ])('after FC 8 was raised to 13, the test %j gives isPhUnreliable %s', (values, expected) => {
+    const tests = [buildTest({ fc: 8 }, { at: NOW - 5 * HOUR_MS }), buildTest(values)];
+    const additions = [buildAddition({ ...CHLORINE_DOSE, at: NOW - 4 * HOUR_MS })];
+    expect(assessScenario({ tests, additions }).isPhUnreliable).toBe(expected);
+  });
+
+  it.each([
+    [
+      'FC 20 two days earlier',
+      [buildTest({ fc: 20 }, { at: NOW - 2 * DAY_MS }), buildTest({ ph: 8 })],
+      true,
+    ],
     ['FC 10', [buildTest({ fc: 10, ph: 8 })], false],
     ['FC 10 or beyond', [buildTest({ fc: 10, ph: 8 }, { offScale: { fc: 'above' } })], true],
     [

@@ -1,5 +1,6 @@
 import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
 import { MAX_MANAGEABLE_CYA } from '../../chemistry/targets/chlorineLevels';
+import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import {
   getSanitizerParameter,
   hasCementSurface,
@@ -8,7 +9,12 @@ import {
 } from '../../chemistry/targets/presets';
 import type { Pool } from '../records/pool';
 import { type Guidance, GUIDANCE_CATEGORIES, type GuidanceKind } from './guidanceKinds';
-import { getCurrentValue, type ParameterState, type ParameterStates } from './parameterStates';
+import {
+  getCurrentValue,
+  isInconclusive,
+  type ParameterState,
+  type ParameterStates,
+} from './parameterStates';
 import { DILUTED_PARAMETERS } from './pendingRetests';
 import { MAX_SWIMMING_COPPER } from './swimWarnings';
 import { isTotalBelowFree } from './testValues';
@@ -58,11 +64,22 @@ function getLowGuidance(parameter: Parameter, { pool }: GuidanceContext): Guidan
   return RAISED_PARAMETERS.includes(parameter) ? 'raise' : 'noTreatment';
 }
 
+function getDilutionGuidance(
+  parameter: Parameter,
+  { pool, states }: GuidanceContext,
+): GuidanceKind {
+  const fillWater: Partial<Record<Parameter, number>> = resolveFillWater(pool.fillWater);
+  return (fillWater[parameter] ?? 0) > states[parameter].target.max
+    ? 'fillWaterTooHigh'
+    : 'replaceWater';
+}
+
 function getHighGuidance(
   parameter: Parameter,
   value: number,
-  { pool, states }: GuidanceContext,
+  context: GuidanceContext,
 ): GuidanceKind {
+  const { pool, states } = context;
   if (pool.cleanup && (parameter === 'fc' || parameter === 'cc')) return 'cleanupRunning';
   switch (parameter) {
     case 'fc':
@@ -75,7 +92,7 @@ function getHighGuidance(
     case 'copper':
       return pool.sanitizer === 'ionized' && value <= MAX_SWIMMING_COPPER
         ? 'adjustIonizer'
-        : 'replaceWater';
+        : getDilutionGuidance(parameter, context);
     case 'temperature':
       return 'coolWater';
     case 'turbidity':
@@ -83,7 +100,9 @@ function getHighGuidance(
     case 'orp':
       return 'noTreatment';
     default:
-      return DILUTED_PARAMETERS.includes(parameter) ? 'replaceWater' : 'lower';
+      return DILUTED_PARAMETERS.includes(parameter)
+        ? getDilutionGuidance(parameter, context)
+        : 'lower';
   }
 }
 
@@ -103,6 +122,7 @@ function getReadingGuidance(
   if (measured.isStale) return 'retestStale';
   if (parameter === 'fc' && isFcOutdated(context.states)) return 'retestStale';
   if (parameter === 'ph' && context.isPhUnreliable) return 'phUnreliable';
+  if (isInconclusive(measured)) return 'retestOffScale';
 
   const { value, status } = expected ?? measured;
   if (status === 'low') return getLowGuidance(parameter, context);

@@ -5,6 +5,8 @@ export const GUIDANCE_CATEGORIES = {
   raise: 'action',
   lower: 'action',
   replaceWater: 'action',
+  /** Replacing water cannot bring the value into range. */
+  fillWaterTooHigh: 'action',
   /** High sanitizer in an outdoor pool. */
   waitForSun: 'action',
   /** High sanitizer indoors or in a spa. */
@@ -28,6 +30,8 @@ export const GUIDANCE_CATEGORIES = {
   retestAfterDose: 'retest',
   /** The reading is out of range, but a side effect should have corrected it. */
   retestAfterSideEffect: 'retest',
+  /** The true value lies past the end of the kit's scale, and may be in range. */
+  retestOffScale: 'retest',
   /** Total chlorine is below free chlorine. */
   checkTest: 'retest',
 

@@ -103,3 +103,8 @@ export function createIndexState(
 export function getCurrentValue(state: ParameterState): ExpectedValue | MeasuredValue | undefined {
   return state.expected ?? state.measured;
 }
+
+/** True when the kit's scale ends short of the range: FC "5 or beyond" under a minimum of 6. */
+export function isInconclusive({ status, offScale }: MeasuredValue): boolean {
+  return (status === 'low' && offScale === 'above') || (status === 'high' && offScale === 'below');
+}

@@ -174,12 +174,23 @@ describe('the purpose of a treatment', () => {
     expect(listPendingParameters(scenario)).toEqual(['ph', 'ta']);
   });
 
-  it('pends only the high parameters after a water replacement', () => {
+  it('pends pH and the out-of-range minerals, but not sanitizer, after a replacement', () => {
     const scenario = {
-      tests: [buildTest({ ...BALANCED_VALUES, fc: 0, cya: 150 })],
+      tests: [buildTest({ ...BALANCED_VALUES, fc: 0, ch: 200, cya: 150 })],
       maintenanceEvents: [buildMaintenanceEvent({ replacedPct: 33 })],
     };
-    expect(listPendingParameters(scenario)).toEqual(['cya']);
+    expect(listPendingParameters(scenario)).toEqual(['ph', 'ch', 'cya']);
+  });
+
+  it.each([
+    [7, ['ph']],
+    [8.2, []],
+  ])('aeration at pH %d pends %j', (ph, expected) => {
+    const scenario = {
+      tests: [buildTest({ ...BALANCED_VALUES, ph })],
+      maintenanceEvents: [buildMaintenanceEvent({ items: [{ itemId: 'aerate', name: 'Aerate' }] })],
+    };
+    expect(listPendingParameters(scenario)).toEqual(expected);
   });
 
   it('forgets the doses before a full drain', () => {

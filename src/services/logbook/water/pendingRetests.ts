@@ -1,13 +1,14 @@
 import type { Direction, MeasuredParameter, Parameter } from '../../chemistry/parameters';
 import type { HazardClass } from '../../chemistry/products/product';
 import { getStatus } from '../../chemistry/targets/targetRange';
-import { getComparableValue } from './timeline';
+import { type Aeration, listAerations } from './aerations';
+import { getComparableValue, isStale } from './timeline';
 import type { Treatment } from './treatments';
 import { listUnexpiredTreatments, type WaterHistory } from './waterHistory';
 
 export interface PendingRetest {
-  /** The addition or water replacement with the latest retest time. */
-  treatment: Treatment;
+  /** The entry with the latest retest time. */
+  treatment: Treatment | Aeration;
   addedAt: number;
   retestAt: number;
   /** True once a test would release the parameter. */
@@ -68,6 +69,30 @@ function listNeededDirections(
 }
 
 /**
+ * The entries since the reading whose effect on it is too uncertain to dose from: the fill water
+ * is assumed, and aeration has no known rate. Any later test of `parameter` releases it.
+ */
+function listOutdatingEntries(
+  { pool, log, readings, targets, treatments, now }: WaterHistory,
+  parameter: MeasuredParameter,
+  estimate: number | undefined,
+): (Treatment | Aeration)[] {
+  const reading = readings[parameter];
+  if (!reading || isStale(parameter, reading.at, now)) return [];
+  const status = getStatus(parameter, estimate ?? reading.value, targets[parameter]);
+  const isMineral = parameter === 'ta' || DILUTED_PARAMETERS.includes(parameter);
+  if (parameter !== 'ph' && (!isMineral || status === 'ok')) return [];
+
+  const replacements = treatments.filter(
+    ({ kind, orderTime }) => kind === 'replacement' && orderTime >= reading.at,
+  );
+  // Aeration at a high pH was a chore, not a correction.
+  return parameter === 'ph' && status !== 'high'
+    ? [...replacements, ...listAerations(log, pool.kind, reading.at)]
+    : replacements;
+}
+
+/**
  * The log does not record a treatment's purpose. It is taken to be the product's main parameter,
  * and any other out-of-range parameter that it corrects: acid for pH also pends a high TA. Only a
  * test of `parameter` from the retest time onward releases it.
@@ -84,10 +109,15 @@ export function findPendingRetest(
       (direction) => direction === getCorrectionDirection(treatment, parameter),
     );
 
-  let treatment: Treatment | undefined;
+  const candidates = [
+    ...listUnexpiredTreatments(history, parameter).filter(isIntended),
+    ...listOutdatingEntries(history, parameter, estimate),
+  ];
+
+  let treatment: PendingRetest['treatment'] | undefined;
   let retestAt = history.readings[parameter]?.at ?? -Infinity;
-  for (const candidate of listUnexpiredTreatments(history, parameter)) {
-    if (candidate.retestAt > retestAt && isIntended(candidate)) {
+  for (const candidate of candidates) {
+    if (candidate.retestAt > retestAt) {
       treatment = candidate;
       retestAt = candidate.retestAt;
     }

@@ -8,7 +8,7 @@ import { roundToDecimals } from '../../chemistry/units';
 import { MINUTE_MS } from '../time';
 import { estimateMinSanitizer, SANITIZER_PARAMETERS } from './expectedValues';
 import type { ParameterState, ParameterStates } from './parameterStates';
-import { type DatedReading, getComparableValue } from './timeline';
+import { type DatedReading, getComparableValue, isTotalChlorineNewer } from './timeline';
 import type { WaterHistory } from './waterHistory';
 
 const LEVELS = ['doNotSwim', 'caution'] as const;
@@ -55,8 +55,7 @@ function getSanitizerLimits({ pool, readings, targets }: WaterHistory): LimitTab
     doNotSwim: { min: isSpa ? 3 : 1, max: 10 },
     caution: isStabilized ? {} : { max: 5 },
   };
-  // An OTO kit measures only total chlorine.
-  const isTotalNewer = (readings.tc?.at ?? -Infinity) > (readings.fc?.at ?? -Infinity);
+  const isTotalNewer = isTotalChlorineNewer(readings);
   return {
     fc: readings.fc || !isTotalNewer ? chlorineLimits : undefined,
     tc: isTotalNewer ? chlorineLimits : undefined,

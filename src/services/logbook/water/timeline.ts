@@ -78,6 +78,11 @@ export function getReadingValues(readings: DatedReadings): Readings {
   return values;
 }
 
+/** An OTO kit measures only total chlorine, which then stands in for FC. */
+export function isTotalChlorineNewer({ fc, tc }: DatedReadings): boolean {
+  return (tc?.at ?? -Infinity) > (fc?.at ?? -Infinity);
+}
+
 export function getOldestFreshTime(parameter: Parameter, now: number): number {
   return now - PARAMETER_DEFINITIONS[parameter].maxAgeDays * DAY_MS;
 }

@@ -6,6 +6,7 @@ import type { CustomChemical } from '../records/customChemical';
 import type { WaterTest } from '../records/entries';
 import type { Pool } from '../records/pool';
 import { MINUTE_MS } from '../time';
+import { getMeasuredFillWater } from './measuredFillWater';
 import { type DatedReadings, getOldestFreshTime, getReadingsAsOf } from './timeline';
 import { listRecentTreatments, type Treatment } from './treatments';
 
@@ -30,14 +31,16 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 export function createWaterHistory({ pool, log, customChemicals, now }: WaterInput): WaterHistory {
   const endTime = now + CLOCK_TOLERANCE_MS;
   const readings = getReadingsAsOf(log, endTime);
+  const catalog = createProductCatalog(pool, customChemicals);
+  const fillWater = { ...getMeasuredFillWater(catalog, log, endTime), ...pool.fillWater };
   return {
-    pool,
+    pool: { ...pool, fillWater },
     log,
     now,
     latestTest: log.tests[findIndexAfter(log.tests, endTime) - 1],
     readings,
     targets: resolveTargets(pool, readings.cya?.value),
-    treatments: listRecentTreatments(createProductCatalog(pool, customChemicals), log, endTime),
+    treatments: listRecentTreatments(catalog, log, endTime),
   };
 }
 

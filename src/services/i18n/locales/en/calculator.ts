@@ -43,6 +43,8 @@ export const calculator = {
   thenAerate:
     'Then aerate, with returns aimed up or jets on, until pH is back near {{ph}}. Acid lowers alkalinity, and air restores only pH. It can take days.',
   thenAcid: 'Then, {{wait}} later, bring pH back to {{ph}}',
+  logAcid:
+    'Log the acid too, so that it is not offered again. While pH is high, it is the next step of your plan.',
   acidInAll: 'About {{amount}} over all the rounds.',
   retest: 'Retest after {{retest}}.',
   waitAndRetest:
@@ -50,10 +52,13 @@ export const calculator = {
   alreadyTreated: 'Already treated',
   mixing: {
     title: 'Wait until {{time}}',
-    message: '{{name}} is still mixing in. Together they release toxic gas.',
+    message: '{{name}} is still mixing in. Together they can cloud the water or react.',
+    toxicMessage: '{{name}} is still mixing in. Together they release toxic gas.',
   },
   caution: {
     staleReading: 'This reading is old. Retest before you add anything.',
+    inconclusiveReading:
+      'The true value is past the end of the kit’s scale, so this may be too much. Retest first, with a kit that reads further.',
     offScaleReading:
       'The reading was at the end of the kit’s scale, so this may not be enough. Retest afterwards.',
     waitForSun:

@@ -46,17 +46,22 @@ export const calculator: typeof english = {
   thenAerate:
     'Después airea, con las boquillas hacia arriba o los chorros en marcha, hasta que el pH vuelva a cerca de {{ph}}. El ácido baja la alcalinidad y el aire solo recupera el pH. Puede llevar días.',
   thenAcid: '{{wait}} después, devuelve el pH a {{ph}}',
+  logAcid:
+    'Registra también el ácido, para que no se proponga otra vez. Mientras el pH esté alto, es el siguiente paso de tu plan.',
   acidInAll: 'Cerca de {{amount}} entre todas las tandas.',
   retest: 'Vuelve a analizar al cabo de {{retest}}.',
   waitAndRetest:
     'Vuelve a analizar al cabo de {{retest}}. No te bañes durante al menos {{wait}}, ni hasta que el desinfectante y el pH estén en rango.',
   alreadyTreated: 'Ya tratado',
   mixing: {
-    title: 'Espera hasta las {{time}}',
-    message: 'Aún se está mezclando: {{name}}. Juntos liberan un gas tóxico.',
+    title: 'Añádelo {{time}} o más tarde',
+    message: 'Aún se está mezclando: {{name}}. Juntos pueden enturbiar el agua o reaccionar.',
+    toxicMessage: 'Aún se está mezclando: {{name}}. Juntos liberan un gas tóxico.',
   },
   caution: {
     staleReading: 'Esta lectura es antigua. Vuelve a analizar antes de añadir nada.',
+    inconclusiveReading:
+      'El valor real queda fuera de la escala, así que podría ser demasiado. Analiza antes con un kit con más escala.',
     offScaleReading:
       'La lectura estaba al límite de la escala, así que quizá no baste. Vuelve a analizar después.',
     waitForSun:

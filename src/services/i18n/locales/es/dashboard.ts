@@ -62,6 +62,7 @@ export const dashboard: typeof english = {
     raise: 'Sube {{name}} a {{target}}.',
     lower: 'Baja {{name}} a {{target}}.',
     replaceWater: 'Renueva parte del agua para bajar {{name}}.',
+    fillWaterTooHigh: 'Renovar el agua no servirá: el agua de llenado también tiene demasiado.',
     waitForSun: 'No añadas más. El sol bajará {{name}}.',
     waitForDecay: 'No añadas más y deja el agua destapada hasta que baje {{name}}.',
     shock: 'Las algas o la suciedad están gastando el cloro. Haz una cloración de choque guiada.',
@@ -78,6 +79,8 @@ export const dashboard: typeof english = {
     retestAfterDoseDue: 'Añadido: {{addedAt}}. Vuelve a medir antes de añadir más.',
     retestAfterSideEffect:
       'Lo que añadiste debería haberlo corregido. Vuelve a medir para confirmarlo.',
+    retestOffScale:
+      'Quizá esté dentro del rango: la escala de tu kit no alcanza para saberlo. Usa un kit con más escala.',
     checkTest: 'Revisa el análisis: el cloro total no puede ser menor que el libre.',
     phUnreliable: 'Con tanto desinfectante, la lectura de pH es falsa. Vuelve a medir cuando baje.',
     cleanupRunning: 'Es normal mientras eliminas las algas.',
@@ -86,6 +89,8 @@ export const dashboard: typeof english = {
     followsCsi: 'Guíate por el CSI, que también cuenta la sal y los boratos.',
     harmlessLowIndex: 'No añadas nada: un índice bajo solo daña el cemento y las juntas.',
     noTreatment: 'No hace falta añadir nada.',
+    retestAfterAeration: 'Inicio de la aireación: {{addedAt}}. Próxima medición: {{retestAt}}.',
+    retestAfterAerationDue: 'Inicio de la aireación: {{addedAt}}. Ya puedes volver a medir.',
     retestAfterReplacement: 'Agua renovada: {{addedAt}}. Próxima medición: {{retestAt}}.',
     retestAfterReplacementDue: 'Agua renovada: {{addedAt}}. Ya puedes volver a medir.',
   },

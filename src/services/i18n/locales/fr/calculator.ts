@@ -46,17 +46,22 @@ export const calculator: typeof english = {
   thenAerate:
     'Aérez ensuite, buses vers le haut ou jets en marche, jusqu’à un pH proche de {{ph}}. L’acide baisse l’alcalinité, l’air ne remonte que le pH. Cela peut prendre des jours.',
   thenAcid: 'Puis, {{wait}} plus tard, ramenez le pH à {{ph}}',
+  logAcid:
+    'Notez aussi l’acide, pour qu’il ne soit pas proposé de nouveau. Tant que le pH est haut, c’est la prochaine étape de votre plan.',
   acidInAll: 'Environ {{amount}} pour l’ensemble des ajouts.',
   retest: 'Refaites une analyse après {{retest}}.',
   waitAndRetest:
     'Refaites une analyse après {{retest}}. Pas de baignade pendant au moins {{wait}}, ni avant que le désinfectant et le pH soient corrects.',
   alreadyTreated: 'Déjà traité',
   mixing: {
-    title: 'Attendez jusqu’à {{time}}',
-    message: 'Mélange en cours\u00a0: {{name}}. Ensemble, ils dégagent un gaz toxique.',
+    title: 'À ajouter {{time}} au plus tôt',
+    message: 'Mélange en cours\u00a0: {{name}}. Ensemble, ils peuvent troubler l’eau ou réagir.',
+    toxicMessage: 'Mélange en cours\u00a0: {{name}}. Ensemble, ils dégagent un gaz toxique.',
   },
   caution: {
     staleReading: 'Cette mesure est ancienne. Refaites une analyse avant tout ajout.',
+    inconclusiveReading:
+      'La vraie valeur est hors échelle\u00a0: cette dose peut être trop forte. Refaites d’abord l’analyse avec une échelle plus étendue.',
     offScaleReading:
       'La mesure était en bout d’échelle\u00a0: cela peut ne pas suffire. Refaites une analyse ensuite.',
     waitForSun:

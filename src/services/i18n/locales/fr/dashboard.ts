@@ -62,6 +62,8 @@ export const dashboard: typeof english = {
     raise: 'Montez {{name}} à {{target}}.',
     lower: 'Baissez {{name}} à {{target}}.',
     replaceWater: 'Renouvelez une partie de l’eau pour baisser {{name}}.',
+    fillWaterTooHigh:
+      'Renouveler l’eau ne servira à rien\u00a0: votre eau de remplissage en contient trop, elle aussi.',
     waitForSun: 'N’en ajoutez plus. Le soleil fera baisser {{name}}.',
     waitForDecay: 'N’en ajoutez plus et laissez l’eau découverte jusqu’à ce que {{name}} baisse.',
     shock:
@@ -79,6 +81,8 @@ export const dashboard: typeof english = {
     retestAfterDoseDue: 'Ajout\u00a0: {{addedAt}}. Mesurez à nouveau avant d’en rajouter.',
     retestAfterSideEffect:
       'Votre dernier ajout devrait avoir corrigé cet écart. Mesurez pour le confirmer.',
+    retestOffScale:
+      'La valeur est peut-être dans la plage\u00a0: l’échelle de votre trousse s’arrête trop tôt. Utilisez une trousse à l’échelle plus étendue.',
     checkTest:
       'Vérifiez l’analyse\u00a0: le chlore total ne peut pas être inférieur au chlore libre.',
     phUnreliable:
@@ -89,6 +93,9 @@ export const dashboard: typeof english = {
     followsCsi: 'Fiez-vous au CSI, qui tient aussi compte du sel et des borates.',
     harmlessLowIndex: 'Rien à ajouter\u00a0: un indice bas n’abîme que les enduits et les joints.',
     noTreatment: 'Aucun produit à ajouter.',
+    retestAfterAeration:
+      'Début de l’aération\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+    retestAfterAerationDue: 'Début de l’aération\u00a0: {{addedAt}}. Vous pouvez remesurer.',
     retestAfterReplacement:
       'Eau renouvelée\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
     retestAfterReplacementDue: 'Eau renouvelée\u00a0: {{addedAt}}. Vous pouvez remesurer.',
