@@ -98,7 +98,7 @@ function detectDateColumn(columns: CandidateColumn[]): CandidateColumn[] {
 function ignoreRedundantDateParts(columns: CandidateColumn[]): CandidateColumn[] {
   const dateColumns = columns.filter(({ role }) => role === 'date');
   const hasDates = (isMatch: (cell: string) => boolean): boolean =>
-    dateColumns.some((column) => hasMostly(column, isMatch));
+    dateColumns.some(({ samples }) => samples.some(isMatch));
   const isRedundant = ({ role }: Column): boolean =>
     (role === 'month' && hasDates(isDate)) || (role === 'year' && hasDates(isDateWithYear));
   return columns.map((column) => (isRedundant(column) ? { ...column, ...NO_MATCH } : column));

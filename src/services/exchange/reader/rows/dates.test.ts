@@ -166,3 +166,8 @@ test('"noon" is a time', async () => {
   const { skipReasons } = await readCsv(['Date,Time,pH', '2026-06-14,Noon,7.4']);
   expect(skipReasons).toEqual([]);
 });
+
+test('a month column is ignored beside a whole date among captions', async () => {
+  const lines = ['Month,Date,pH', 'June,Target,7.5', 'June,6/14/2026,7.4', ',Average,7.4'];
+  expect((await readCsv(lines)).localTimes).toEqual(['2026-06-14T12:00']);
+});
