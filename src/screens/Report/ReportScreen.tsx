@@ -17,12 +17,9 @@ import { usePool, usePoolLog } from '../../hooks/usePools';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { createFormatter } from '../../services/i18n/formatter';
-import {
-  expandToWholeDays,
-  getPeriodSpan,
-  type GraphPeriod,
-} from '../../services/logbook/series/periods';
+import { expandToWholeDays, type GraphPeriod } from '../../services/logbook/series/periods';
 import { createTimestamp } from '../../services/logbook/time';
+import { getTotalsSpan } from '../../services/logbook/usage';
 import { listVisitTimes } from '../../services/logbook/visits';
 import type { ReportKind } from '../../services/report/report';
 import type { StackScreenProps } from '../navigation/routes';
@@ -50,7 +47,7 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
   const visitTimes = listVisitTimes(usePoolLog(pool.id), now, MAX_VISIT_COUNT);
   const visitTime = selectedVisitTime ?? visitTimes[0] ?? now;
   const span =
-    kind === 'visit' ? expandToWholeDays(visitTime, visitTime) : getPeriodSpan(period, now);
+    kind === 'visit' ? expandToWholeDays(visitTime, visitTime) : getTotalsSpan(period, now);
   const customerFormat = useMemo(
     () => createFormatter(resolveCustomerSettings(options, settings), locale),
     [options, settings, locale],

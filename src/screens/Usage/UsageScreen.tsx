@@ -16,8 +16,8 @@ import { usePool, usePoolLog } from '../../hooks/usePools';
 import { useProductCatalog } from '../../hooks/useProductCatalog';
 import { useStoreState } from '../../hooks/useStoreState';
 import { sliceByTime } from '../../services/logbook/poolLog';
-import { getPeriodSpan, type GraphPeriod } from '../../services/logbook/series/periods';
-import { listProductUsage } from '../../services/logbook/usage';
+import type { GraphPeriod } from '../../services/logbook/series/periods';
+import { getTotalsSpan, listProductUsage } from '../../services/logbook/usage';
 import type { StackScreenProps } from '../navigation/routes';
 import { TotalCost } from './TotalCost';
 import { UsageRow } from './UsageRow';
@@ -30,7 +30,7 @@ export function UsageScreen({ navigation, route }: StackScreenProps<'Usage'>): R
   const { additions } = usePoolLog(poolId);
   const isLoading = useStoreState((state) => state.historyStatus === 'loading');
   const [period, setPeriod] = useState<GraphPeriod>('month');
-  const { startTime, endTime } = getPeriodSpan(period, useNow());
+  const { startTime, endTime } = getTotalsSpan(period, useNow());
   const usages = useMemo(
     () =>
       listProductUsage(catalog, sliceByTime(additions, startTime, endTime)).sort(

@@ -1,6 +1,6 @@
 import { buildAddition, buildPool } from '../../../test/builders';
 import { createProductCatalog } from './products/productCatalog';
-import { listProductUsage, roundTotal } from './usage';
+import { getTotalsSpan, listProductUsage, roundTotal } from './usage';
 
 const PRICED_ACID = {
   'hydrochloric-acid': { pack: { size: { amount: 1, unit: 'gal' }, price: 12 } },
@@ -28,6 +28,11 @@ test.each([
   ],
 ])('keeps %s apart', (_name, additions) => {
   expect(listUsage(additions)).toHaveLength(2);
+});
+
+test("a week's totals cover seven days, today included", () => {
+  const { startTime } = getTotalsSpan('week', new Date(2026, 6, 15, 12).getTime());
+  expect(startTime).toBe(new Date(2026, 6, 9).getTime());
 });
 
 test('has no cost without a price', () => {

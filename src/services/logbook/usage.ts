@@ -1,9 +1,12 @@
+import { addDays } from 'date-fns/addDays';
+
 import { UNIT_PAIRS } from '../chemistry/amounts/amountUnits';
 import type { DoseSystem } from '../chemistry/unitPreferences';
 import { type Amount, type AmountUnit, convertUnit, isMassUnit } from '../chemistry/units';
 import { computeCost, resolveAdditionProduct } from './products/additions';
 import type { CatalogProduct, ProductCatalog } from './products/productCatalog';
 import type { Addition } from './records/entries';
+import { getPeriodSpan, type GraphPeriod, type TimeSpan } from './series/periods';
 
 const TOTAL_SIGNIFICANT_DIGITS = 3;
 
@@ -19,6 +22,12 @@ export interface ProductUsage {
   cost: number | undefined;
   /** False when `cost` omits additions that have no price. */
   isFullyPriced: boolean;
+}
+
+/** A graph's week has both Mondays. Totals drop the first day, or a weekly dose would count twice. */
+export function getTotalsSpan(period: GraphPeriod, now: number): TimeSpan {
+  const span = getPeriodSpan(period, now);
+  return period === 'all' ? span : { ...span, startTime: addDays(span.startTime, 1).getTime() };
 }
 
 /** Sums each unit first, because a decimal conversion for each addition is slow on Hermes. */

@@ -41,7 +41,7 @@ async function renderEntries(entries, input = {}, businessName = '') {
 }
 
 test('a visit as text has its readings, additions, work and notes', async () => {
-  const at = NOW - 6 * HOUR_MS;
+  const at = NOW - 2 * HOUR_MS;
   const items = [{ itemId: 'brush', name: 'Brush' }];
   const entries = {
     additions: [buildAddition({ at })],
@@ -56,13 +56,13 @@ Water test · 7/15/2026, 12:00 PM
 - pH 7.5, in range, target 7.2 to 7.8
 
 Chemicals added
-- Muriatic acid 31.45%: 18 fl oz (6:00 AM)
+- Muriatic acid 31.45%: 18 fl oz (10:00 AM)
 
 Work done
 - Brush
 
 Notes
-- 7/15/2026, 6:00 AM: Pump is noisy.`);
+- 7/15/2026, 10:00 AM: Pump is noisy.`);
 });
 
 test('a dosed reading keeps its measured status, and labels the estimate', async () => {

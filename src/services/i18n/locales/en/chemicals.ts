@@ -42,7 +42,7 @@ export const chemicals = {
   },
   packSize: 'Pack size',
   packPrice: 'Pack price',
-  packHint: 'Optional. Gives the cost of what you add from now on.',
+  packHint: 'Optional. Gives the costs in “Chemicals used”.',
   editDefinition: 'Rename, edit or delete',
   newTitle: 'New chemical',
   editTitle: 'Edit chemical',

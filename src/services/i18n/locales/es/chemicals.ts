@@ -44,7 +44,7 @@ export const chemicals: typeof english = {
   },
   packSize: 'Envase',
   packPrice: 'Precio del envase',
-  packHint: 'Opcional. Da el coste de lo que añadas a partir de ahora.',
+  packHint: 'Opcional. Da los costes de «Consumo de productos».',
   editDefinition: 'Renombrar, editar o eliminar',
   newTitle: 'Nuevo producto',
   editTitle: 'Editar producto',

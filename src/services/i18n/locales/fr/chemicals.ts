@@ -44,7 +44,7 @@ export const chemicals: typeof english = {
   },
   packSize: 'Format acheté',
   packPrice: 'Prix de ce format',
-  packHint: 'Facultatif. Donne le coût de vos prochains ajouts.',
+  packHint: 'Facultatif. Donne les coûts de «\u00a0Produits utilisés\u00a0».',
   editDefinition: 'Renommer, modifier ou supprimer',
   newTitle: 'Nouveau produit',
   editTitle: 'Modifier le produit',
