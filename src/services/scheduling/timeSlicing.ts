@@ -1,5 +1,5 @@
 /** Longest run of synchronous work before the event loop gets a turn. */
-const SLICE_MS = 25;
+const SLICE_MS = 12;
 const ITEMS_PER_CLOCK_READ = 16;
 
 export interface TaskOptions {

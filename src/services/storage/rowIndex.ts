@@ -1,5 +1,7 @@
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
+import { mapInSlices } from '../scheduling/timeSlicing';
+
 /** The ids of the rows that are both in the database and in memory, by table name. */
 export class RowIndex {
   private readonly idsByTable = new Map<string, Set<string>>();
@@ -18,10 +20,17 @@ export class RowIndex {
     return newRecords;
   }
 
-  applyOperations(operations: readonly BatchOperation[]): void {
-    for (const [type, tableName, operand] of operations) {
+  /** Resolves to an index of the rows that were replaced or removed. */
+  async applyOperations(operations: readonly BatchOperation[]): Promise<RowIndex> {
+    const changedRows = new RowIndex();
+    await mapInSlices(operations, ([type, tableName, operand]) => {
       if (type === 'create') this.getIds(tableName).add(operand.id);
-      if (type === 'destroyPermanently') this.getIds(tableName).delete(operand);
-    }
+      if (type === 'update') changedRows.getIds(tableName).add(operand.id);
+      if (type === 'destroyPermanently') {
+        this.getIds(tableName).delete(operand);
+        changedRows.getIds(tableName).add(operand);
+      }
+    });
+    return changedRows;
   }
 }

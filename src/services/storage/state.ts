@@ -31,16 +31,12 @@ interface CollectionChanges<T> {
 function getCollectionChanges<Key extends Collection>(
   changes: Changes,
   collection: Key,
-  rowIndex: RowIndex,
+  changedRows: RowIndex,
 ): CollectionChanges<RecordTypes[Key]> {
-  const putRecords: readonly RecordTypes[Key][] = changes.put?.[collection] ?? [];
-  const changedIds = new Set(changes.remove?.[collection]);
-  const storedIds = rowIndex.getIds(TABLE_NAMES[collection]);
-  for (const { id } of putRecords) {
-    // A new id is left out, so that saving a new entry does not scan the logs.
-    if (storedIds.has(id)) changedIds.add(id);
-  }
-  return { putRecords, changedIds };
+  return {
+    putRecords: changes.put?.[collection] ?? [],
+    changedIds: changedRows.getIds(TABLE_NAMES[collection]),
+  };
 }
 
 function omitRecords<T extends { id: string }>(
@@ -77,16 +73,20 @@ export function compareIds(left: { id: string }, right: { id: string }): number 
   return left.id < right.id ? -1 : 1;
 }
 
-/** `rowIndex` must describe `state`, before the changes. */
-export function applyChanges(state: StoreState, changes: Changes, rowIndex: RowIndex): StoreState {
+/** `changedRows` omits new ids, so that saving a new entry does not scan the logs. */
+export function applyChanges(
+  state: StoreState,
+  changes: Changes,
+  changedRows: RowIndex,
+): StoreState {
   const pools = applyToRecords(
     state.pools,
-    getCollectionChanges(changes, 'pools', rowIndex),
+    getCollectionChanges(changes, 'pools', changedRows),
     comparePools,
   );
-  const testChanges = getCollectionChanges(changes, 'tests', rowIndex);
-  const additionChanges = getCollectionChanges(changes, 'additions', rowIndex);
-  const eventChanges = getCollectionChanges(changes, 'maintenanceEvents', rowIndex);
+  const testChanges = getCollectionChanges(changes, 'tests', changedRows);
+  const additionChanges = getCollectionChanges(changes, 'additions', changedRows);
+  const eventChanges = getCollectionChanges(changes, 'maintenanceEvents', changedRows);
 
   const logs: Record<string, PoolLog> = {};
   for (const { id } of pools) {
@@ -101,8 +101,8 @@ export function applyChanges(state: StoreState, changes: Changes, rowIndex: RowI
     logs[id] = isUnchanged ? log : { tests, additions, maintenanceEvents };
   }
 
-  const chemicalChanges = getCollectionChanges(changes, 'chemicals', rowIndex);
-  const itemChanges = getCollectionChanges(changes, 'maintenanceItems', rowIndex);
+  const chemicalChanges = getCollectionChanges(changes, 'chemicals', changedRows);
+  const itemChanges = getCollectionChanges(changes, 'maintenanceItems', changedRows);
   return {
     ...state,
     pools,

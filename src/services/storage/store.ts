@@ -59,9 +59,8 @@ export async function openStore(
       assertConsistent(memory.getState(), changes);
       const operations = await createOperations(changes, rowIndex);
       await database.adapter.batch(operations);
-      const nextState = applyChanges(memory.getState(), changes, rowIndex);
-      rowIndex.applyOperations(operations);
-      memory.setState(nextState);
+      const changedRows = await rowIndex.applyOperations(operations);
+      memory.setState((state) => applyChanges(state, changes, changedRows));
     });
   }
 
