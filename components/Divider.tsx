@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme/ThemeProvider';
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   const { divider } = useTheme();
   return <View style={{ height: divider.width, backgroundColor: divider.color }} />;
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from './theme/palettes';
@@ -14,11 +14,15 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the label. */
-export function Icon({ source: Source, color = 'text', size = 24 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'text',
+  size = 24,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source color={colors[color]} size={size} strokeWidth={2.25} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorToken } from './theme/palettes';
@@ -11,7 +11,7 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -26,7 +26,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // In a row, native text overflows instead of wrapping unless it can shrink.

@@ -1,11 +1,21 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from './theme/ThemeProvider';
 import { TILE_OPACITIES } from './theme/tokens';
 
 const TILE_SIZE = 14;
 const GROUT_WIDTH = 1.5;
+const TILE_PITCH = TILE_SIZE + GROUT_WIDTH;
+
+/** All tiles of one opacity. A view for each tile would slow the opening of every screen. */
+function createTilePath(tileCount: number, opacity: number): string {
+  return Array.from({ length: tileCount }, (_, index) => index)
+    .filter((index) => TILE_OPACITIES[index % TILE_OPACITIES.length] === opacity)
+    .map((index) => `M${index * TILE_PITCH} 0h${TILE_SIZE}v${TILE_SIZE}h${-TILE_SIZE}z`)
+    .join('');
+}
 
 /** One decorative row of tiles that fills its parent's width. High contrast draws a line. */
 export const TileStrip = memo(function TileStrip({
@@ -17,24 +27,21 @@ export const TileStrip = memo(function TileStrip({
   if (isHighContrast)
     return <View style={{ height: divider.width, backgroundColor: divider.color }} />;
   return (
-    <View style={[styles.strip, { backgroundColor: colors.hero }]}>
-      {Array.from({ length: tileCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.tile,
-            {
-              backgroundColor: colors.onHeroMuted,
-              opacity: TILE_OPACITIES[index % TILE_OPACITIES.length],
-            },
-          ]}
+    <Svg
+      aria-hidden
+      width="100%"
+      height={TILE_SIZE}
+      viewBox={`0 0 ${tileCount * TILE_PITCH - GROUT_WIDTH} ${TILE_SIZE}`}
+      preserveAspectRatio="none"
+    >
+      {[...new Set(TILE_OPACITIES)].map((opacity) => (
+        <Path
+          key={opacity}
+          d={createTilePath(tileCount, opacity)}
+          fill={colors.onHeroMuted}
+          fillOpacity={opacity}
         />
       ))}
-    </View>
+    </Svg>
   );
-});
-
-const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: GROUT_WIDTH, height: TILE_SIZE },
-  tile: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen, type ScreenProps } from '../../components/Screen';
@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormat } from '../hooks/useFormat';
 import type { Pool } from '../services/logbook/records/pool';
 
-export interface StackScreenProps extends Omit<ScreenProps, 'header'> {
+interface StackHeaderProps {
   title: string;
   /** Its name and volume are shown under the title. */
   pool?: Pool;
@@ -17,15 +17,16 @@ export interface StackScreenProps extends Omit<ScreenProps, 'header'> {
   onClose?: () => void;
 }
 
-export function StackScreen({
+export type StackScreenProps = StackHeaderProps & Omit<ScreenProps, 'header'>;
+
+const StackHeader = memo(function StackHeader({
   title,
   pool,
   onBack,
   onClose,
-  ...screenProps
-}: StackScreenProps): ReactNode {
+}: StackHeaderProps): ReactNode {
   const { t, formatPoolLabel } = useFormat();
-  const header = (
+  return (
     <ScreenHeader
       title={title}
       subtitle={pool && formatPoolLabel(pool)}
@@ -41,5 +42,15 @@ export function StackScreen({
       }
     />
   );
+});
+
+export function StackScreen({
+  title,
+  pool,
+  onBack,
+  onClose,
+  ...screenProps
+}: StackScreenProps): ReactNode {
+  const header = <StackHeader title={title} pool={pool} onBack={onBack} onClose={onClose} />;
   return <Screen header={header} {...screenProps} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -6,7 +6,7 @@ import { useFormat } from '../hooks/useFormat';
 import type { Status } from '../services/chemistry/targets/targetRange';
 import { StatusMarker } from './StatusMarker';
 
-export function StatusBadge({ status }: { status: Status }): ReactNode {
+export const StatusBadge = memo(function StatusBadge({ status }: { status: Status }): ReactNode {
   const { t } = useFormat();
   return (
     <Row gap="xs">
@@ -16,4 +16,4 @@ export function StatusBadge({ status }: { status: Status }): ReactNode {
       </Text>
     </Row>
   );
-}
+});

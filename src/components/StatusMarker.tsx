@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../components/theme/ThemeProvider';
@@ -12,7 +12,11 @@ interface StatusMarkerProps {
   isHollow?: boolean;
 }
 
-export function StatusMarker({ status, size, isHollow }: StatusMarkerProps): ReactNode {
+export const StatusMarker = memo(function StatusMarker({
+  status,
+  size,
+  isHollow,
+}: StatusMarkerProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 22 22">
@@ -25,4 +29,4 @@ export function StatusMarker({ status, size, isHollow }: StatusMarkerProps): Rea
       />
     </Svg>
   );
-}
+});

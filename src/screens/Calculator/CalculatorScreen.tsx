@@ -3,6 +3,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredMount } from '../../../components/Deferred';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
@@ -78,31 +79,33 @@ export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calcul
       )}
       {mode === 'whatIf' && <WhatIfMode catalog={catalog} water={water} whatIf={whatIf} />}
 
-      <SectionTitle>
-        {t(mode === 'dose' ? 'calculator.restOfWater' : 'calculator.water')}
-      </SectionTitle>
-      <View style={styles.water}>
-        <WaterFields water={water} parameters={otherInputs} />
-      </View>
-      <Divider />
-      <Section>
-        {mode === 'dose' && needsReplacement(dose) && (
+      <DeferredMount>
+        <SectionTitle>
+          {t(mode === 'dose' ? 'calculator.restOfWater' : 'calculator.water')}
+        </SectionTitle>
+        <View style={styles.water}>
+          <WaterFields water={water} parameters={otherInputs} />
+        </View>
+        <Divider />
+        <Section>
+          {mode === 'dose' && needsReplacement(dose) && (
+            <ListRow
+              icon={Droplets}
+              title={t('calculator.fillWater')}
+              onPress={() => navigation.navigate('FillWater', { poolId })}
+            />
+          )}
           <ListRow
-            icon={Droplets}
-            title={t('calculator.fillWater')}
-            onPress={() => navigation.navigate('FillWater', { poolId })}
+            icon={BookOpen}
+            title={
+              topic === 'safety'
+                ? t('calculator.safetyGuide')
+                : t('calculator.guide', { name: t(`parameters.inSentence.${topic}`) })
+            }
+            onPress={() => navigation.navigate('GuideArticle', { poolId, topic })}
           />
-        )}
-        <ListRow
-          icon={BookOpen}
-          title={
-            topic === 'safety'
-              ? t('calculator.safetyGuide')
-              : t('calculator.guide', { name: t(`parameters.inSentence.${topic}`) })
-          }
-          onPress={() => navigation.navigate('GuideArticle', { poolId, topic })}
-        />
-      </Section>
+        </Section>
+      </DeferredMount>
     </StackScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Deferred } from '../../../components/Deferred';
 import { Stack } from '../../../components/Stack';
 import { SPACING } from '../../../components/theme/tokens';
 import { AdjustmentPicker } from './AdjustmentPicker';
@@ -18,7 +19,9 @@ export function DoseMode(props: DoseModeProps): ReactNode {
         <TargetFields {...props} />
         <DoseCard {...props} />
       </Stack>
-      {'changes' in dose.result && <ChangesSection outcome={dose.result} water={water} />}
+      <Deferred>
+        {'changes' in dose.result && <ChangesSection outcome={dose.result} water={water} />}
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { FieldRow } from '../../../components/FieldRow';
 import { useFormat } from '../../hooks/useFormat';
@@ -39,23 +39,43 @@ function formatPrefill(
     : format.formatReadingInput(parameter, value);
 }
 
-/** A reading that is prefilled from the log, with its age, until the user edits it. */
-export function WaterField({ water, parameter, ...fieldProps }: WaterFieldProps): ReactNode {
+interface PrefilledFieldProps
+  extends Omit<WaterFieldProps, 'water'>, Pick<WaterInputs, 'changeText'> {
+  state: ParameterState;
+  value: number | undefined;
+  typedText: string | undefined;
+}
+
+/** Takes only its own part of the water, so that typing in another field does not render it. */
+const PrefilledField = memo(function PrefilledField(props: PrefilledFieldProps): ReactNode {
+  const { parameter, state, value, typedText, changeText, ...fieldProps } = props;
   const format = useFormat();
   const now = useNow();
-  const typedText = water.typedTexts[parameter];
-  const value = water.readings[parameter];
   return (
     <ReadingField
       {...fieldProps}
       parameter={parameter}
       text={typedText ?? formatPrefill(parameter, value, format)}
-      onChangeText={(text) => water.changeText(parameter, text)}
+      onChangeText={(text) => changeText(parameter, text)}
       hint={
         typedText === undefined
-          ? formatValueSource(water.assessment.states[parameter], format, now)
+          ? formatValueSource(state, format, now)
           : format.t('calculator.source.typed')
       }
+    />
+  );
+});
+
+/** A reading that is prefilled from the log, with its age, until the user edits it. */
+export function WaterField({ water, parameter, ...fieldProps }: WaterFieldProps): ReactNode {
+  return (
+    <PrefilledField
+      {...fieldProps}
+      parameter={parameter}
+      state={water.assessment.states[parameter]}
+      value={water.readings[parameter]}
+      typedText={water.typedTexts[parameter]}
+      changeText={water.changeText}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePoolLog } from '../../hooks/usePools';
@@ -34,6 +34,10 @@ export function useWaterInputs(pool: Pool): WaterInputs {
   const { units } = useFormat();
   const assessment = useWaterAssessment(pool);
   const [typedTexts, setTypedTexts] = useState<ReadingTexts>({});
+  const changeText = useCallback<WaterInputs['changeText']>(
+    (parameter, text) => setTypedTexts((texts) => ({ ...texts, [parameter]: text })),
+    [],
+  );
 
   // A test or a water change logged from this screen makes the typed values out of date.
   const { tests, maintenanceEvents } = usePoolLog(pool.id);
@@ -58,6 +62,6 @@ export function useWaterInputs(pool: Pool): WaterInputs {
     hasInvalidInput: listWaterInputs(pool).some(
       (parameter) => typedTexts[parameter]?.trim() && typedReadings[parameter] === undefined,
     ),
-    changeText: (parameter, text) => setTypedTexts((texts) => ({ ...texts, [parameter]: text })),
+    changeText,
   };
 }

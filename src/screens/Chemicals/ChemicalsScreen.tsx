@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -20,6 +21,9 @@ import { type CatalogProduct, listProducts } from '../../services/logbook/produc
 import { groupProducts } from '../../services/logbook/products/productGroups';
 import { listOfferedProducts } from '../../services/logbook/products/productSelection';
 import type { StackScreenProps } from '../navigation/routes';
+
+/** The most sections that a phone shows without scrolling. */
+const UPPER_SECTION_COUNT = 2;
 
 export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemicals'>): ReactNode {
   const { poolId } = route.params;
@@ -73,6 +77,11 @@ export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemica
     );
   }
 
+  const sectionElements = sections.map(({ title, products }) => (
+    <Section key={title} title={title}>
+      {products.map(renderProduct)}
+    </Section>
+  ));
   return (
     <StackScreen
       title={t('more.link.Chemicals')}
@@ -88,11 +97,8 @@ export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemica
         />
       }
     >
-      {sections.map(({ title, products }) => (
-        <Section key={title} title={title}>
-          {products.map(renderProduct)}
-        </Section>
-      ))}
+      {sectionElements.slice(0, UPPER_SECTION_COUNT)}
+      <DeferredMount>{sectionElements.slice(UPPER_SECTION_COUNT)}</DeferredMount>
     </StackScreen>
   );
 }

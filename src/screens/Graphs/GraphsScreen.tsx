@@ -8,18 +8,14 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import { Segmented } from '../../../components/Segmented';
 import { SPACING } from '../../../components/theme/tokens';
+import { PeriodPicker } from '../../components/PeriodPicker';
 import { PoolBar } from '../../components/PoolBar';
 import { useNow } from '../../hooks/useNow';
 import { useActivePool, usePoolLog } from '../../hooks/usePools';
 import { REQUIRED_INDEX_INPUTS } from '../../services/chemistry/model/saturationIndex';
 import { isDerivedParameter } from '../../services/chemistry/parameters';
-import {
-  getPeriodSpan,
-  GRAPH_PERIODS,
-  type GraphPeriod,
-} from '../../services/logbook/series/periods';
+import { getPeriodSpan, type GraphPeriod } from '../../services/logbook/series/periods';
 import type { TabScreenProps } from '../navigation/routes';
 import { GraphHeader } from './GraphHeader';
 import { SeriesView } from './SeriesView';
@@ -71,13 +67,7 @@ export function GraphsScreen({ navigation, route }: TabScreenProps<'Graphs'>): R
         onChangeParameter={(value) => navigation.setParams({ parameter: value })}
       />
       <View style={styles.periods}>
-        <Segmented
-          isCompact
-          label={t('graphs.periodLabel')}
-          options={GRAPH_PERIODS.map((value) => ({ value, label: t(`graphs.period.${value}`) }))}
-          value={period}
-          onChange={setPeriod}
-        />
+        <PeriodPicker value={period} onChange={setPeriod} />
       </View>
       <Divider />
       {series && series.readings.length >= MIN_READING_COUNT ? (

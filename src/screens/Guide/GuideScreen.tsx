@@ -2,6 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeferredMount } from '../../../components/Deferred';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
@@ -40,9 +41,11 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
       <Section title={t('guide.tracked')}>
         {PARAMETERS.filter((parameter) => targets[parameter].enabled).map(renderRow)}
       </Section>
-      <Section title={t('guide.untracked')}>
-        {PARAMETERS.filter((parameter) => !targets[parameter].enabled).map(renderRow)}
-      </Section>
+      <DeferredMount>
+        <Section title={t('guide.untracked')}>
+          {PARAMETERS.filter((parameter) => !targets[parameter].enabled).map(renderRow)}
+        </Section>
+      </DeferredMount>
     </StackScreen>
   );
 }

@@ -23,6 +23,12 @@ const END_REACHED_THRESHOLD = 4;
 /** With FlashList's default, a new or restored top row would land above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** In dp beyond the viewport. The first paint has only the visible rows. */
+const DRAW_DISTANCE = 500;
+
+/** FlashList's default of two rows would take five layout passes to fill the screen. */
+const INITIAL_BATCH = { initialDrawBatchSize: 8 };
+
 interface HistoryListProps {
   pool: Pool;
   log: PoolLog;
@@ -47,6 +53,9 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { items, loadMore } = useHistoryItems(log[collection], useDeferredValue(query));
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  // Rows take only carried values from the log, so a delete need not wait for all of them to render.
+  const deferredLog = useDeferredValue(log);
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
 
@@ -59,9 +68,9 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       kind === 'day' ? (
         <DayHeading day={entry} />
       ) : (
-        <EntryRow entry={entry} pool={pool} log={log} onEdit={onEdit} onDelete={onDelete} />
+        <EntryRow entry={entry} pool={pool} log={deferredLog} onEdit={onEdit} onDelete={onDelete} />
       ),
-    [pool, log, onEdit, onDelete],
+    [pool, deferredLog, onEdit, onDelete],
   );
 
   return (
@@ -72,6 +81,8 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
+      drawDistance={drawDistance}
+      overrideProps={INITIAL_BATCH}
       onEndReached={loadMore}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

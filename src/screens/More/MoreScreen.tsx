@@ -19,6 +19,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeferredMount } from '../../../components/Deferred';
 import { Hero } from '../../../components/Hero';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -102,13 +103,15 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {
         {pool.sanitizer === 'salt' && renderPoolLink('SaltCell')}
         {renderPoolLink('Reminders')}
       </Section>
-      <Section title={t('more.section.app')}>
-        {renderAppLink('Settings')}
-        {renderAppLink('Backup')}
-        {renderPoolLink('Export')}
-        {renderPoolLink('Import')}
-        {renderAppLink('About')}
-      </Section>
+      <DeferredMount>
+        <Section title={t('more.section.app')}>
+          {renderAppLink('Settings')}
+          {renderAppLink('Backup')}
+          {renderPoolLink('Export')}
+          {renderPoolLink('Import')}
+          {renderAppLink('About')}
+        </Section>
+      </DeferredMount>
     </Screen>
   );
 }

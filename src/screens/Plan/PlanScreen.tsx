@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Deferred } from '../../../components/Deferred';
 import { Stack } from '../../../components/Stack';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -61,8 +62,10 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
       </Stack>
       <CompletedSteps steps={completedSteps} states={assessment.states} />
       <SkippedSteps purposes={plan.choices.skippedSteps} actions={actions} />
-      <LaterSteps steps={plan.laterSteps} pool={pool} />
-      <FinalWater plan={plan} assessment={assessment} pool={pool} />
+      <Deferred>
+        <LaterSteps steps={plan.laterSteps} pool={pool} />
+        <FinalWater plan={plan} assessment={assessment} pool={pool} />
+      </Deferred>
     </StackScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
@@ -72,7 +73,7 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
         />
       </Section>
       {renderSection(t('targets.tracked'), true)}
-      {renderSection(t('targets.untracked'), false)}
+      <DeferredMount>{renderSection(t('targets.untracked'), false)}</DeferredMount>
     </StackScreen>
   );
 }

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import type { TargetRange } from '../../services/chemistry/targets/targetRange';
 import { formatTestReading } from '../../services/i18n/testReadingText';
@@ -19,6 +18,7 @@ import { parseReadings } from './testForm';
 interface ReadingRowsProps {
   editor: ReadingEditor;
   pool: Pool;
+  now: number;
   testTime: number;
   previousReadings: DatedReadings;
   onActiveLayout: (layout: LayoutRectangle) => void;
@@ -26,12 +26,11 @@ interface ReadingRowsProps {
 
 /** Memoized, so that a row's `range` keeps its identity and the row does not re-render. */
 function useRowDescriptions(
-  { pool, testTime, previousReadings }: ReadingRowsProps,
+  { pool, now, testTime, previousReadings }: ReadingRowsProps,
   parameters: readonly MeasuredParameter[],
   cya: number | undefined,
 ): { parameter: MeasuredParameter; range: TargetRange; caption: string }[] {
   const format = useFormat();
-  const now = useNow();
   return useMemo(() => {
     const targets = getTargetsAt(pool, cya, testTime);
     return parameters.map((parameter) => {

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { Stack } from '../../../components/Stack';
 import { EntryFields } from '../../components/form/EntryFields';
 import { StackScreen } from '../../components/StackScreen';
@@ -32,10 +33,11 @@ const NOTE_BOTTOM_OFFSET = 112;
 export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEditor'>): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const now = useNow();
   const pools = usePools();
   const pool = usePool(route.params.poolId);
-  const log = usePoolLog(pool.id);
+  // Saving changes both, and rendering the rows again would delay the dashboard.
+  const log = useDeferredValue(usePoolLog(pool.id));
+  const now = useDeferredValue(useNow());
   const setup = useFormSetup(pool, route.params);
   const { test } = setup;
   const previousTime = test ? test.at - 1 : now;
@@ -102,26 +104,29 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
         <ReadingRows
           editor={editor}
           pool={pool}
+          now={now}
           testTime={test?.at ?? now}
           previousReadings={previousReadings}
           onActiveLayout={revealRow}
         />
-        <Stack gap="lg" padding="lg">
-          {!setup.isLimited && <AddReadingButton editor={editor} />}
-          <EntryFields
-            control={form.control}
-            now={now}
-            pools={test && pools}
-            onNoteFocus={() => editor.activateRow(null)}
-          />
-          {test && (
-            <Button
-              variant="danger"
-              label={t('testEditor.delete')}
-              onPress={() => exit.deleteTest(test)}
+        <DeferredMount>
+          <Stack gap="lg" padding="lg">
+            {!setup.isLimited && <AddReadingButton editor={editor} />}
+            <EntryFields
+              control={form.control}
+              now={now}
+              pools={test && pools}
+              onNoteFocus={() => editor.activateRow(null)}
             />
-          )}
-        </Stack>
+            {test && (
+              <Button
+                variant="danger"
+                label={t('testEditor.delete')}
+                onPress={() => exit.deleteTest(test)}
+              />
+            )}
+          </Stack>
+        </DeferredMount>
       </KeyboardAwareScrollView>
       {query && (
         <UnlikelyReadingSheet

@@ -26,7 +26,9 @@ export function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator
       layout={({ state, children }) => (
-        <SelectedTabKeyContext value={state.routes[state.index]?.key}>{children}</SelectedTabKeyContext>
+        <SelectedTabKeyContext value={state.routes[state.index]?.key}>
+          {children}
+        </SelectedTabKeyContext>
       )}
       screenLayout={(props) => (
         <TabFreeze tabKey={props.route.key}>{renderWithErrorBoundary(props)}</TabFreeze>

@@ -26,9 +26,22 @@ export interface Formatter extends NumberFormat, QuantityFormat, TimeFormat {
   compareText: (left: string, right: string) => number;
 }
 
+/** An i18next lookup is slow without a JIT, and most texts have no variable, so those are cached. */
+function createTranslator(language: Language): TFunction {
+  const lookUpText = i18n.getFixedT(language) as (key: string, options?: object) => unknown;
+  const textsByKey = new Map<string, unknown>();
+
+  function translateKey(key: string, options?: object): unknown {
+    if (options) return lookUpText(key, options);
+    if (!textsByKey.has(key)) textsByKey.set(key, lookUpText(key));
+    return textsByKey.get(key);
+  }
+  return translateKey as TFunction;
+}
+
 export function createFormatter(settings: FormatSettings, locale: DeviceLocale): Formatter {
   const { language } = settings;
-  const t = i18n.getFixedT(language);
+  const t = createTranslator(language);
   const units = resolveUnitPreferences(settings.unitSystem, settings.unitOverrides);
   const numberFormat = createNumberFormat(language, locale);
   const quantityFormat = createQuantityFormat(t, units, numberFormat);

@@ -1,0 +1,14 @@
+import { type ReactNode, useDeferredValue } from 'react';
+
+/**
+ * For content below the first screenful: it mounts and updates after the rest has painted.
+ * A controlled input must not lag behind its typed text, so wrap fields in DeferredMount instead.
+ */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null);
+}
+
+/** Mounts after the rest has painted, and then updates together with it. */
+export function DeferredMount({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
