@@ -2,6 +2,9 @@
 const BLANK_PATTERN =
   /^([-–—−_.?/*\s]*|#?n\.?\/?[adt]\.?|s\/[od]|nan|null|undefined|not (tested|measured|taken)|untested|non (mesur|test)[ée]e?|no medido|sin (datos?|medir))$/i;
 
+/** "Â°" is how Excel saves the degree sign of a UTF-8 file that it opened as Windows-1252. */
+const DEGREE_SIGN_PATTERN = /Â?[°ºª˚]/g;
+
 export function isBlankCell(cell: string): boolean {
   return cell === '' || BLANK_PATTERN.test(cell);
 }
@@ -9,7 +12,7 @@ export function isBlankCell(cell: string): boolean {
 /** Lower-case words without accents or punctuation: "T.A.C. (°f)" is ["tac", "deg", "f"]. */
 export function splitWords(text: string): string[] {
   return text
-    .replace(/[ºª˚]/g, '°')
+    .replace(DEGREE_SIGN_PATTERN, '°')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')

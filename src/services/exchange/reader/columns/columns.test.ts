@@ -32,6 +32,7 @@ describe('headers', () => {
     ['Température de l’eau', '27', { temperature: 27 }],
     ['Tª agua (ºC)', '27', { temperature: 27 }],
     ['T°C', '27', { temperature: 27 }],
+    ['Temp (Â°F)', '86', { temperature: 30 }],
     ['Water (°F)', '86', { temperature: 30 }],
     ['water_temp_f', '86', { temperature: 30 }],
     ['Phosphate (µg/L)', '5', { phosphate: 0.005 }],
