@@ -1,3 +1,6 @@
+// Workers inherit it, so that results do not depend on the machine's time zone.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
