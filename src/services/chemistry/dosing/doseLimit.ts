@@ -15,7 +15,7 @@ export type DoseLimit =
 /** The product's single-dose cap in mg/L. For liquid chlorine it is the shock level. */
 export function getDoseCap(water: Water, product: Product): number {
   return product.builtInId === 'sodium-hypochlorite'
-    ? getShockFc('slam', Math.min(water.readings.cya, MAX_MANAGEABLE_CYA))
+    ? getShockFc('slam', Math.min(Math.round(water.readings.cya), MAX_MANAGEABLE_CYA))
     : (product.maxDoseMgPerL ?? Infinity);
 }
 
