@@ -29,3 +29,8 @@ export function pressButton(name: string | RegExp) {
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export async function openFromMore(rowName: string) {
+  await pressControl('tab', 'More');
+  await pressButton(rowName);
+}

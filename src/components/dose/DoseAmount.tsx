@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '../../../components/Figure';
@@ -16,26 +16,31 @@ import {
   formatProductLabel,
   formatSecondMeasure,
 } from '../../services/i18n/productText';
+import { ProductSheet } from './ProductSheet';
 
-interface ProductLabelProps {
-  product: Product;
-  /** Makes the product's label a button. */
-  onChangeProduct?: () => void;
+interface ProductPicker {
+  products: readonly Product[];
+  onSelect: (product: Product) => void;
 }
 
-function ProductLabel({ product, onChangeProduct }: ProductLabelProps): ReactNode {
+function ProductButton({ product, ...picker }: ProductPicker & { product: Product }): ReactNode {
   const format = useFormat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = formatProductLabel(product, format);
-  if (!onChangeProduct) return <Text variant="label">{label}</Text>;
   return (
-    <Touchable
-      aria-label={format.t('products.change', { label })}
-      onPress={() => onChangeProduct()}
-      style={styles.productButton}
-    >
-      <Text variant="label">{label}</Text>
-      <Icon source={ChevronDown} color="primary" size={20} />
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={format.t('products.change', { label })}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.productButton}
+      >
+        <Text variant="label">{label}</Text>
+        <Icon source={ChevronDown} color="primary" size={20} />
+      </Touchable>
+      {isSheetOpen && (
+        <ProductSheet {...picker} selectedId={product.id} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }
 
@@ -64,15 +69,22 @@ export function DoseFigure({ product, amount, pool }: DoseFigureProps): ReactNod
   );
 }
 
+interface DoseAmountProps extends DoseFigureProps {
+  /** Makes the product's label a button that opens a ProductSheet. */
+  picker?: ProductPicker;
+}
+
 /** The amount above the product and its strength. */
-export function DoseAmount({
-  onChangeProduct,
-  ...figureProps
-}: DoseFigureProps & ProductLabelProps): ReactNode {
+export function DoseAmount({ product, amount, pool, picker }: DoseAmountProps): ReactNode {
+  const format = useFormat();
   return (
     <View>
-      <DoseFigure {...figureProps} />
-      <ProductLabel product={figureProps.product} onChangeProduct={onChangeProduct} />
+      <DoseFigure product={product} amount={amount} pool={pool} />
+      {picker ? (
+        <ProductButton product={product} {...picker} />
+      ) : (
+        <Text variant="label">{formatProductLabel(product, format)}</Text>
+      )}
     </View>
   );
 }

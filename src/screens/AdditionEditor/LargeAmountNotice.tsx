@@ -4,9 +4,7 @@ import { Notice } from '../../../components/Notice';
 import { type AdditionValues, createAdditionDoseSchema } from '../../components/dose/additionForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
-import { exceedsLimit } from '../../services/chemistry/amounts/roundDose';
-import { getDoseCap } from '../../services/chemistry/dosing/doseLimit';
-import { convertAmountToDose } from '../../services/chemistry/products/concentration';
+import { isUnlikelyAmount } from '../../services/chemistry/plausibility/checkAmount';
 import type { CatalogProduct } from '../../services/logbook/products/productCatalog';
 import type { Pool } from '../../services/logbook/records/pool';
 
@@ -16,19 +14,13 @@ interface LargeAmountNoticeProps {
   values: AdditionValues;
 }
 
-/** Queries an amount above the product's single-dose cap, which is usually a wrong unit. */
 export function LargeAmountNotice({ pool, product, values }: LargeAmountNoticeProps): ReactNode {
   const format = useFormat();
   const { expectedWater } = useWaterAssessment(pool);
   const addition = createAdditionDoseSchema(values, product, format).safeParse(values).data;
-  // A feeder is filled for days at a time.
-  if (!addition || product.method === 'feeder') return null;
-  const mgPerL = convertAmountToDose(
-    { ...product, strengthPct: addition.strengthPct },
-    addition,
-    pool.volumeLitres,
-  );
-  if (!exceedsLimit(mgPerL, getDoseCap(expectedWater, product))) return null;
+  if (!addition) return null;
+  const typedProduct = { ...product, strengthPct: addition.strengthPct };
+  if (!isUnlikelyAmount(typedProduct, addition, expectedWater, pool.volumeLitres)) return null;
   return (
     <Notice
       tone="warning"

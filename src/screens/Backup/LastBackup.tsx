@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import type { WrittenBackup } from '../../services/logbook/records/backupState';
 import { createTimestamp } from '../../services/logbook/time';
 
-/** When the last backup was made, and only what is known of where it is. */
+/** The last backup's time and location. */
 export function LastBackup({ lastBackup }: { lastBackup: WrittenBackup | undefined }): ReactNode {
   const { t, formatDayAndTime } = useFormat();
   const { backup } = useServices();

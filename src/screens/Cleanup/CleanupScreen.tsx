@@ -30,7 +30,7 @@ export function CleanupScreen({ navigation, route }: StackScreenProps<'Cleanup'>
     if (await endCleanup()) navigation.popTo('Home', { screen: 'Dashboard' });
   }
 
-  async function stopEarly(): Promise<void> {
+  async function abortCleanup(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('cleanup.stop.title'),
       message: t('cleanup.stop.message'),
@@ -77,7 +77,7 @@ export function CleanupScreen({ navigation, route }: StackScreenProps<'Cleanup'>
       )}
       {step.kind !== 'finish' && (
         <Stack padding="lg">
-          <Button variant="text" label={t('cleanup.stop.button')} onPress={stopEarly} />
+          <Button variant="text" label={t('cleanup.stop.button')} onPress={abortCleanup} />
         </Stack>
       )}
     </StackScreen>

@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components/Text';
 import { DoseAmount } from '../../components/dose/DoseAmount';
 import { DoseChanges } from '../../components/dose/DoseChanges';
 import { DoseSafety } from '../../components/dose/DoseSafety';
-import { ProductSheet } from '../../components/dose/ProductSheet';
 import { useProductCatalog } from '../../hooks/useProductCatalog';
 import type { CleanupDoseStep } from '../../services/logbook/cleanup/cleanupStep';
 import { listCleanupProducts } from '../../services/logbook/cleanup/doseSteps';
@@ -16,7 +15,6 @@ export function DoseDetails({ pool, step }: { pool: Pool; step: CleanupDoseStep 
   const { t } = useTranslation();
   const catalog = useProductCatalog(pool);
   const { selectProduct } = useCleanupActions(pool);
-  const [isChoosing, setIsChoosing] = useState(false);
   const { product, dose, parameter } = step;
   return (
     <>
@@ -24,19 +22,14 @@ export function DoseDetails({ pool, step }: { pool: Pool; step: CleanupDoseStep 
         product={product}
         amount={dose.part}
         pool={pool}
-        onChangeProduct={() => setIsChoosing(true)}
+        picker={{
+          products: listCleanupProducts(catalog, step),
+          onSelect: ({ id }) => selectProduct(parameter, id),
+        }}
       />
       <DoseChanges changes={dose.changes.readings} parameter={parameter} />
       {dose.limit && <Text>{t('cleanup.limitedDose')}</Text>}
       <DoseSafety product={product} poolKind={pool.kind} />
-      {isChoosing && (
-        <ProductSheet
-          products={listCleanupProducts(catalog, step)}
-          selectedId={product.id}
-          onSelect={({ id }) => selectProduct(parameter, id)}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { SPACING } from '../../../components/theme/tokens';
 import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { formatBoundWithUnit } from '../../services/i18n/waterText';
 import type { ParameterState } from '../../services/logbook/water/parameterStates';
 
 interface ShockLevelRowProps {
@@ -17,11 +18,12 @@ export function ShockLevelRow({
   fc: { target, measured, expected },
   onPress,
 }: ShockLevelRowProps): ReactNode {
-  const { t, appendUnit, formatBound, formatReadingWithUnit, formatTimePhrase } = useFormat();
+  const format = useFormat();
+  const { t, formatReadingWithUnit, formatTimePhrase } = format;
   const now = useNow();
   return (
     <ListRow
-      title={t('cleanup.level.title', { fc: appendUnit('fc', formatBound('fc', target.ideal)) })}
+      title={t('cleanup.level.title', { fc: formatBoundWithUnit('fc', target.ideal, format) })}
       description={
         measured &&
         t('cleanup.level.lastTest', {

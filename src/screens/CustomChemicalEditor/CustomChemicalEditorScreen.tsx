@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { FormSegmentedField } from '../../components/form/FormSegmentedField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { FormScreen } from '../../components/FormScreen';
@@ -41,8 +41,9 @@ export function CustomChemicalEditorScreen({
   const form = useForm<CustomChemicalValues, unknown, CustomChemical>({
     defaultValues: getCustomChemicalValues(original, format),
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(createCustomChemicalSchema(values, original, format))(values, context, options),
+    resolver: createDynamicResolver((values) =>
+      createCustomChemicalSchema(values, original, format),
+    ),
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

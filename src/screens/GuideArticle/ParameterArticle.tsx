@@ -20,10 +20,10 @@ import type { Adjustment } from '../../services/chemistry/products/product';
 import { isAdvisedParameter } from '../../services/chemistry/targets/presets';
 import { formatBoundWithUnit } from '../../services/i18n/waterText';
 import type { Pool } from '../../services/logbook/records/pool';
+import { MAX_BATHING_CELSIUS } from '../../services/logbook/water/swimWarnings';
 import { ProductSection } from './ProductSection';
 
 const SECTIONS = ['meaning', 'low', 'high', 'testing'] as const;
-const MAX_BATHING_CELSIUS = 40;
 
 interface ParameterArticleProps {
   pool: Pool;

@@ -14,7 +14,7 @@ import { formatColumnTitle, formatRole } from './importText';
 import { UnitField } from './UnitField';
 
 const LABEL_ROLES: ColumnRole[] = ['ignored', ...MEASURED_PARAMETERS];
-const CHORE_ROLES: ColumnRole[] = ['backwash', 'clean-filter', 'vacuum', 'brush', 'skim'];
+const MAINTENANCE_ROLES: ColumnRole[] = ['backwash', 'clean-filter', 'vacuum', 'brush', 'skim'];
 const FILE_COLUMN_ROLES: ColumnRole[] = [
   'ignored',
   'date',
@@ -23,7 +23,7 @@ const FILE_COLUMN_ROLES: ColumnRole[] = [
   'time',
   'note',
   ...MEASURED_PARAMETERS,
-  ...CHORE_ROLES,
+  ...MAINTENANCE_ROLES,
   'pool',
   'parameter',
   'value',

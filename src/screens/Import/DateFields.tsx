@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { DateChoices, DateSettings } from '../../services/exchange/reader/rows/readTimestamps';
 
-const OFFERED_YEAR_COUNT = 25;
+const YEAR_OPTION_COUNT = 25;
 
 interface DateFieldsProps {
   settings: DateSettings;
@@ -20,7 +20,7 @@ export function DateFields({
 }: DateFieldsProps): ReactNode {
   const { t, formatMonth } = useFormat();
   const currentYear = new Date(useNow()).getFullYear();
-  const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => currentYear - index);
+  const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => currentYear - index);
   const exampleDay = order.value && order.example?.days[order.value];
   const hint =
     exampleDay === undefined

@@ -9,7 +9,7 @@ import { formatExcerpt } from './importText';
 import { usePagedItems } from './usePagedItems';
 
 /** No pool has an empty id. */
-const LEAVE_OUT = '';
+const NO_DESTINATION_ID = '';
 
 interface PoolFieldsProps {
   assignments: readonly PoolAssignment[];
@@ -22,12 +22,12 @@ export function PoolFields({ assignments, onChoose }: PoolFieldsProps): ReactNod
   const { visibleItems, showMoreButton } = usePagedItems(assignments);
   const options = usePools().map((pool) => ({ value: pool.id, label: formatPoolLabel(pool) }));
   if (assignments.length > 1)
-    options.push({ value: LEAVE_OUT, label: t('importing.pools.leaveOut') });
-  const leftOutCount = assignments.filter(({ destinationId }) => destinationId === null).length;
+    options.push({ value: NO_DESTINATION_ID, label: t('importing.pools.leaveOut') });
+  const excludedCount = assignments.filter(({ destinationId }) => destinationId === null).length;
 
   return (
     <>
-      {leftOutCount > 0 && leftOutCount < assignments.length && (
+      {excludedCount > 0 && excludedCount < assignments.length && (
         <Notice tone="warning" message={t('importing.pools.someLeftOut')} />
       )}
       {visibleItems.map(({ key, name, destinationId, canAddPool }) => (
@@ -41,8 +41,8 @@ export function PoolFields({ assignments, onChoose }: PoolFieldsProps): ReactNod
           options={
             canAddPool ? [{ value: key, label: t('importing.pools.newPool') }, ...options] : options
           }
-          value={destinationId ?? LEAVE_OUT}
-          onChange={(value) => onChoose(key, value === LEAVE_OUT ? null : value)}
+          value={destinationId ?? NO_DESTINATION_ID}
+          onChange={(value) => onChoose(key, value === NO_DESTINATION_ID ? null : value)}
         />
       ))}
       {showMoreButton}

@@ -13,7 +13,7 @@ interface QuestionProps {
   onChooseColumn: ChooseColumn;
 }
 
-/** Other questions than a unit are answered in the fields and the column list under this. */
+/** Only a 'unit' question has its input here. DateFields, PoolFields and ColumnList have the rest. */
 export function Question({ question, onChooseColumn }: QuestionProps): ReactNode {
   const format = useFormat();
   return (

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 25;
 
-/** The start of a list that a file can make arbitrarily long, and a button that extends it. */
+/** Paginates `items`, whose length depends on the imported file and is unbounded. */
 export function usePagedItems<Item>(items: readonly Item[]): {
   visibleItems: Item[];
   showMoreButton: ReactNode;

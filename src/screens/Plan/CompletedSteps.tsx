@@ -8,7 +8,11 @@ import { useNow } from '../../hooks/useNow';
 import { formatMaintenanceEvent } from '../../services/i18n/maintenanceText';
 import { formatAdditionName } from '../../services/i18n/productText';
 import { formatParameterList } from '../../services/i18n/waterText';
-import type { CompletedStep } from '../../services/logbook/plan/completedSteps';
+import {
+  type CompletedStep,
+  getStepKey,
+  mergePendingSteps,
+} from '../../services/logbook/plan/completedSteps';
 import { createTimestamp } from '../../services/logbook/time';
 import type { ParameterStates } from '../../services/logbook/water/parameterStates';
 
@@ -49,13 +53,8 @@ export function CompletedSteps({ steps, states }: CompletedStepsProps): ReactNod
   const pendingStates = Object.values(states).filter(
     ({ pendingRetest, target }) => pendingRetest && target.enabled,
   );
-  const pendingSteps = pendingStates.flatMap(({ pendingRetest }) => pendingRetest?.treatment ?? []);
-  const stepsByKey = new Map(
-    [...pendingSteps, ...steps]
-      .sort((left, right) => left.orderTime - right.orderTime)
-      .map((step) => [`${step.kind} ${step.entry.id}`, step]),
-  );
-  if (stepsByKey.size === 0) return null;
+  const mergedSteps = mergePendingSteps(steps, pendingStates);
+  if (mergedSteps.length === 0) return null;
 
   const names = formatParameterList(
     pendingStates.map(({ parameter }) => parameter),
@@ -66,8 +65,8 @@ export function CompletedSteps({ steps, states }: CompletedStepsProps): ReactNod
       title={format.t('plan.done.title')}
       footnote={names ? format.t('plan.done.pending', { names }) : undefined}
     >
-      {[...stepsByKey].map(([key, step]) => (
-        <CompletedRow key={key} step={step} />
+      {mergedSteps.map((step) => (
+        <CompletedRow key={getStepKey(step)} step={step} />
       ))}
     </Section>
   );

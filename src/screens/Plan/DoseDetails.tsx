@@ -1,10 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { DoseAmount } from '../../components/dose/DoseAmount';
 import { DoseSafety } from '../../components/dose/DoseSafety';
-import { ProductSheet } from '../../components/dose/ProductSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { useProductCatalog } from '../../hooks/useProductCatalog';
 import type { Product } from '../../services/chemistry/products/product';
@@ -29,7 +28,7 @@ export function DoseDetails({
 }: DoseDetailsProps): ReactNode {
   const catalog = useProductCatalog(pool);
   const reasons = formatDoseReasons(step, useFormat());
-  const [isChoosingProduct, setIsChoosingProduct] = useState(false);
+
   return (
     <>
       <View>
@@ -37,20 +36,12 @@ export function DoseDetails({
           product={step.product}
           amount={step.dose}
           pool={pool}
-          onChangeProduct={() => setIsChoosingProduct(true)}
+          picker={{ products: listStepProducts(catalog, step), onSelect: onSelectProduct }}
         />
         <StepChanges step={step} pool={pool} />
       </View>
       {reasons !== '' && <Text variant="caption">{reasons}</Text>}
       {isCurrent && <DoseSafety product={step.product} poolKind={pool.kind} />}
-      {isChoosingProduct && (
-        <ProductSheet
-          products={listStepProducts(catalog, step)}
-          selectedId={step.product.id}
-          onSelect={onSelectProduct}
-          onClose={() => setIsChoosingProduct(false)}
-        />
-      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
 import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
 import { formatAssumptions } from '../../services/i18n/assumptionText';
+import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import type { Plan } from '../../services/logbook/plan/createPlan';
 import { listFinalValues } from '../../services/logbook/plan/finalValues';
 import type { Pool } from '../../services/logbook/records/pool';
@@ -19,7 +20,7 @@ interface FinalWaterProps {
 
 export function FinalWater({ plan, assessment, pool }: FinalWaterProps): ReactNode {
   const format = useFormat();
-  const { t, appendUnit, formatEstimate, formatReading } = format;
+  const { t, formatReading } = format;
   const finalValues = listFinalValues(plan, assessment.states);
   if (finalValues.length === 0) return null;
   return (
@@ -33,7 +34,7 @@ export function FinalWater({ plan, assessment, pool }: FinalWaterProps): ReactNo
           title={t(`parameters.name.${parameter}`)}
           value={t('plan.finalWater.change', {
             before: formatReading(parameter, measuredValue),
-            after: appendUnit(parameter, formatEstimate(parameter, finalValue)),
+            after: formatEstimateWithUnit(parameter, finalValue, format),
           })}
         >
           <RangeBar

@@ -18,7 +18,7 @@ interface PlanFooterProps {
   actions: PlanActions;
 }
 
-/** The current step's button. While there is nothing to log, it leads on to the chores. */
+/** The current step's button. While there is nothing to log, it opens MaintenanceEditor. */
 export function PlanFooter({ poolId, plan, actions }: PlanFooterProps): ReactNode {
   const format = useFormat();
   const { t } = format;

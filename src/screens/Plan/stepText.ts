@@ -30,7 +30,7 @@ function formatProductReason(reason: ProductReason, format: Formatter): string |
   });
 }
 
-/** Why this product and this amount. Empty where both are the obvious ones. */
+/** The reasons for the step's product and amount. Empty when both are the defaults. */
 export function formatDoseReasons(
   { productReason, amountSource }: DoseStep,
   format: Formatter,

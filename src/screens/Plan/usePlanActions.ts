@@ -26,7 +26,7 @@ import { AERATE_ID } from '../../services/logbook/water/aerations';
 import { formatPurpose } from './stepText';
 
 export interface PlanActions {
-  /** True during a write and for a moment after it. Controls are disabled meanwhile. */
+  /** True during a write and the double-tap interval after it. Controls are disabled meanwhile. */
   isBusy: boolean;
   logStep: (step: DoseStep | ReplacementStep | AerationStep) => void;
   skipStep: (purpose: StepPurpose) => void;

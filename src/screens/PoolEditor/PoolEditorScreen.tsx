@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/toast/ToastProvider';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { FormScreen } from '../../components/FormScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -39,8 +39,7 @@ export function PoolEditorScreen({ navigation, route }: StackScreenProps<'PoolEd
   const form = useForm<PoolFormValues, unknown, PoolDetails>({
     defaultValues: getInitialValues(pool, format),
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(createPoolFormSchema(values, format))(values, context, options),
+    resolver: createDynamicResolver((values) => createPoolFormSchema(values, format)),
   });
   const { setValue, formState } = form;
   const { isDirty, dirtyFields } = formState;

@@ -17,14 +17,12 @@ import { createNumberSchema } from '../../services/i18n/numberSchema';
 import type { NumberRule } from '../../services/i18n/parseNumber';
 import { nameSchema, noteSchema } from '../../services/logbook/records/fields';
 import type { Pool } from '../../services/logbook/records/pool';
+import { MIN_CELL_SALT } from '../../services/logbook/saltCell/cellModels';
 
 type ChoiceFields = Pick<Pool, 'name' | 'kind' | 'liner' | 'sanitizer' | 'presetId' | 'notes'>;
 
 export type PoolFormValues = ChoiceFields & { volume: string; salt: { min: string; max: string } };
 export type PoolDetails = ChoiceFields & Pick<Pool, 'volumeLitres' | 'saltRange'>;
-
-/** No cell works below this, in ppm, so a range typed in g/L is rejected instead of stored. */
-const MIN_CELL_SALT = 500;
 
 export function getCellSaltRule({ units }: Formatter): NumberRule {
   return { ...getReadingRule('salt', units), min: convertUnit(MIN_CELL_SALT, 'ppm', units.salt) };

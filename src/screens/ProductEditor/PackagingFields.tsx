@@ -8,10 +8,9 @@ import { FormNumberField } from '../../components/form/FormNumberField';
 import { useFormat } from '../../hooks/useFormat';
 import { UNIT_PAIRS } from '../../services/chemistry/amounts/amountUnits';
 import { getContainer } from '../../services/chemistry/amounts/secondMeasure';
+import { CONTAINER_KINDS_BY_FORM } from '../../services/chemistry/products/product';
 import type { CatalogProduct } from '../../services/logbook/products/productCatalog';
 import { PRICE_RULE, type ProductFormValues } from './productForm';
-
-const CONTAINER_CHOICES = { liquid: ['jug', 'scoop'], solid: ['bag', 'tablet', 'scoop'] } as const;
 
 /** The container that doses are counted in, and the pack that their cost comes from. */
 export function PackagingFields({ product }: { product: CatalogProduct }): ReactNode {
@@ -23,12 +22,12 @@ export function PackagingFields({ product }: { product: CatalogProduct }): React
     name: ['containerKind', 'containerSize', 'packSize'],
   });
   const doseSystem = format.units.dose;
-  // Without a container of its own, a product falls back to its usual one.
-  const hasUsualContainer =
+  // Without a container of its own, a product falls back to its default.
+  const hasDefaultContainer =
     getContainer({ ...product, container: undefined }, doseSystem) !== undefined;
   const kinds = [
-    ...(hasUsualContainer ? [] : (['none'] as const)),
-    ...CONTAINER_CHOICES[product.form],
+    ...(hasDefaultContainer ? [] : (['none'] as const)),
+    ...CONTAINER_KINDS_BY_FORM[product.form],
   ];
 
   function changeContainerKind(kind: ProductFormValues['containerKind']): void {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
@@ -46,8 +46,7 @@ export function ProductEditorScreen({
     values: getProductFormValues(product, format),
     resetOptions: { keepDirtyValues: true },
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(createProductFormSchema(values, product, format))(values, context, options),
+    resolver: createDynamicResolver((values) => createProductFormSchema(values, product, format)),
   });
   const { control, setValue, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

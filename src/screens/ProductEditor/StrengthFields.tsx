@@ -6,7 +6,7 @@ import { LabelRateFields } from '../../components/dose/LabelRateFields';
 import { StrengthField, StrengthQueryNotice } from '../../components/dose/StrengthField';
 import { SelectField } from '../../components/SelectField';
 import { useFormat } from '../../hooks/useFormat';
-import { hasEditableStrength } from '../../services/chemistry/products/product';
+import { hasEditableStrength, isDryChlorine } from '../../services/chemistry/products/product';
 import {
   STRENGTH_SCALES,
   type StrengthScale,
@@ -43,9 +43,6 @@ export function StrengthFields({ product }: { product: CatalogProduct }): ReactN
     );
   }
 
-  const isDryChlorine =
-    product.form === 'solid' &&
-    (product.freshEffect !== undefined || builtInId === 'bromine-blend');
   return (
     <>
       {builtInId === 'sodium-hypochlorite' && (
@@ -62,7 +59,9 @@ export function StrengthFields({ product }: { product: CatalogProduct }): ReactN
       )}
       <StrengthField
         {...inputProps}
-        hint={t(isDryChlorine ? 'chemicals.availableChlorineHint' : 'chemicals.strengthHint')}
+        hint={t(
+          isDryChlorine(product) ? 'chemicals.availableChlorineHint' : 'chemicals.strengthHint',
+        )}
       />
       <StrengthQueryNotice {...inputProps} builtInId={builtInId} />
     </>

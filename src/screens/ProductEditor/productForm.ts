@@ -91,7 +91,7 @@ export function createProductFormSchema(
     product,
     format,
   );
-  // An unedited usual container is not stored, so that it keeps following the dose units.
+  // An unedited default container is not stored, so that it keeps following the dose units.
   const isContainerEdited =
     values.containerKind !== initialKind ||
     values.containerSize.text !== initialSize.text ||

@@ -25,5 +25,5 @@ test('a PDF that cannot be written shows an error', async () => {
   const files = await openReport();
   files.shareResult = new Error('ENOSPC');
   fireEvent.press(screen.getByText('Send PDF'));
-  expect(await screen.findByText(/^Could not create the report/)).toBeTruthy();
+  expect(await screen.findByText(/^Could not create the report/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { formatFcEstimate } from '../../services/i18n/careText';
+import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import type { CellAdvice } from '../../services/logbook/saltCell/cellOutput';
 
 export function CellAdviceCard({ advice }: { advice: CellAdvice }): ReactNode {
@@ -27,7 +27,7 @@ export function CellAdviceCard({ advice }: { advice: CellAdvice }): ReactNode {
         <Notice
           tone="warning"
           message={t('saltCell.advice.undersized', {
-            fc: formatFcEstimate(advice.shortfall, format),
+            fc: formatEstimateWithUnit('fc', advice.shortfall, format),
           })}
         />
       )}

@@ -7,8 +7,8 @@ import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormSegmentedField } from '../../components/form/FormSegmentedField';
 import { SelectField } from '../../components/SelectField';
 import { useFormat } from '../../hooks/useFormat';
-import { formatFcEstimate } from '../../services/i18n/careText';
 import type { Formatter } from '../../services/i18n/formatter';
+import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import { CELL_MODELS } from '../../services/logbook/saltCell/cellModels';
 import {
   DAILY_LOSS_RULE,
@@ -94,7 +94,7 @@ export function SaltCellFields({ control, learnedLoss }: SaltCellFieldsProps): R
         hint={
           learnedLoss === undefined
             ? t('saltCell.typicalLoss')
-            : t('saltCell.learnedLoss', { loss: formatFcEstimate(learnedLoss, format) })
+            : t('saltCell.learnedLoss', { loss: formatEstimateWithUnit('fc', learnedLoss, format) })
         }
         rule={DAILY_LOSS_RULE}
       />

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { StackScreen } from '../../components/StackScreen';
 import { useActions } from '../../hooks/useActions';
 import { useWaterInput } from '../../hooks/useCare';
@@ -40,8 +40,7 @@ export function SaltCellScreen({ navigation, route }: StackScreenProps<'SaltCell
   const { control, formState, handleSubmit } = useForm<SaltCellFormValues, unknown, SaltCellInput>({
     defaultValues: getInitialValues(pool.saltCell, learnedLoss, format),
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(createSaltCellSchema(values, format))(values, context, options),
+    resolver: createDynamicResolver((values) => createSaltCellSchema(values, format)),
   });
   const { isDirty, dirtyFields } = formState;
   const { isSaving, saveAndExit } = useFormExit(isDirty);

@@ -50,10 +50,12 @@ export function getInitialValues(
   const formatInput = (value: number | undefined, decimals = 2): string =>
     value === undefined ? '' : format.formatNumberInput(roundToDecimals(value, decimals));
   const outputUnit = getDefaultOutputUnit(format);
-  const isTyped = cell?.modelId === null;
+  const isOtherModel = cell?.modelId === null;
   return {
-    modelId: isTyped ? OTHER_MODEL_ID : (cell?.modelId ?? ''),
-    ratedOutput: isTyped ? formatInput(cell.ratedGramsPerHour / getOutputUnitSize(outputUnit)) : '',
+    modelId: isOtherModel ? OTHER_MODEL_ID : (cell?.modelId ?? ''),
+    ratedOutput: isOtherModel
+      ? formatInput(cell.ratedGramsPerHour / getOutputUnitSize(outputUnit))
+      : '',
     outputUnit,
     pumpHours: formatInput(cell?.pumpHours),
     outputPct: formatInput(cell?.outputPct),

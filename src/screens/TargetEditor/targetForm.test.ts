@@ -8,11 +8,11 @@ function parseEdits(edits, format = buildFormatter()) {
   return createTargetFormSchema('ta', TA_TARGET, format).safeParse(values);
 }
 
-it('keeps an asymmetric range as typed', () => {
+test('keeps an asymmetric range as typed', () => {
   expect(parseEdits({ min: '75' }).data).toEqual({ ...TA_TARGET, min: 75 });
 });
 
-it.each([
+test.each([
   [{ min: '130' }, 'max'],
   [{ min: '90' }, 'ideal'],
   [{ min: '' }, 'min'],
@@ -24,14 +24,14 @@ it.each([
 describe('in German degrees', () => {
   const format = buildFormatter({ unitOverrides: { alkalinity: 'germanDegree' } });
 
-  it('converts the edited bound and leaves the others unchanged', () => {
+  test('converts the edited bound and leaves the others unchanged', () => {
     expect(parseEdits({ ideal: '5' }, format).data).toEqual({
       ...TA_TARGET,
       ideal: expect.closeTo(89.2, 1),
     });
   });
 
-  it('accepts an ideal equal to the displayed maximum', () => {
+  test('accepts an ideal equal to the displayed maximum', () => {
     expect(parseEdits({ ideal: '6.72' }, format).data.ideal).toBe(120);
   });
 });

@@ -4,7 +4,7 @@ import { isDerivedParameter, type Parameter } from '../../services/chemistry/par
 import { isLikelyReading } from '../../services/chemistry/plausibility/likelyRanges';
 import { formatBoundWithUnit } from '../../services/i18n/waterText';
 
-/** Doses aim at the ideal, so the returned function queries an unlikely one. */
+/** Returns a function that requests confirmation of an unlikely `ideal`, the target of doses. */
 export function useConfirmIdeal(parameter: Parameter): (ideal: number) => Promise<boolean> {
   const format = useFormat();
   const { t } = format;

@@ -6,15 +6,14 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { formatCost } from '../../services/i18n/usageText';
-import type { ProductUsage } from '../../services/logbook/usage';
+import { type ProductUsage, sumCosts } from '../../services/logbook/usage';
 
 export function TotalCost({ usages }: { usages: readonly ProductUsage[] }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const costs = usages.flatMap(({ cost }) => cost ?? []);
-  if (costs.length === 0) return <Notice message={t('usage.noPrices')} />;
+  const totalCost = sumCosts(usages);
+  if (totalCost === undefined) return <Notice message={t('usage.noPrices')} />;
 
-  const totalCost = costs.reduce((sum, cost) => sum + cost);
   const unpricedCount = usages.filter(({ isFullyPriced }) => !isFullyPriced).length;
   return (
     <Stack>

@@ -7,7 +7,7 @@ import { createTimestamp } from '../logbook/time';
 import type { Formatter } from './formatter';
 import { formatMaintenanceEvent } from './maintenanceText';
 import { formatAdjustment } from './productText';
-import { formatParameterList } from './waterText';
+import { formatEstimateWithUnit, formatParameterList } from './waterText';
 
 interface CareText {
   title: string;
@@ -15,11 +15,6 @@ interface CareText {
 }
 
 const MAX_NAMED_ITEMS = 3;
-
-/** A computed amount of FC: "1.8 ppm". */
-export function formatFcEstimate(fc: number, format: Formatter): string {
-  return format.appendUnit('fc', format.formatEstimate('fc', fc));
-}
 
 /** "Due today", "Due in 3 days", "2 days overdue". */
 export function formatDueDay(daysUntilDue: number, { t }: Formatter): string {
@@ -96,8 +91,8 @@ function formatForecast(forecast: ChlorineForecast, format: Formatter, now: numb
       return {
         title: formatMinimumTime(forecast.minimumAt, format, now),
         description: t('forecast.summary', {
-          fc: formatFcEstimate(forecast.currentFc, format),
-          loss: formatFcEstimate(forecast.dailyLoss, format),
+          fc: formatEstimateWithUnit('fc', forecast.currentFc, format),
+          loss: formatEstimateWithUnit('fc', forecast.dailyLoss, format),
         }),
       };
   }

@@ -41,6 +41,14 @@ export function formatBoundWithUnit(
   return format.appendUnit(parameter, format.formatBound(parameter, value));
 }
 
+export function formatEstimateWithUnit(
+  parameter: Parameter,
+  value: number,
+  format: Formatter,
+): string {
+  return format.appendUnit(parameter, format.formatEstimate(parameter, value));
+}
+
 function capitalizeSentence(text: string): string {
   return text.startsWith('pH') ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -76,6 +76,12 @@ export function listProductUsage(
   return [...groups.values()].map((group) => summarizeGroup(catalog, group));
 }
 
+/** Undefined when no usage has a cost. */
+export function sumCosts(usages: readonly ProductUsage[]): number | undefined {
+  if (usages.every(({ cost }) => cost === undefined)) return undefined;
+  return usages.reduce((sum, { cost }) => sum + (cost ?? 0), 0);
+}
+
 /** Converts a total in g or mL to `doseSystem`. Rounding keeps every integer digit. */
 export function roundTotal({ amount, unit }: Amount, doseSystem: DoseSystem): Amount {
   const { small, large, threshold } = UNIT_PAIRS[doseSystem][isMassUnit(unit) ? 'solid' : 'liquid'];

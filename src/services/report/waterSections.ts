@@ -1,6 +1,6 @@
 import { type Parameter, PARAMETERS } from '../chemistry/parameters';
-import { formatTestReading } from '../i18n/testReadingText';
-import { formatSwimWarning } from '../i18n/waterText';
+import { formatTestReadingWithUnit } from '../i18n/testReadingText';
+import { formatEstimateWithUnit, formatSwimWarning } from '../i18n/waterText';
 import { expandToWholeDays } from '../logbook/series/periods';
 import type { ReadingCache } from '../logbook/series/readingCache';
 import { createTimestamp, getDayIndex, type Timestamp } from '../logbook/time';
@@ -25,7 +25,7 @@ function formatHistory(
   const [firstOfDay] = cache.listReadings(parameter, expandToWholeDays(measured.at, measured.at));
   if (!firstOfDay || firstOfDay.at >= measured.at) return undefined;
   return format.t('report.readings.earlier', {
-    value: format.appendUnit(parameter, formatTestReading(firstOfDay, format)),
+    value: formatTestReadingWithUnit(firstOfDay, format),
     time: format.formatTime(firstOfDay.test),
   });
 }
@@ -42,11 +42,11 @@ function createReading(state: ParameterState, context: ReadingContext): ReportRe
     value: measured.value,
     expected: expected && {
       ...expected,
-      valueText: format.appendUnit(parameter, format.formatEstimate(parameter, expected.value)),
+      valueText: formatEstimateWithUnit(parameter, expected.value, format),
     },
     target,
     status: measured.status,
-    valueText: format.appendUnit(parameter, formatTestReading({ parameter, ...measured }, format)),
+    valueText: formatTestReadingWithUnit({ parameter, ...measured }, format),
     history: formatHistory(parameter, measured, context),
   };
 }

@@ -17,7 +17,7 @@ const CHART_LAYOUT = {
   padding: { top: 8, right: 20, bottom: 18, left: 38 },
 };
 const CHART_MARKER_SIZE = 8;
-/** More markers than this would hide the line. */
+/** Above this count, markers overlap and cover the line. */
 const MAX_MARKER_COUNT = 40;
 
 interface Marker {

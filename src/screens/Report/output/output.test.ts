@@ -71,11 +71,18 @@ test('a dosed reading keeps its measured status, and labels the estimate', async
   expect(text).toMatch(/pH 8\.0, high, .* Expected after treatment: about 7\.\d/);
 });
 
-test('a reading from an earlier day has its date, and a stale one is omitted', async () => {
+describe('with a test from 10 days ago', () => {
   const tests = [buildTest({ fc: 5, ch: 300 }, { at: NOW - 10 * DAY_MS }), buildTest({ ph: 7.5 })];
-  const { text } = await renderEntries({ tests });
-  expect(text).toMatch(/Calcium 300 ppm.*Measured on 7\/5\/2026/);
-  expect(text).not.toContain('Free chlorine');
+
+  test('a fresh reading has its date', async () => {
+    expect((await renderEntries({ tests })).text).toMatch(
+      /Calcium 300 ppm.*Measured on 7\/5\/2026/,
+    );
+  });
+
+  test('a stale reading is omitted', async () => {
+    expect((await renderEntries({ tests })).text).not.toContain('Free chlorine');
+  });
 });
 
 test('a retest shows the first reading of the day too', async () => {
@@ -134,10 +141,19 @@ test("a report omits other pools, costs and the pool's own notes", async () => {
   expect(html + text).not.toMatch(/Gate code|Neighbour|3,210|987\.65/);
 });
 
-test('three years give a small page that says how many notes it omits', async () => {
-  const { html } = await renderEntries(buildSeasonLog(1_095), WHOLE_LOG);
-  expect(html.length).toBeLessThan(60_000);
-  expect(html).toContain('The latest 20 of 157');
+describe('the page for three years', () => {
+  let html;
+  beforeAll(async () => {
+    html = (await renderEntries(buildSeasonLog(1_095), WHOLE_LOG)).html;
+  });
+
+  test('is under 60,000 characters', () => {
+    expect(html.length).toBeLessThan(60_000);
+  });
+
+  test('states how many notes it omits', () => {
+    expect(html).toContain('The latest 20 of 157');
+  });
 });
 
 test('a long report can be cancelled', async () => {

@@ -31,6 +31,11 @@ export type AdditionMethod =
 
 export const CONTAINER_KINDS = ['jug', 'bag', 'tablet', 'scoop'] as const;
 
+export const CONTAINER_KINDS_BY_FORM = {
+  liquid: ['jug', 'scoop'],
+  solid: ['bag', 'tablet', 'scoop'],
+} as const;
+
 export interface Container {
   kind: (typeof CONTAINER_KINDS)[number];
   size: Amount;
@@ -91,6 +96,11 @@ export function isSuitableFor(product: Product, poolKind: PoolKind): boolean {
 /** A phosphate remover's label rate already includes its strength. */
 export function hasEditableStrength({ builtInId }: Pick<Product, 'builtInId'>): boolean {
   return builtInId !== 'phosphate-remover';
+}
+
+/** The strength of such a product is its available chlorine. */
+export function isDryChlorine({ form, freshEffect, builtInId }: Product): boolean {
+  return form === 'solid' && (freshEffect !== undefined || builtInId === 'bromine-blend');
 }
 
 /** A fixed pH change per amount ignores the water's buffering. */

@@ -2,6 +2,7 @@ import { type PoolLog, sliceByTime } from '../poolLog';
 import type { ProductCatalog } from '../products/productCatalog';
 import { MINUTE_MS } from '../time';
 import { type Aeration, listAerations } from '../water/aerations';
+import type { ParameterState } from '../water/parameterStates';
 import { listRecentTreatments, type Treatment } from '../water/treatments';
 
 export type CompletedStep = Treatment | Aeration;
@@ -19,4 +20,20 @@ export function listCompletedSteps(
   return [...listRecentTreatments(catalog, { ...log, additions }, now), ...aerations]
     .filter(({ orderTime }) => orderTime >= startTime)
     .sort((left, right) => left.orderTime - right.orderTime);
+}
+
+/** Adds the treatments that `pendingStates` await a retest for to `steps`. Oldest first. */
+export function mergePendingSteps(
+  steps: readonly CompletedStep[],
+  pendingStates: readonly ParameterState[],
+): CompletedStep[] {
+  const pendingSteps = pendingStates.flatMap(({ pendingRetest }) => pendingRetest?.treatment ?? []);
+  const stepsByKey = new Map<string, CompletedStep>();
+  for (const step of [...pendingSteps, ...steps]) stepsByKey.set(getStepKey(step), step);
+  return [...stepsByKey.values()].sort((left, right) => left.orderTime - right.orderTime);
+}
+
+/** One maintenance entry can be both a replacement and an aeration. */
+export function getStepKey({ kind, entry }: CompletedStep): string {
+  return `${kind} ${entry.id}`;
 }

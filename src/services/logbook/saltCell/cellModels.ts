@@ -3,6 +3,9 @@ import { convertUnit } from '../../chemistry/units';
 /** US makers rate a cell in pounds of chlorine per 24 hours, and others in grams per hour. */
 export const GRAMS_PER_HOUR_IN_POUND_PER_DAY = convertUnit(1, 'lb', 'g') / 24;
 
+/** No cell works below this, in ppm, so a range typed in g/L is rejected instead of stored. */
+export const MIN_CELL_SALT = 500;
+
 /** The ids are stored in user data. Where published ratings differ, this is the lower one. */
 export const CELL_MODELS = [
   { id: 'circupool-rj30', name: 'CircuPool RJ-30', poundsPerDay: 1.5 },

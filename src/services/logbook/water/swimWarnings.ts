@@ -33,12 +33,13 @@ type Limits = Partial<Record<Level, Partial<NumberRange>>>;
 type LimitTable = Partial<Record<MeasuredParameter, Limits>>;
 
 export const MAX_SWIMMING_COPPER = 1;
+export const MAX_BATHING_CELSIUS = 40;
 const MAX_CYA_PER_FC = 45;
 const MIN_STABILIZING_CYA = 20;
 
 const COMMON_LIMITS: LimitTable = {
   ph: { doNotSwim: { min: 6.8, max: 8.2 }, caution: { min: 7, max: 8 } },
-  temperature: { doNotSwim: { max: 40 } },
+  temperature: { doNotSwim: { max: MAX_BATHING_CELSIUS } },
   turbidity: { doNotSwim: { max: 5 } },
   copper: { doNotSwim: { max: MAX_SWIMMING_COPPER } },
 };
