@@ -25,7 +25,7 @@ const DATA = buildUserData(
 );
 
 async function downloadBackup(page: Page) {
-  await openFromMore(page, 'Backup and restore');
+  await openFromMore(page, 'Backup');
   const download = page.waitForEvent('download');
   await getButton(page, /^Send a backup file/).click();
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
@@ -42,7 +42,7 @@ test('check 11: backup, delete app data, restore: profiles, history and settings
   await expect(getButton(page, 'Create your first pool')).toBeVisible();
 
   await getButton(page, 'Restore a backup').click();
-  await getButton(page, /5 entries/).click();
+  await getButton(page, /5 records/).click();
   await expect(getText(page, 'Deck spa')).toBeVisible();
   await getButton(page, 'Restore this backup').click();
   await expect(getButton(page, /^Back garden.*switch pool/)).toBeVisible();
@@ -55,15 +55,15 @@ test('check 11: backup, delete app data, restore: profiles, history and settings
 test('a restore from a file can be undone after a restart', async ({ page }) => {
   const otherData = buildUserData({ pools: [buildPool({ id: 'villa', name: 'Villa' })] });
   await openApp(page, DATA);
-  await openFromMore(page, 'Backup and restore');
+  await openFromMore(page, 'Backup');
   await openRestore(page);
   await chooseBackupFile(page, await buildBackupText(otherData));
-  await expect(getText(page, '5 entries on this phone are not in the backup')).toBeVisible();
+  await expect(getText(page, '5 records on this phone are not in the backup')).toBeVisible();
   await getButton(page, 'Replace with this backup').click();
   await expect(getButton(page, /^Villa.*switch pool/)).toBeVisible();
 
   await page.reload();
-  await openFromMore(page, 'Backup and restore');
+  await openFromMore(page, 'Backup');
   await openRestore(page);
   await getButton(page, /^Undo the last restore/).click();
   await getButton(page, 'Replace with this backup').click();
@@ -73,7 +73,7 @@ test('a restore from a file can be undone after a restart', async ({ page }) => 
 test('backup and restore are disabled with the reason while offline', async ({ page, context }) => {
   await openApp(page, DATA);
   await context.setOffline(true);
-  await openFromMore(page, 'Backup and restore');
+  await openFromMore(page, 'Backup');
   await expect(getText(page, 'The phone is offline')).toBeVisible();
   await expect(getButton(page, 'Back up now')).toBeDisabled();
   await expect(getControl(page, 'switch', /^Automatic backup/)).toBeDisabled();

@@ -73,7 +73,7 @@ test('chlorine within 30 minutes of acid is told to wait', async ({ page }) => {
     buildUserData({ tests, additions: [buildAddition({ at: NOW - 10 * MINUTE_MS })] }),
   );
   await openCalculator(page, 'fc', 'up');
-  await expect(page.getByRole('alert')).toContainText('Muriatic acid is still mixing in');
+  await expect(page.getByRole('alert')).toContainText('Still mixing in: Muriatic acid');
 });
 
 test('a stale reading is prefilled with its age', async ({ page }) => {

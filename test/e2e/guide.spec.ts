@@ -43,7 +43,7 @@ test('the chlorine article offers a bromine pool no dose', async ({ page }) => {
   await openApp(page, buildUserData({ pools: [buildPool({ sanitizer: 'bromine' })] }));
   await openArticle(page, 'Free chlorine');
   await getText(page, 'What it is').waitFor();
-  await expect(getButton(page, 'Work out a dose')).toBeHidden();
+  await expect(getButton(page, 'Calculate dose')).toBeHidden();
 });
 
 test('the safety article gives first aid', async ({ page }) => {

@@ -12,7 +12,7 @@ const TOPICS = ['privacy', 'doses', 'targets', 'fonts'] as const;
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('about.title')} layout="flush" onBack={navigation.goBack}>
+    <StackScreen title={t('more.link.About')} layout="flush" onBack={navigation.goBack}>
       <Section footnote={t('about.version', { version })}>
         {TOPICS.map((topic) => (
           <ArticleParagraph

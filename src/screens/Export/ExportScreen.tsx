@@ -50,7 +50,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
 
   return (
     <StackScreen
-      title={t('exporting.title')}
+      title={t('more.link.Export')}
       pool={pools.length === 1 ? pool : undefined}
       layout="flush"
       footer={footer}

@@ -25,7 +25,7 @@ async function importFrenchSample() {
 }
 
 test.each([
-  ['cancelled', /cancelled, so the file was not sent/],
+  ['cancelled', /canceled, so the file was not sent/],
   ['unavailable', /not available, so the file was not sent/],
   [new Error('ENOSPC'), /Could not create the file/],
 ] as const)('an export that ends in %s says so', async (shareResult, message) => {

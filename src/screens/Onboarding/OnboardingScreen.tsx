@@ -24,7 +24,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
       />
       <Button
         variant="text"
-        label={t('onboarding.restore')}
+        label={t('backup.restore.link')}
         onPress={() => navigation.navigate('Restore')}
       />
     </>

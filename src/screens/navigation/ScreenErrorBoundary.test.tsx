@@ -16,7 +16,7 @@ async function openFailingScreen() {
     buildUserData({ tests: [buildTest({ ph: 7.5 }, { note: 'After rain' })] }),
   );
   await pressControl('tab', 'More');
-  await pressButton('About Limpid');
+  await pressButton('About');
   return platform;
 }
 

@@ -60,7 +60,7 @@ export const EXACT_NAMES: Names = {
   itemId: 'limpid id',
   entryType: 'type, tipo',
   chemical: 'chemical, producto, produit',
-  strength: 'strength percent, concentracion percent, concentration percent',
+  strength: 'strength percent, riqueza percent, teneur percent',
   amount: 'amount, cantidad, quantite',
   cost: 'cost, coste, cout',
   maintenance: 'maintenance, mantenimiento, entretien',

@@ -1,5 +1,4 @@
 export const about = {
-  title: 'About',
   version: 'Limpid, version {{version}}',
   topic: {
     privacy: {

@@ -30,7 +30,7 @@ export const backup = {
   automatic: {
     title: 'Automatic backup',
     description: 'At most once a day, after a change',
-    failed: 'The automatic backup was not made. See why under More, Backup and restore.',
+    failed: 'The automatic backup was not made. See why under More, Backup.',
   },
   share: {
     title: 'Send a backup file',
@@ -39,7 +39,7 @@ export const backup = {
   fewerEntries: {
     title: 'Back up a much shorter log?',
     message:
-      'This phone has fewer than half the entries of your last backup. If that is unexpected, restore a backup instead.',
+      'This phone has fewer than half the records of your last backup. If that is unexpected, restore a backup instead.',
     confirm: 'Back up anyway',
   },
   unavailable: {
@@ -60,7 +60,7 @@ export const backup = {
     damaged: 'This file is damaged, incomplete or was edited. Try another one.',
     tooLarge: 'This is over the limit of 100 MB or 400,000 records.',
     fewerEntries:
-      'This phone has far fewer entries than your last backup. Back up now if that is expected, or restore a backup.',
+      'This phone has far fewer records than your last backup. Back up now if that is expected, or restore a backup.',
     writeFailed: 'The file could not be saved. Check for free space and try again.',
     readFailed:
       'The file could not be read. Check that it is a Limpid backup and has finished downloading.',
@@ -72,8 +72,8 @@ export const backup = {
     tests_other: 'tests',
     additions_one: 'addition',
     additions_other: 'additions',
-    maintenanceEvents_one: 'maintenance entry',
-    maintenanceEvents_other: 'maintenance entries',
+    maintenanceEvents_one: 'maintenance record',
+    maintenanceEvents_other: 'maintenance records',
   },
   restore: {
     title: 'Restore',
@@ -85,13 +85,13 @@ export const backup = {
     noneYet: 'None found yet. iCloud may still be syncing.',
     stillSyncing: 'One missing? iCloud may still be syncing.',
     showAll: 'Show all backups',
-    entries_one: '{{number}} entry',
-    entries_other: '{{number}} entries',
+    entries_one: '{{number}} record',
+    entries_other: '{{number}} records',
     chooseFile: 'Choose a backup file',
     findFile: {
       title: 'Find your backup',
       message:
-        'Look in Google Drive or wherever you saved it. Its name starts with “limpid” and its date, and ends with its number of entries.',
+        'Look in Google Drive or wherever you saved it. Its name starts with “limpid” and its date, and ends with its number of records.',
     },
     localCopies: 'Automatic copies on this phone',
     beforeRestore: 'Made before a restore',
@@ -104,11 +104,11 @@ export const backup = {
     date: 'Backup date',
     inBackup: 'In the backup',
     onPhone: 'On this phone',
-    removedEntries_one: '{{number}} entry on this phone is not in the backup and will be removed.',
+    removedEntries_one: '{{number}} record on this phone is not in the backup and will be removed.',
     removedEntries_other:
-      '{{number}} entries on this phone are not in the backup and will be removed.',
+      '{{number}} records on this phone are not in the backup and will be removed.',
     consequence:
-      'The backup replaces all pools, history and settings on this phone. You can undo it afterwards.',
+      'The backup replaces all pools, history and settings on this phone. You can undo it afterward.',
     confirm: 'Restore this backup',
     replace: 'Replace with this backup',
     done: 'Backup restored',

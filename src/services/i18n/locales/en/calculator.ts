@@ -52,15 +52,15 @@ export const calculator = {
   alreadyTreated: 'Already treated',
   mixing: {
     title: 'Wait until {{time}}',
-    message: '{{name}} is still mixing in. Together they can cloud the water or react.',
-    toxicMessage: '{{name}} is still mixing in. Together they release toxic gas.',
+    message: 'Still mixing in: {{name}}. Together they can cloud the water or react.',
+    toxicMessage: 'Still mixing in: {{name}}. Together they release toxic gas.',
   },
   caution: {
     staleReading: 'This reading is old. Retest before you add anything.',
     inconclusiveReading:
       'The true value is past the end of the kit’s scale, so this may be too much. Retest first, with a kit that reads further.',
     offScaleReading:
-      'The reading was at the end of the kit’s scale, so this may not be enough. Retest afterwards.',
+      'The reading was at the end of the kit’s scale, so this may not be enough. Retest afterward.',
     waitForSun:
       'Try the sun first. Stop dosing and leave the cover off, and it falls by itself in a few days.',
     waitForDecay:
@@ -116,7 +116,7 @@ export const calculator = {
     rounds:
       'Do it {{roundCount}} times, mixing and retesting in between. That equals {{total}} in one go, which could damage the pool.',
     safety: {
-      pool: 'Turn the pump and heater off. Never drain while the ground is soaked.',
+      pool: 'Turn the pump and heater off. Never drain while the ground is wet.',
       spa: 'Turn the power off until the spa is full again.',
     },
     fillValue: 'Worked out for fill water at {{value}}.',

@@ -9,7 +9,7 @@ export const chemicals = {
     tradePct: 'Trade percent',
     weightPct: 'Percent by weight',
     activeChlorinePct: 'Percent active chlorine',
-    gPerL: 'Grams per litre',
+    gPerL: 'Grams per liter',
   },
   scaleDescription: {
     tradePct: 'US pool chlorine, such as 10% or 12.5%',

@@ -22,13 +22,13 @@ export const cleanup = {
     replaceWater:
       'Stabilizer is over 100, too high to shock. Turn the pump and heater off, keep the floor well covered, and never drain while the ground is wet. Refill, then retest.',
     noDose:
-      'This cannot be done with your products or fill water as they are. The calculator shows why.',
-    waitForRetest: 'Keep the pump running while it mixes. Test again before you add more.',
+      'This cannot be done with your chemicals or fill water as they are. The calculator shows why.',
+    waitForRetest: 'Keep the pump running while it mixes. Retest before you add more.',
     waitBetweenDoses:
-      'Keep the pump running. The last product must mix in before the next: acid and chlorine make a toxic gas if they meet.',
-    holdLevel: 'Nothing to add now. Test again in a few hours.',
+      'Keep the pump running. The last chemical must mix in before the next: acid and chlorine make a toxic gas if they meet.',
+    holdLevel: 'Nothing to add now. Retest in a few hours.',
     waitOvernight:
-      'The overnight test has started. Leave the pump on, and any salt cell or feeder off. If the sun was still on the water, test again after dark.',
+      'The overnight test has started. Leave the pump on, and any salt cell or feeder off. If the sun was still on the water, retest after dark.',
     finish:
       'Let chlorine fall to its usual range, then test pH before anyone swims. Turn any salt cell or feeder back on.',
   },
@@ -41,7 +41,7 @@ export const cleanup = {
     test: 'Enter test',
     logDose: 'I added this',
     changeAmount: 'Change amount',
-    logReplacement: 'Log the replacement',
+    logReplacement: 'Log water change',
     skip: {
       ph: 'Skip pH',
       cya: 'Skip stabilizer',
@@ -50,7 +50,7 @@ export const cleanup = {
     leave: 'Done for now',
   },
   nextDose: 'Next: {{name}}',
-  limitedDose: 'This is the most that is safe to add at once.',
+  limitedDose: 'This is the most to add in one go.',
   doseLogged: 'Logged: {{name}}, {{amount}}',
   level: {
     title: 'Hold chlorine at {{fc}}',

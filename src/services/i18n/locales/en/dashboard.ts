@@ -159,7 +159,7 @@ export const dashboard = {
     phCeiling: {
       title: 'pH ceiling',
       aboveRange:
-        'Left alone, pH drifts towards this, so expect to add acid now and then. Lower alkalinity slows the climb.',
+        'Left alone, pH drifts toward this, so expect to add acid now and then. A lower alkalinity slows the climb.',
       notAboveRange: 'Left alone, pH settles near this, so it should not climb past your range.',
     },
     csiSpan: {

@@ -1,12 +1,11 @@
 export const exporting = {
-  title: 'Export',
   scope: 'What to export',
   allPools: 'All pools and spas',
   fileTypeLabel: 'File type',
   fileType: {
     csv: {
       title: 'Spreadsheet (CSV)',
-      description: 'Every test, addition and chore. Opens in Excel, Numbers and Sheets.',
+      description: 'Every test, addition and maintenance task. Opens in Excel, Numbers and Sheets.',
     },
     json: {
       title: 'Limpid file (JSON)',
@@ -19,7 +18,7 @@ export const exporting = {
   preparing: 'Preparing the file…',
   result: {
     shared: 'File shared',
-    cancelled: 'Sharing was cancelled, so the file was not sent.',
+    cancelled: 'Sharing was canceled, so the file was not sent.',
     unknown: 'If you chose an app, it now has the file. Otherwise nothing was sent.',
     unavailable: 'Sharing is not available, so the file was not sent.',
     failed: 'Could not create the file. Check that the phone has free space and try again.',

@@ -13,7 +13,7 @@ export const guide = {
     up: 'Here, {{amount}} adds {{change}}.',
     down: 'Here, {{amount}} removes {{change}}.',
   },
-  calculate: 'Work out a dose',
+  calculate: 'Calculate dose',
   article: {
     fc: {
       summary: 'Kills germs and algae',
@@ -65,7 +65,7 @@ export const guide = {
       meaning:
         'Cyanuric acid (CYA) shields chlorine from sunlight, but also slows it down. That is why your chlorine target follows it. Every 10 ppm of chlorine adds 6 ppm of it from trichlor, or 9 ppm from dichlor.',
       low: 'Outdoors, the sun can destroy most of the chlorine in a few hours. Granules take up to a week to show in a test, so wait before adding more.',
-      high: 'Algae grow although the chlorine reading looks normal. It hardly breaks down, so replace part of the water and change to a chlorine without stabilizer.',
+      high: 'Algae grows although the chlorine reading looks normal. Stabilizer hardly breaks down, so replace part of the water and change to a chlorine without stabilizer.',
       testing:
         'Test monthly, in bright daylight. The test is only good to about 15 ppm. Above 100 ppm, mix the sample half and half with tap water and double the result.',
     },
@@ -91,7 +91,7 @@ export const guide = {
       meaning:
         'Chlorine that has reacted with sweat and other waste but not finished breaking it down. It causes the smell and red eyes that people blame on too much chlorine.',
       low: 'Zero is ideal: the chlorine is keeping up.',
-      high: 'Something is using up your chlorine. Keep free chlorine in range and uncover the water. If it is still high the next day, run the algae clean-up.',
+      high: 'Something is using up your chlorine. Keep free chlorine in range and uncover the water. If combined chlorine is still high the next day, run the algae clean-up.',
       testing:
         'Enter it directly, or enter free and total chlorine and Limpid subtracts. Non-chlorine shock shows up falsely as combined chlorine for a day or two.',
     },
@@ -118,7 +118,7 @@ export const guide = {
       meaning:
         'A nutrient for algae, which comes from leaves, fertilizer, tap water and some stain products. With enough sanitizer, algae cannot use it.',
       low: 'Nothing to do. Low phosphate does not replace sanitizer.',
-      high: 'Algae bloom faster if the sanitizer slips. A remover is optional: kill any algae first, expect cloudy water for up to three days, then clean the filter. Brands differ widely, so enter your label’s rate.',
+      high: 'Algae blooms faster if the sanitizer slips. A remover is optional: kill any algae first, expect cloudy water for up to three days, then clean the filter. Brands differ widely, so enter your label’s rate.',
       testing:
         'Test clear water, with free chlorine under 5 ppm. Check the unit on the kit: 1 ppm is 1,000 ppb.',
     },
@@ -151,11 +151,11 @@ export const guide = {
     nitrate: {
       summary: 'Another food for algae',
       meaning:
-        'What remains of sweat, droppings and fertilizer. Well water can hold it too. It feeds algae, and no standard sets a limit for pools.',
+        'What remains of sweat, droppings and fertilizer. Well water can hold it too. It feeds algae, and no standard sets a limit for private pools.',
       low: 'Nothing to do.',
-      high: 'Keep the sanitizer well in range, and keep garden run-off out of the water. No pool chemical removes it; only fresh water does.',
+      high: 'Keep the sanitizer well in range, and keep garden runoff out of the water. No pool chemical removes it; only fresh water does.',
       testing:
-        'Worth testing only when algae keep coming back. If the kit gives nitrate as nitrogen, multiply by 4.4.',
+        'Worth testing only when algae keeps coming back. If the kit gives nitrate as nitrogen, multiply by 4.4.',
     },
     turbidity: {
       summary: 'How cloudy the water is',
@@ -191,23 +191,23 @@ export const guide = {
     section: {
       preparation: {
         title: 'Before you pour',
-        body: 'Read the label: it always wins over this app. Wear goggles and gloves, work outdoors with the wind behind you, and get everyone out of the water. Run the pump. Give each product its own clean, dry scoop. To dilute, add the chemical to water, never water to the chemical.',
+        body: 'Read the label: it always wins over this app. Wear goggles and gloves, work outdoors with the wind behind you, and get everyone out of the water. Run the pump. Give each chemical its own clean, dry scoop. To dilute, add the chemical to water, never water to the chemical.',
       },
       mixing: {
         title: 'Never mix',
-        body: 'No two products may meet in a bucket, scoop, feeder or skimmer, even as residue. Acid with chlorine or bromine gives off toxic gas. Cal-hypo with trichlor, dichlor or bromine tablets can burn or explode. Keep chlorine away from ammonia, algaecide and oil, and neutralizer away from acid and dry chlorine. Never put chlorine in a biguanide (PHMB) pool.',
+        body: 'No two chemicals may meet in a bucket, scoop, feeder or skimmer, even as residue. Acid with chlorine or bromine gives off toxic gas. Cal-hypo with trichlor, dichlor or bromine tablets can burn or explode. Keep chlorine away from ammonia, algaecide and oil, and neutralizer away from acid and dry chlorine. Never put chlorine in a biguanide (PHMB) pool.',
       },
       waiting: {
-        title: 'Between products',
-        body: 'Let the pump run at least 30 minutes between acid and chlorine or bromine, and 20 minutes between other products; in a spa, always 30, with the cover open. Add calcium on a different day from a pH or alkalinity increaser. Retest before you repeat a dose.',
+        title: 'Between doses',
+        body: 'Let the pump run at least 30 minutes between acid and chlorine or bromine, and 20 minutes between other chemicals; in a spa, always 30, with the cover open. Add calcium on a different day from a pH or alkalinity increaser. Retest before you repeat a dose.',
       },
       draining: {
         title: 'Draining',
-        body: 'Ground water can lift an empty pool, and a liner can pull away. Replace at most a third at a time, or a quarter in fiberglass, with the pump and heater off and never while the ground is wet. Keep the shallow floor well covered.',
+        body: 'Groundwater can lift an empty pool, and a liner can pull away. Replace at most a third at a time, or a quarter in fiberglass, with the pump and heater off and never while the ground is wet. Keep the shallow floor well covered.',
       },
       storage: {
         title: 'Storage',
-        body: 'Keep products closed in their own containers, somewhere cool, dry and aired that children cannot reach. Store acid apart from chlorine, and never put liquids above powders.',
+        body: 'Keep chemicals closed in their own containers, somewhere cool, dry and ventilated that children cannot reach. Store acid apart from chlorine, and never put liquids above powders.',
       },
       accident: {
         title: 'In an accident',

@@ -11,7 +11,7 @@ export const history = {
     title: 'No records yet',
     tests: 'Every water test you save is kept here.',
     additions: 'Log each chemical you add, so that it is never dosed twice.',
-    maintenanceEvents: 'Log brushing, filter cleaning and other chores to see when they are due.',
+    maintenanceEvents: 'Log brushing, filter cleaning and other tasks to see when they are due.',
   },
   noResults: {
     title: 'Nothing found',

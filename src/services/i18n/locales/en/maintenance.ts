@@ -1,9 +1,9 @@
 export const maintenance = {
   newTitle: 'Log maintenance',
   editTitle: 'Edit maintenance',
-  delete: 'Delete this entry',
+  delete: 'Delete record',
   repeat: 'Same as last time',
-  empty: 'Tick at least one task.',
+  empty: 'Choose at least one task.',
   saveAndReport: 'Save and see report',
   skipToReport: 'Skip to report',
   replacement: {
@@ -25,9 +25,9 @@ export const maintenance = {
     title: 'Maintenance tasks',
     custom: 'Your own',
     customHint:
-      'Offered for all your pools and spas. Renaming or deleting one leaves past entries as they are.',
+      'Offered for all your pools and spas. Renaming or deleting one leaves past records as they are.',
     noneTitle: 'None yet',
-    noneHint: 'Add any job that the list below lacks.',
+    noneHint: 'Add any task that the list below lacks.',
     remindersHint: 'A task is only due once you schedule it',
     builtIn: 'Usual tasks',
     add: 'Add a task',

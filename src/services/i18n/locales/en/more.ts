@@ -6,7 +6,7 @@ export const more = {
     app: 'App',
   },
   link: {
-    Calculator: 'Dose calculator',
+    Calculator: 'Calculator',
     VolumeCalculator: 'Volume calculator',
     Cleanup: 'Algae clean-up',
     Guide: 'Dosing guide',
@@ -19,10 +19,10 @@ export const more = {
     SaltCell: 'Salt cell',
     Reminders: 'Reminders',
     Settings: 'Settings',
-    Backup: 'Backup and restore',
+    Backup: 'Backup',
     Export: 'Export',
     Import: 'Import a log',
-    About: 'About Limpid',
+    About: 'About',
   },
   switchPool: '{{name}}, switch pool',
 };

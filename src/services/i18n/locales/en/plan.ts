@@ -55,7 +55,7 @@ export const plan = {
       pool: 'Point the returns up, or run a fountain or waterfall. It can take a day or more.',
       spa: 'Run the jets with the air on and the cover open. It can take an hour or more.',
     },
-    reason: 'Air raises pH alone. Soda ash would leave alkalinity too high.',
+    reason: 'Air raises only pH. Soda ash would leave alkalinity too high.',
   },
   decay: {
     sun: 'Wait for the sun',
@@ -64,7 +64,7 @@ export const plan = {
       'Add no more, turn off any feeder or salt cell, and leave the cover off. Retest tomorrow.',
     skip: 'Use neutralizer instead',
   },
-  chores: 'Log chores',
+  chores: 'Log tasks',
   testNow: 'Test now',
   testAlkalinity: 'Test alkalinity',
   noSteps: {

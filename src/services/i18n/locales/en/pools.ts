@@ -2,7 +2,7 @@ export const pools = {
   newTitle: 'New pool or spa',
   editTitle: { pool: 'Pool details', spa: 'Spa details' },
   name: 'Name',
-  namePlaceholder: 'For example, Back garden',
+  namePlaceholder: 'For example, Backyard',
   kindLabel: 'Type',
   kind: {
     pool: 'Pool',

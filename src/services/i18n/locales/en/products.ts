@@ -53,7 +53,7 @@ export const products = {
     'sodium-hydroxide': 'Sodium hydroxide beads',
     'sodium-hydroxide-liquid': 'Sodium hydroxide, sold as liquid pH up',
     'calcium-chloride': 'Anhydrous pellets, sold as hardness up',
-    'calcium-chloride-dihydrate': 'Flakes, often labelled 77%',
+    'calcium-chloride-dihydrate': 'Flakes, often labeled 77%',
     'cyanuric-acid': 'Cyanuric acid',
     'liquid-stabilizer': 'Sodium cyanurate',
     salt: 'Sodium chloride',
@@ -80,7 +80,7 @@ export const products = {
     chlorometricDegrees: 'That looks like chlorometric degrees, not a percentage.',
     gramsPerLitre: 'Liquid chlorine is not sold this strong. Does the label say g/L?',
     percentAsGramsPerLitre: 'That is very weak in g/L. Does the label give a percentage?',
-    anhydrousPct: 'Flakes labelled about 77% are pure dihydrate: the rest is its water.',
+    anhydrousPct: 'Flakes labeled about 77% are pure dihydrate: the rest is its water.',
     strongerThanSold: 'This chemical is not usually sold this strong. Check the label.',
   },
 };

@@ -22,7 +22,7 @@ export const report = {
   },
   result: {
     shared: 'Report shared',
-    cancelled: 'Sharing was cancelled, so the report was not sent.',
+    cancelled: 'Sharing was canceled, so the report was not sent.',
     unknown: 'If you chose an app, it now has the report. Otherwise nothing was sent.',
     unavailable: 'Sharing is not available, so the report was not sent.',
     failed: 'Could not create the report. Check that the phone has free space and try again.',

@@ -1,12 +1,11 @@
 import type { about as english } from '../en/about';
 
 export const about: typeof english = {
-  title: 'Acerca de',
   version: 'Limpid, versión {{version}}',
   topic: {
     privacy: {
       title: 'No se recopila nada',
-      body: 'Limpid no tiene cuenta, servidor, publicidad ni rastreo. Tus datos solo salen de este teléfono en lo que exportes o copies y en las copias de seguridad del propio teléfono.',
+      body: 'Limpid no tiene cuenta, servidor, publicidad ni rastreo. Tus datos solo salen de este teléfono en tus exportaciones, tus copias de seguridad y las del propio teléfono.',
     },
     doses: {
       title: 'Cómo se calculan las dosis',

@@ -1,8 +1,8 @@
 import type { additions as english } from '../en/additions';
 
 export const additions: typeof english = {
-  newTitle: 'Registrar adición',
-  editTitle: 'Editar adición',
+  newTitle: 'Anotar dosis',
+  editTitle: 'Editar dosis',
   amount: 'Cantidad',
   unit: 'Unidad',
   unitName: {
@@ -26,5 +26,5 @@ export const additions: typeof english = {
   recent: 'Igual que antes',
   logOnly: '{{description}}. Dosifícalo según su etiqueta.',
   largeAmount: 'Es más de una dosis habitual para {{volume}}. Revisa la cantidad y la unidad.',
-  delete: 'Eliminar esta adición',
+  delete: 'Eliminar esta dosis',
 };

@@ -33,7 +33,7 @@ export const backup: typeof english = {
     title: 'Copia de seguridad automática',
     description: 'Como mucho una vez al día, tras un cambio',
     failed:
-      'No se hizo la copia de seguridad automática. Mira el motivo en Más, Copia y restauración.',
+      'No se hizo la copia de seguridad automática. Mira el motivo en Más, Copia de seguridad.',
   },
   share: {
     title: 'Enviar un archivo de copia',
@@ -62,22 +62,22 @@ export const backup: typeof english = {
     unknownFormat: 'Este archivo no es una copia de Limpid.',
     newerVersion:
       'Este archivo es de una versión más reciente de Limpid. Actualiza la aplicación e inténtalo de nuevo.',
-    damaged: 'Este archivo está dañado, incompleto o se ha editado. Prueba con otro.',
-    tooLarge: 'Supera el límite de 100 MB o 400 000 entradas.',
+    damaged: 'Este archivo está dañado o incompleto, o se modificó. Prueba con otro.',
+    tooLarge: 'Supera el límite de 100 MB o 400\u00a0000 entradas.',
     fewerEntries:
       'Este teléfono tiene muchas menos entradas que tu última copia. Si es lo esperado, haz una copia ahora; si no, restaura una.',
     writeFailed:
-      'No se pudo guardar el archivo. Comprueba que hay espacio libre e inténtalo de nuevo.',
+      'No se pudo guardar el archivo. Comprueba que haya espacio libre e inténtalo de nuevo.',
     readFailed:
       'No se pudo leer el archivo. Comprueba que es una copia de Limpid y que terminó de descargarse.',
     restoreFailed:
-      'No se pudo guardar el registro restaurado. Comprueba que el teléfono tiene espacio libre e inténtalo de nuevo.',
+      'No se pudo guardar el registro restaurado. Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
   },
   recordNoun: {
     tests_one: 'análisis',
     tests_other: 'análisis',
-    additions_one: 'adición',
-    additions_other: 'adiciones',
+    additions_one: 'dosis',
+    additions_other: 'dosis',
     maintenanceEvents_one: 'mantenimiento',
     maintenanceEvents_other: 'mantenimientos',
   },

@@ -35,7 +35,7 @@ export const calculator: typeof english = {
   assumed: 'Valores supuestos, sin medir: {{list}}.',
   assumption: '{{name}} en {{value}}',
   indexMeaning:
-    'Con un índice bajo el agua ataca el revestimiento de obra, y con uno alto deja cal. El CSI cuenta también la sal y los boratos.',
+    'Con un índice bajo el agua ataca el hormigón y las juntas, y con uno alto deja cal. El CSI cuenta también la sal y los boratos.',
   firstPart: 'Primera de unas {{partCount}} tandas, {{whole}} en total.',
   split: {
     cap: 'El total es demasiado para una sola vez. Calcula cada tanda con un análisis nuevo.',
@@ -44,14 +44,14 @@ export const calculator: typeof english = {
       'Pasarse es difícil de corregir, así que añade el resto solo si un nuevo análisis lo pide.',
   },
   thenAerate:
-    'Después airea, con las boquillas hacia arriba o los chorros en marcha, hasta que el pH vuelva a cerca de {{ph}}. El ácido baja la alcalinidad y el aire solo recupera el pH. Puede llevar días.',
+    'Después airea, con las boquillas hacia arriba o los chorros en marcha, hasta que el pH vuelva a rondar {{ph}}. El ácido baja la alcalinidad y el aire solo recupera el pH. Puede llevar días.',
   thenAcid: '{{wait}} después, devuelve el pH a {{ph}}',
   logAcid:
-    'Registra también el ácido, para que no se proponga otra vez. Mientras el pH esté alto, es el siguiente paso de tu plan.',
+    'Anota también el ácido, para que no se proponga otra vez. Mientras el pH esté alto, es el siguiente paso de tu plan.',
   acidInAll: 'Cerca de {{amount}} entre todas las tandas.',
   retest: 'Vuelve a analizar al cabo de {{retest}}.',
   waitAndRetest:
-    'Vuelve a analizar al cabo de {{retest}}. No te bañes durante al menos {{wait}}, ni hasta que el desinfectante y el pH estén en rango.',
+    'Vuelve a analizar al cabo de {{retest}}. Antes de bañarte, espera al menos {{wait}} y comprueba que el desinfectante y el pH estén en rango.',
   alreadyTreated: 'Ya tratado',
   mixing: {
     title: 'Añádelo {{time}} o más tarde',
@@ -61,14 +61,14 @@ export const calculator: typeof english = {
   caution: {
     staleReading: 'Esta lectura es antigua. Vuelve a analizar antes de añadir nada.',
     inconclusiveReading:
-      'El valor real queda fuera de la escala, así que podría ser demasiado. Analiza antes con un kit con más escala.',
+      'El valor real queda fuera de la escala del kit, así que la dosis podría ser excesiva. Vuelve a medir antes con un kit de escala más amplia.',
     offScaleReading:
       'La lectura estaba al límite de la escala, así que quizá no baste. Vuelve a analizar después.',
     waitForSun:
       'Prueba antes con el sol. Deja de dosificar y quita la cubierta: bajará solo en unos días.',
     waitForDecay: 'Prueba antes a esperar. Deja de dosificar y abre la cubierta: bajará solo.',
-    cleanupRunning: 'Hay un tratamiento de algas en curso, y necesita el cloro alto.',
-    replaceWaterBeforeShock: 'Con tanto estabilizante, cambia parte del agua antes de un choque.',
+    cleanupRunning: 'Hay una eliminación de algas en curso, y necesita el cloro alto.',
+    replaceWaterBeforeShock: 'Con tanto estabilizante, renueva parte del agua antes de un choque.',
   },
   noDose: {
     awaitingRetest: 'Analiza antes de añadir más',
@@ -88,7 +88,7 @@ export const calculator: typeof english = {
   reason: {
     invalidInput: 'Corrige el campo marcado.',
     missingTarget: 'La cantidad aparece mientras escribes.',
-    missingReading: 'Para calcularlo hace falta {{name}}.',
+    missingReading: 'Para calcularlo hay que medir {{name}}.',
     atTarget: 'El agua ya está en el objetivo.',
     pastTarget: {
       up: 'El valor ya supera el objetivo.',
@@ -103,7 +103,7 @@ export const calculator: typeof english = {
     unreachable:
       'Este producto no puede llevar el agua a ese objetivo. Prueba uno más cercano u otro producto.',
     fillWaterTooHigh:
-      'Con el agua de llenado a {{value}}, cambiar agua no permite bajar tanto. Elige un objetivo más alto.',
+      'Con el agua de llenado a {{value}}, renovarla no permite bajar tanto. Elige un objetivo más alto.',
     blockedByPh: {
       up: 'Este producto dejaría el pH por debajo de {{limit}}.',
       down: 'Este producto dejaría el pH por encima de {{limit}}.',
@@ -115,17 +115,17 @@ export const calculator: typeof english = {
       pool: 'Vacía esta cantidad y rellena',
       spa: 'Vacía y rellena el spa',
     },
-    spaShare: 'Cambiar el {{total}} bastaría, pero un spa es mejor vaciarlo entero.',
+    spaShare: 'Bastaría con renovar el {{total}}, pero en un spa es mejor cambiar toda el agua.',
     rounds:
-      'Hazlo {{roundCount}} veces, mezclando y analizando entre una y otra. Equivale al {{total}} de una vez, que podría dañar la piscina.',
+      'Hazlo {{roundCount}} veces, mezclando y analizando entre una y otra. Equivale al {{total}} de una vez, lo que podría dañar la piscina.',
     safety: {
-      pool: 'Apaga la bomba y el calentador. Nunca vacíes con el terreno empapado.',
+      pool: 'Apaga la bomba y el calentador. Nunca vacíes con el terreno mojado.',
       spa: 'Corta la corriente hasta que el spa vuelva a estar lleno.',
     },
     fillValue: 'Calculado para un agua de llenado a {{value}}.',
   },
   whatIf: {
-    prompt: 'Escribe una cantidad para ver qué le haría al agua.',
+    prompt: 'Escribe una cantidad para ver su efecto en el agua.',
     overCap: 'Es demasiado para añadirlo de una vez.',
     phUnsafe: 'Esa cantidad movería demasiado el pH. Añade menos y vuelve a analizar.',
   },
@@ -134,6 +134,6 @@ export const calculator: typeof english = {
   fillWater: 'Tu agua de llenado',
   guide: 'Más sobre {{name}}',
   safetyGuide: 'Manejar los productos con seguridad',
-  logAddition: 'Registrar esta adición',
-  logReplacement: 'Registrar este cambio de agua',
+  logAddition: 'Anotar esta dosis',
+  logReplacement: 'Anotar esta renovación',
 };

@@ -17,7 +17,7 @@ export const chemicals: typeof english = {
     tradePct: 'Cloro para piscinas de EE. UU., como 10\u00a0% o 12,5\u00a0%',
     weightPct: 'Lejía doméstica de EE. UU., como 6\u00a0% o 7,5\u00a0%',
     activeChlorinePct: 'Etiquetas francesas, como 9,6\u00a0% c.a.',
-    gPerL: 'Etiquetas españolas, como 150 g/L',
+    gPerL: 'Etiquetas españolas, como 150\u00a0g/L',
   },
   phosphateRate:
     'Unas marcas son 15 veces más fuertes que otras. Haz que estos tres valores coincidan con tu etiqueta.',
@@ -33,7 +33,7 @@ export const chemicals: typeof english = {
   preferred: 'Preferido',
   preferredHint: 'Los planes y la calculadora lo eligen primero.',
   hide: 'Ocultar',
-  hideHint: 'No se ofrece aquí. Sus adiciones se conservan.',
+  hideHint: 'No se ofrece aquí. Las dosis anotadas se conservan.',
   containerLabel: 'Contar también las dosis en',
   noContainer: 'Nada',
   containerSize: {
@@ -64,5 +64,5 @@ export const chemicals: typeof english = {
   purpose: 'Sirve para',
   rateStrengthHint: 'Déjala así si la etiqueta no la indica. La dosis de arriba ya la incluye.',
   delete: 'Eliminar este producto',
-  deleted: 'Producto eliminado. Sus adiciones se conservan.',
+  deleted: 'Producto eliminado. Las dosis anotadas se conservan.',
 };

@@ -3,7 +3,7 @@ import type { cleanup as english } from '../en/cleanup';
 export const cleanup: typeof english = {
   summary: 'Eliminación de algas, día {{day}}',
   step: {
-    test: 'Analiza {{names}}',
+    test: 'Mide {{names}}',
     dilutedTest: 'Repite con una muestra diluida',
     morningTest: 'Haz el análisis de la mañana',
     replaceWater: 'Renueva el {{percent}} del agua',
@@ -18,9 +18,9 @@ export const cleanup: typeof english = {
     roundTest:
       'Analiza y repón al menos dos veces al día. Cuanto más a menudo, antes se aclara el agua. Usa un kit FAS-DPD: las tiras y los kits de color pueden marcar cero con el cloro muy alto.',
     dilutedTest:
-      'El cloro puede superar la escala de tu kit. Analiza una parte de agua de la piscina con tres de agua destilada y anota el resultado multiplicado por cuatro.',
+      'El cloro puede superar la escala de tu kit. Analiza una parte de agua de la piscina con tres de agua destilada y escribe el resultado multiplicado por cuatro.',
     morningTest:
-      'Analiza el cloro libre y el combinado antes de que dé el sol en el agua y antes de añadir nada.',
+      'Mide el cloro libre y el combinado antes de que dé el sol en el agua y antes de añadir nada.',
     replaceWater:
       'El estabilizante pasa de 100, demasiado para un choque. Apaga la bomba y el calentador, deja el fondo bien cubierto y nunca vacíes con el terreno mojado. Rellena y vuelve a analizar.',
     noDose:
@@ -31,9 +31,9 @@ export const cleanup: typeof english = {
       'Deja la bomba en marcha. El último producto debe mezclarse antes del siguiente: el ácido y el cloro desprenden un gas tóxico si se juntan.',
     holdLevel: 'No hay que añadir nada ahora. Vuelve a analizar en unas horas.',
     waitOvernight:
-      'Ha empezado la prueba nocturna. Deja la bomba encendida y apaga el clorador o dosificador. Si aún daba el sol en el agua, repite el análisis al anochecer.',
+      'Ha empezado la prueba nocturna. Deja la bomba encendida y apaga cualquier clorador o dosificador. Si aún daba el sol en el agua, vuelve a analizar ya de noche.',
     finish:
-      'Deja que el cloro baje a su rango habitual y analiza el pH antes de que nadie se bañe. Vuelve a encender el clorador o dosificador.',
+      'Deja que el cloro baje a su rango habitual y mide el pH antes de que nadie se bañe. Vuelve a encender el clorador o dosificador.',
   },
   phase: {
     preparation: 'Día {{day}} · Preparación',
@@ -73,11 +73,11 @@ export const cleanup: typeof english = {
     },
     combinedChlorine: {
       title: 'Cloro combinado de {{limit}} o menos',
-      hint: 'Analízalo cuando el agua esté cristalina.',
+      hint: 'Mídelo cuando el agua esté cristalina.',
     },
     overnightLoss: {
       title: 'Pérdida nocturna de {{limit}} o menos',
-      hint: 'En nivel de choque, analiza el cloro al anochecer y otra vez a primera hora. No añadas nada entre medias.',
+      hint: 'En nivel de choque, mide el cloro ya de noche y otra vez a primera hora de la mañana. No añadas nada entre medias.',
     },
     passed: 'Superado: {{value}}',
     failed: 'Aún no: {{value}}',
@@ -90,21 +90,21 @@ export const cleanup: typeof english = {
     endsAt: 'El día extra termina {{time}}',
   },
   stop: {
-    button: 'Detener el tratamiento',
+    button: 'Detener la eliminación',
     title: '¿Detener antes de tiempo?',
     message:
-      'Las algas que sobreviven suelen volver en pocos días. Tus análisis y adiciones quedan en el historial.',
+      'Las algas que sobreviven suelen volver en pocos días. Tus análisis y dosis quedan en el historial.',
     confirm: 'Detener',
     cancel: 'Continuar',
   },
-  ended: 'Tratamiento terminado. Vuelven tus objetivos habituales.',
+  ended: 'Eliminación terminada. Vuelven tus objetivos habituales.',
   method: {
     slam: {
       summary:
         'Para agua verde o turbia, o cloro combinado que no baja. Este método (SLAM) lleva de unos días a dos semanas.',
       prepare: {
         title: 'Prepara',
-        body: 'Retira los restos; luego analiza y ajusta el estabilizante y el pH.',
+        body: 'Retira los restos; luego mide y ajusta el estabilizante y el pH.',
       },
       treat: {
         title: 'Mantén el cloro alto',
@@ -144,7 +144,7 @@ export const cleanup: typeof english = {
       },
       treat: {
         title: 'Haz el choque al anochecer',
-        body: 'Añade la dosis de choque de la etiqueta y filtra toda la noche. Repite cada tarde si quedan algas y el bromo no llega a 10 ppm.',
+        body: 'Añade la dosis de choque de la etiqueta y filtra toda la noche. Repite cada noche si quedan algas y el bromo no llega a 10\u00a0ppm.',
       },
       finish: {
         title: 'Deja que baje',

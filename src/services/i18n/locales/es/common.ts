@@ -13,7 +13,7 @@ export const common: typeof english = {
   range: '{{min}} a {{max}}',
   list: '{{items}} y {{last}}',
   saveFailed:
-    'No se pudo guardar y no ha cambiado nada. Comprueba que el teléfono tenga espacio libre y vuelve a intentarlo.',
+    'No se pudo guardar y no ha cambiado nada. Comprueba que el teléfono tenga espacio libre y inténtalo de nuevo.',
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito aquí no se ha guardado.',

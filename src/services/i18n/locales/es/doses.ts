@@ -24,8 +24,8 @@ export const doses: typeof english = {
   countWithSize: '{{measure}} de {{size}}',
   change: {
     measured: '{{name}}: de {{before}} a cerca de {{after}}',
-    up: '{{name}}: aumento de cerca de {{difference}}',
-    down: '{{name}}: descenso de cerca de {{difference}}',
+    up: '{{name}}: cerca de {{difference}} más',
+    down: '{{name}}: cerca de {{difference}} menos',
   },
   method: {
     pourAcid:
@@ -58,8 +58,8 @@ export const doses: typeof english = {
     oxidizer: 'Usa gafas y guantes. Nunca lo mezcles con ácido ni con otro producto.',
     reducer: 'Usa guantes. Nunca lo mezcles con ácido ni con desinfectante sólido.',
     calcium:
-      'Se calienta: no lo disuelvas en un cubo. No subas el pH ni la alcalinidad el mismo día.',
-    neutral: 'Añádelo solo, sin nadie en el agua.',
+      'Se calienta: nunca lo disuelvas en un cubo. No añadas incrementador de pH ni de alcalinidad el mismo día.',
+    neutral: 'Añádelo por separado, sin nadie en el agua.',
   },
   labelWins: 'Si la etiqueta del producto dice otra cosa, sigue la etiqueta.',
   approximate: 'Aproximado: la dosis de pH de una etiqueta no tiene en cuenta tu alcalinidad.',

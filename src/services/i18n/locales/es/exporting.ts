@@ -1,14 +1,13 @@
 import type { exporting as english } from '../en/exporting';
 
 export const exporting: typeof english = {
-  title: 'Exportar',
   scope: 'Qué exportar',
   allPools: 'Todas las piscinas y spas',
   fileTypeLabel: 'Tipo de archivo',
   fileType: {
     csv: {
       title: 'Hoja de cálculo (CSV)',
-      description: 'Cada análisis, adición y tarea. Se abre en Excel, Numbers y Sheets.',
+      description: 'Cada análisis, dosis y tarea. Se abre en Excel, Numbers y Sheets.',
     },
     json: {
       title: 'Archivo de Limpid (JSON)',
@@ -16,20 +15,20 @@ export const exporting: typeof english = {
     },
   },
   decimalMark: 'Escribir los números como',
-  decimalMarkHint: 'Elige como en el equipo que abrirá el archivo.',
+  decimalMarkHint: 'Elige el formato del equipo que abrirá el archivo.',
   share: 'Compartir archivo',
   preparing: 'Preparando el archivo…',
   result: {
     shared: 'Archivo compartido',
-    cancelled: 'Cancelaste el envío, así que el archivo no se envió.',
-    unknown: 'Si elegiste una app, ya tiene el archivo. Si no, no se envió nada.',
+    cancelled: 'Has cancelado, así que el archivo no se envió.',
+    unknown: 'Si elegiste una aplicación, ya tiene el archivo. Si no, no se envió nada.',
     unavailable: 'No se puede compartir, así que el archivo no se envió.',
     failed:
-      'No se pudo crear el archivo. Comprueba que el teléfono tenga espacio e inténtalo de nuevo.',
+      'No se pudo crear el archivo. Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
   },
   entryType: {
     tests: 'Análisis',
-    additions: 'Adición',
+    additions: 'Dosis',
     maintenanceEvents: 'Mantenimiento',
   },
   column: {
@@ -37,7 +36,7 @@ export const exporting: typeof english = {
     pool: 'Piscina',
     entryType: 'Tipo',
     chemical: 'Producto',
-    strength: 'Concentración (%)',
+    strength: 'Riqueza (%)',
     amount: 'Cantidad',
     unit: 'Unidad',
     cost: 'Coste',

@@ -3,9 +3,9 @@ import type { forecast as english } from '../en/forecast';
 export const forecast: typeof english = {
   unavailable: 'Aún no hay previsión de cloro',
   needsSaltCell: 'Indica el ajuste de tu clorador para tenerla.',
-  tooFewTests_one: 'Analiza el cloro {{count}} día más.',
-  tooFewTests_other: 'Analiza el cloro {{count}} días más.',
-  summary: 'Unas {{fc}} ahora; gasta {{loss}} al día',
+  tooFewTests_one: 'Mide el cloro {{count}} día más.',
+  tooFewTests_other: 'Mide el cloro {{count}} días más.',
+  summary: 'Aprox. {{fc}} ahora; gasta {{loss}} al día',
   minimum: {
     now: 'Es probable que ya falte cloro',
     today: 'Puede faltar cloro hoy',

@@ -19,9 +19,9 @@ export const graphs: typeof english = {
   nextTest: 'Análisis siguiente',
   editTest: 'Editar este análisis',
   empty: {
-    noReadings: 'Sin mediciones en este periodo',
-    oneReading: 'Una sola medición en este periodo',
-    message: 'Una gráfica necesita dos mediciones. Analiza el agua para ver la tendencia.',
+    noReadings: 'Sin lecturas en este periodo',
+    oneReading: 'Una sola lectura en este periodo',
+    message: 'Una gráfica necesita dos lecturas. Analiza el agua para ver la tendencia.',
     indexMessage:
       'Una gráfica necesita dos valores. Mide el pH, la alcalinidad, la dureza cálcica y la temperatura para obtener este índice.',
     testNow: 'Medir ahora',
@@ -39,7 +39,7 @@ export const graphs: typeof english = {
     you: 'Tú',
     levels: {
       withShock:
-        'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}, choque {{slam}}, algas mostaza {{mustard}}.',
+        'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}, choque {{slam}}, alga mostaza {{mustard}}.',
       withoutShock:
         'Tienes {{fc}} de cloro. Recomendado con {{cya}} de estabilizante: mínimo {{minimum}}, ideal {{ideal}}. Renueva parte del agua antes de cualquier choque.',
     },

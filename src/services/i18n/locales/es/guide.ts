@@ -24,7 +24,7 @@ export const guide: typeof english = {
       low: 'Los gérmenes sobreviven y las algas pueden instalarse en uno o dos días, aunque el agua siga clara. Súbelo hoy, antes que nada. El cloro líquido solo deja sal; el dicloro y el tricloro añaden estabilizante, y el hipoclorito cálcico añade calcio.',
       high: 'Puede irritar la piel y los ojos y decolorar liners y cubiertas. Deja de añadir cloro y destapa el agua: el sol suele bajarlo en uno o dos días. Usa neutralizador solo si no puedes esperar, porque el exceso destruye la siguiente dosis.',
       testing:
-        'Mide al menos dos veces por semana, a la altura del codo y lejos de una boquilla. Un cloro muy alto decolora las tiras y el DPD, y parece cero. Un kit de gotas FAS-DPD mide hasta unas 50 ppm.',
+        'Mide al menos dos veces por semana, a un codo de profundidad y lejos de una boquilla. Un cloro muy alto decolora las tiras y el DPD, y parece cero. Un kit de gotas FAS-DPD mide hasta unas 50\u00a0ppm.',
     },
     bromine: {
       summary: 'El desinfectante para agua caliente',
@@ -39,40 +39,40 @@ export const guide: typeof english = {
       summary: 'Si el agua es ácida o básica',
       meaning:
         'Indica si el agua es ácida o básica. Sube solo a medida que se escapa el dióxido de carbono, y más deprisa con chorros, cascadas o clorador salino. No hay una dosis fija: la alcalinidad, el estabilizante y los boratos frenan el cambio, y la calculadora los tiene en cuenta.',
-      low: 'El agua pica en los ojos, corroe calentadores, ataca las juntas y arruga el liner. El carbonato sódico lo sube enseguida y añade alcalinidad. Si la alcalinidad ya es alta, mejor airea: orienta las boquillas hacia arriba o enciende los chorros.',
+      low: 'El agua pica en los ojos, corroe calentadores, ataca el hormigón y arruga el liner. El carbonato sódico lo sube enseguida y añade alcalinidad. Si la alcalinidad ya es alta, mejor airea: orienta las boquillas hacia arriba o enciende los chorros.',
       high: 'El calcio precipita en forma de cal o turbidez, los metales manchan y el cloro actúa más despacio. Cualquier ácido lo baja y reduce algo la alcalinidad. Si vuelve a subir en pocos días, baja la alcalinidad.',
       testing:
-        'Mídelo cada vez que midas el desinfectante. Con más de 10 ppm de cloro libre la lectura sale falsamente alta: no añadas ácido por ella. Un resultado en el extremo de la escala puede estar aún más lejos.',
+        'Mídelo cada vez que midas el desinfectante. Con más de 10\u00a0ppm de cloro libre la lectura sale falsamente alta: no añadas ácido por ella. En el extremo de la escala, el valor real puede estar más allá.',
     },
     ta: {
       summary: 'Mantiene estable el pH',
       meaning:
         'La alcalinidad total es la capacidad del agua para absorber ácido, y es sobre todo bicarbonato. Evita los saltos de pH, pero también tira de él hacia arriba. Los desinfectantes ácidos, como las pastillas, la van gastando.',
       low: 'Una dosis pequeña mueve mucho el pH, y las pastillas pueden hundirlo hasta dañar los equipos. El bicarbonato sube la alcalinidad casi sin tocar el pH. Corrígela primero y luego revisa el pH.',
-      high: 'El pH no deja de subir y se forma cal con más facilidad, pero nunca es urgente. Bájala por rondas: añade ácido hasta pH 7,0, airea hasta volver cerca de 7,6 y repite. Nunca eches el total de una vez.',
+      high: 'El pH no deja de subir y se forma cal con más facilidad, pero nunca es urgente. Bájala por tandas: añade ácido hasta pH 7,0, airea hasta volver cerca de 7,6 y repite. Nunca eches el total de una vez.',
       testing:
         'Mídela cada semana. Escribe el resultado tal cual: Limpid descuenta la parte que aportan el estabilizante y los boratos.',
     },
     ch: {
-      summary: 'Protege las juntas o forma cal',
+      summary: 'Protege la obra o forma cal',
       meaning:
         'Es el calcio disuelto en el agua. El hormigón y las juntas necesitan bastante; el liner y el acrílico, muy poco. La evaporación, el agua de llenado dura y el hipoclorito cálcico la suben.',
       low: 'El agua roba calcio al hormigón y a las juntas, y un spa hace espuma. Súbela con cloruro de calcio, en un día distinto al del carbonato o el bicarbonato, o el agua se enturbiará.',
       high: 'Se forma cal, primero en el calentador y en la célula. Solo baja renovando con agua más blanda. Si no es posible, mantén el pH y la alcalinidad en la parte baja de su rango.',
       testing:
-        'Mídela cada mes. Las tiras dan la dureza total, que incluye el magnesio: el calcio suele ser del 70 al 85 % de ella.',
+        'Mídela cada mes. Las tiras dan la dureza total, que incluye el magnesio: el calcio suele ser del 70 al 85\u00a0% de ella.',
     },
     cya: {
       summary: 'Protege el cloro del sol',
       meaning:
-        'El ácido isocianúrico protege el cloro del sol, pero también lo frena. Por eso tu objetivo de cloro depende de él. Cada 10 ppm de cloro añaden 6 ppm con tricloro y 9 ppm con dicloro.',
+        'El ácido isocianúrico protege el cloro del sol, pero también lo frena. Por eso tu objetivo de cloro depende de él. Cada 10\u00a0ppm de cloro añaden 6\u00a0ppm de estabilizante con tricloro y 9\u00a0ppm con dicloro.',
       low: 'Al aire libre, el sol puede destruir casi todo el cloro en unas horas. El granulado tarda hasta una semana en aparecer en el análisis: espera antes de añadir más.',
-      high: 'Crecen algas aunque la lectura de cloro parezca normal. Apenas se degrada: renueva parte del agua y pasa a un cloro sin estabilizante.',
+      high: 'Crecen algas aunque la lectura de cloro parezca normal. El estabilizante apenas se degrada: renueva parte del agua y pasa a un cloro sin estabilizante.',
       testing:
-        'Mídelo cada mes, con buena luz natural. El margen de error ronda las 15 ppm. Por encima de 100 ppm, mezcla la muestra a partes iguales con agua del grifo y duplica el resultado.',
+        'Mídelo cada mes, con buena luz natural. El margen de error ronda las 15\u00a0ppm. Por encima de 100\u00a0ppm, mezcla la muestra a partes iguales con agua del grifo y duplica el resultado.',
     },
     salt: {
-      summary: 'De ella saca cloro el clorador',
+      summary: 'La materia prima del clorador',
       meaning:
         'El clorador fabrica cloro a partir de la sal, y el cloro gastado vuelve a ser sal. Solo se pierde con el agua: lavados del filtro, salpicaduras y rebose. Las piscinas sin clorador también la acumulan con el cloro y el ácido.',
       low: 'El clorador produce menos cloro o se para. Añade la mayor parte de la sal, deja que se mezcle un día y mide antes de añadir el resto. El rango que vale es el del manual de tu clorador.',
@@ -86,14 +86,14 @@ export const guide: typeof english = {
         'El agua caliente gasta antes el desinfectante y forma cal con más facilidad. Limpid necesita la temperatura para los dos índices de saturación.',
       low: 'El agua fría ataca más el hormigón y las juntas: en invierno deja el pH en la parte alta de su rango. Muchos cloradores se paran con el frío: añade el cloro a mano.',
       high: 'Las algas y las bacterias crecen más deprisa: mide más a menudo. Nadie debe bañarse a más de {{maxTemperature}}.',
-      testing: 'Mídela a la altura del codo, lejos de la salida del calentador.',
+      testing: 'Mídela a un codo de profundidad, lejos de la salida del calentador.',
     },
     cc: {
       summary: 'La causa del «olor a cloro»',
       meaning:
         'Es cloro que ha reaccionado con sudor y otros residuos sin terminar de destruirlos. Causa el olor y los ojos rojos que suelen achacarse al exceso de cloro.',
       low: 'Cero es lo ideal: el cloro da abasto.',
-      high: 'Algo está gastando el cloro. Mantén el cloro libre en rango y destapa el agua. Si al día siguiente sigue alto, sigue el tratamiento para eliminar algas.',
+      high: 'Algo está gastando el cloro. Mantén el cloro libre en rango y destapa el agua. Si el combinado sigue alto al día siguiente, empieza una eliminación de algas.',
       testing:
         'Escríbelo directamente, o escribe el cloro libre y el total y Limpid los resta. El choque sin cloro aparece como falso cloro combinado durante uno o dos días.',
     },
@@ -102,14 +102,14 @@ export const guide: typeof english = {
       meaning:
         'Es la suma del cloro libre y el combinado. En un agua sana coincide con el cloro libre. Las dosis se calculan siempre con el cloro libre.',
       low: 'El cloro libre también está bajo, porque no puede superar al total. Mídelo y súbelo hoy.',
-      high: 'Compáralo con el cloro libre. Si coinciden, solo sobra cloro. Una diferencia de más de 0,5 ppm es cloro combinado, que pide más cloro, no menos.',
+      high: 'Compáralo con el cloro libre. Si coinciden, solo sobra cloro. Una diferencia de más de 0,5\u00a0ppm es cloro combinado, que pide más cloro, no menos.',
       testing:
         'Los kits que viran a amarillo (OTO) solo dan el cloro total. Un total menor que el libre es un error de medida: repite los dos.',
     },
     borate: {
       summary: 'Un segundo tampón de pH, opcional',
       meaning:
-        'Es un tampón opcional que frena la subida del pH, útil con clorador salino y en spas. Añades ácido con menos frecuencia, pero más cada vez: 50 ppm casi duplican cada dosis.',
+        'Es un tampón opcional que frena la subida del pH, útil con clorador salino y en spas. Añades ácido con menos frecuencia, pero más cada vez: con 50\u00a0ppm, cada dosis es más o menos el doble.',
       low: 'No pasa nada; solo pierdes el efecto tampón. El ácido bórico es la forma más fácil de subirlos. El bórax sube mucho el pH, así que se añade en partes pequeñas, cada una seguida de ácido.',
       high: 'Tragarlos a menudo es nocivo: no dejes que las mascotas beban el agua. Solo bajan renovando agua. La UE clasifica los boratos como tóxicos para la reproducción y restringe su venta.',
       testing:
@@ -122,7 +122,7 @@ export const guide: typeof english = {
       low: 'No hay que hacer nada. Tener pocos fosfatos no sustituye al desinfectante.',
       high: 'Las algas brotan antes si falta desinfectante. El antifosfatos es opcional: elimina primero las algas, cuenta con agua turbia hasta tres días y limpia después el filtro. Las marcas varían mucho: indica la dosis de tu etiqueta.',
       testing:
-        'Mide con el agua clara y menos de 5 ppm de cloro libre. Fíjate en la unidad del kit: 1 ppm son 1000 ppb.',
+        'Mide con el agua clara y menos de 5\u00a0ppm de cloro libre. Fíjate en la unidad del kit: 1\u00a0ppm son 1000\u00a0ppb.',
     },
     copper: {
       summary: 'Frena las algas, pero mancha',
@@ -137,7 +137,7 @@ export const guide: typeof english = {
       meaning:
         'Los sólidos disueltos totales (TDS) suman la sal, el calcio y todo lo demás. Cada producto y cada bañista los aumentan, así que indican a grandes rasgos la edad del agua.',
       low: 'No es un problema en sí. En una piscina de sal, mide la sal.',
-      high: 'Averigua de qué se componen: la sal, el calcio y el estabilizante tienen su propio análisis. A un spa con 1500 ppm más que recién llenado le toca cambiar el agua.',
+      high: 'Averigua de qué se componen: la sal, el calcio y el estabilizante tienen su propio análisis. A un spa con 1500\u00a0ppm más que recién llenado le toca cambiar el agua.',
       testing:
         'Pon el medidor en ppm, no en µS/cm. Si no hay lectura de sal, Limpid la estima a partir de esta.',
     },
@@ -193,11 +193,11 @@ export const guide: typeof english = {
     section: {
       preparation: {
         title: 'Antes de verter',
-        body: 'Lee la etiqueta: siempre manda sobre esta aplicación. Ponte gafas y guantes, trabaja al aire libre con el viento a la espalda y saca a todos del agua. Enciende la bomba. Usa un dosificador limpio y seco para cada producto. Para diluir, echa el producto al agua, nunca el agua al producto.',
+        body: 'Lee la etiqueta: siempre manda sobre esta aplicación. Ponte gafas y guantes, trabaja al aire libre con el viento a la espalda y saca a todos del agua. Enciende la bomba. Usa una medida distinta, limpia y seca, para cada producto. Para diluir, echa el producto al agua, nunca el agua al producto.',
       },
       mixing: {
         title: 'No mezcles nunca',
-        body: 'Dos productos no deben coincidir nunca en un cubo, un dosificador o un skimmer, ni siquiera sus restos. El ácido con cloro o bromo desprende gas tóxico. El hipoclorito cálcico con tricloro, dicloro o pastillas de bromo puede arder o explotar. Aleja el cloro del amoniaco, el antialgas y el aceite, y el neutralizador del ácido y del cloro seco. No eches cloro en una piscina de biguanida (PHMB).',
+        body: 'Dos productos no deben coincidir nunca en un cubo, una medida, un dosificador o un skimmer, ni siquiera sus restos. El ácido con cloro o bromo desprende gas tóxico. El hipoclorito cálcico con tricloro, dicloro o pastillas de bromo puede arder o explotar. Aleja el cloro del amoniaco, el antialgas y el aceite, y el neutralizador del ácido y del cloro seco. No eches cloro en una piscina de biguanida (PHMB).',
       },
       waiting: {
         title: 'Entre productos',
@@ -205,7 +205,7 @@ export const guide: typeof english = {
       },
       draining: {
         title: 'Vaciado',
-        body: 'El agua del subsuelo puede levantar una piscina vacía, y el liner puede despegarse. Renueva como mucho un tercio cada vez, o un cuarto si es de poliéster, con la bomba y el calentador apagados y nunca con el terreno empapado. Mantén bien cubierta la parte poco profunda.',
+        body: 'El agua del subsuelo puede levantar una piscina vacía, y el liner puede despegarse. Renueva como mucho un tercio cada vez, o un cuarto si es de poliéster, con la bomba y el calentador apagados y nunca con el terreno mojado. Mantén bien cubierta la parte poco profunda.',
       },
       storage: {
         title: 'Almacenamiento',

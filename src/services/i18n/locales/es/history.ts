@@ -1,7 +1,7 @@
 import type { history as english } from '../en/history';
 
 export const history: typeof english = {
-  collectionLabel: 'Tipo de registro',
+  collectionLabel: 'Tipo de entrada',
   collection: { tests: 'Análisis', additions: 'Dosis', maintenanceEvents: 'Mantenimiento' },
   add: 'Añadir',
   addTo: {
@@ -15,10 +15,10 @@ export const history: typeof english = {
     clear: 'Borrar la búsqueda',
   },
   outOfRange: '{{count}} fuera de rango',
-  deleteRecord: 'Eliminar el registro ({{time}})',
-  loading: 'Cargando registros anteriores',
+  deleteRecord: 'Eliminar la entrada ({{time}})',
+  loading: 'Cargando entradas anteriores',
   empty: {
-    title: 'Aún no hay registros',
+    title: 'Aún no hay entradas',
     tests: 'Aquí se conservan todos los análisis que guardes.',
     additions: 'Anota cada producto que añadas para no repetir nunca una dosis.',
     maintenanceEvents:
@@ -26,6 +26,6 @@ export const history: typeof english = {
   },
   noResults: {
     title: 'Sin resultados',
-    message: 'Ninguna nota ni nombre coincide. Prueba con menos palabras u otro tipo de registro.',
+    message: 'Ninguna nota ni nombre coincide. Prueba con menos palabras u otro tipo de entrada.',
   },
 };

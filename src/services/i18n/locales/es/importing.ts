@@ -21,8 +21,8 @@ export const importing: typeof english = {
     pools_other: '{{number}} piscinas nuevas',
     tests_one: '{{number}} análisis',
     tests_other: '{{number}} análisis',
-    additions_one: '{{number}} adición',
-    additions_other: '{{number}} adiciones',
+    additions_one: '{{number}} dosis',
+    additions_other: '{{number}} dosis',
     maintenanceEvents_one: '{{number}} mantenimiento',
     maintenanceEvents_other: '{{number}} mantenimientos',
   },
@@ -40,14 +40,14 @@ export const importing: typeof english = {
     noRows: 'Este archivo tiene nombres de columna, pero ninguna fila debajo.',
     unreadable:
       'No se pudo leer este archivo. Guárdalo de nuevo como «CSV UTF-8» y elige el archivo nuevo.',
-    unknownFormat: 'Este archivo JSON no es de Limpid. Exporta un CSV desde la otra app.',
+    unknownFormat: 'Este archivo JSON no es de Limpid. Exporta un CSV desde la otra aplicación.',
     newerVersion:
-      'Este archivo es de una versión más reciente de Limpid. Actualiza la app e inténtalo de nuevo.',
+      'Este archivo es de una versión más reciente de Limpid. Actualiza la aplicación e inténtalo de nuevo.',
     damaged: 'Este archivo de Limpid está incompleto o se modificó. Vuelve a exportarlo.',
     tooLarge:
       'Este archivo es demasiado grande. Los límites son {{megabytes}} MB, {{rows}} filas y {{columns}} columnas. Divídelo e importa cada parte.',
     unclosedQuote:
-      'La fila {{row}} tiene unas comillas sueltas (") o una celda demasiado larga, y no se pueden leer las filas siguientes. Corrígela y vuelve a intentarlo.',
+      'La fila {{row}} tiene unas comillas sueltas (") o una celda demasiado larga, y no se pueden leer las filas siguientes. Corrígela y inténtalo de nuevo.',
   },
   question: {
     dateColumn:
@@ -117,7 +117,7 @@ export const importing: typeof english = {
     unknownParameter: '{{text}} no corresponde a ninguna lectura que registre Limpid.',
     notYesOrNo: '«{{text}}» no es ni un sí ni un no.',
     incompleteAddition:
-      'Esta adición necesita un producto, su ID de Limpid, una concentración, una cantidad y una unidad.',
+      'Esta dosis necesita un producto, su ID de Limpid, una riqueza, una cantidad y una unidad.',
     incompleteMaintenance:
       'A «{{text}}» le falta su ID de Limpid, o su porcentaje de agua no está entre 0 y 100.',
     missingDate: 'Esta fila no tiene fecha.',

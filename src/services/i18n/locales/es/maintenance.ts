@@ -3,7 +3,7 @@ import type { maintenance as english } from '../en/maintenance';
 export const maintenance: typeof english = {
   newTitle: 'Mantenimiento',
   editTitle: 'Editar mantenimiento',
-  delete: 'Eliminar este registro',
+  delete: 'Eliminar esta entrada',
   repeat: 'Igual que la última vez',
   empty: 'Marca al menos una tarea.',
   saveAndReport: 'Guardar y ver el informe',
@@ -27,9 +27,9 @@ export const maintenance: typeof english = {
     title: 'Tareas de mantenimiento',
     custom: 'Tus tareas',
     customHint:
-      'Tus tareas aparecen en todas tus piscinas y spas. Los registros anteriores conservan su nombre.',
+      'Tus tareas aparecen en todas tus piscinas y spas. Renombrarlas o eliminarlas no cambia las entradas anteriores.',
     noneTitle: 'Todavía no hay ninguna',
-    noneHint: 'Añade cualquier trabajo que falte en la lista.',
+    noneHint: 'Añade cualquier tarea que falte en la lista.',
     remindersHint: 'Una tarea solo vence si la programas',
     builtIn: 'Tareas habituales',
     add: 'Añadir una tarea',

@@ -8,7 +8,7 @@ export const more: typeof english = {
     app: 'Aplicación',
   },
   link: {
-    Calculator: 'Calculadora de dosis',
+    Calculator: 'Calculadora',
     VolumeCalculator: 'Calculadora de volumen',
     Cleanup: 'Eliminar algas',
     Guide: 'Guía de dosificación',
@@ -21,10 +21,10 @@ export const more: typeof english = {
     SaltCell: 'Clorador salino',
     Reminders: 'Recordatorios',
     Settings: 'Ajustes',
-    Backup: 'Copia y restauración',
+    Backup: 'Copia de seguridad',
     Export: 'Exportar',
     Import: 'Importar un registro',
-    About: 'Acerca de Limpid',
+    About: 'Acerca de',
   },
   switchPool: '{{name}}, cambiar de piscina',
 };

@@ -71,5 +71,5 @@ export const parameters: typeof english = {
   },
   summary: '{{name}} {{value}}, {{status}}, objetivo de {{range}}',
   targetSummary: '{{name}}, objetivo de {{range}}',
-  expectedSummary: '{{summary}}, valor previsto de {{value}}',
+  expectedSummary: '{{summary}}, previsto: cerca de {{value}}',
 };

@@ -9,11 +9,11 @@ export const plan: typeof english = {
     decay: 'Dejar bajar {{name}}',
   },
   log: {
-    dose: 'Ya lo he añadido',
-    replacement: 'Ya he renovado el agua',
+    dose: 'Ya lo añadí',
+    replacement: 'Ya renové el agua',
     aeration: 'Ya estoy aireando',
   },
-  loggedToast: 'Registrado: {{name}}',
+  loggedToast: 'Anotado: {{name}}',
   skip: 'Omitir',
   skippedToast: 'Omitido: {{name}}',
   skipped: 'Omitido',
@@ -41,7 +41,7 @@ export const plan: typeof english = {
     ph: 'En lugar de «{{product}}», que dejaría el pH demasiado bajo.',
   },
   motive: {
-    csi: 'Este valor está en rango. El paso corrige el índice de calcita, para evitar cal o corrosión.',
+    csi: 'Esta lectura está en rango. El paso corrige el índice de calcita, para evitar cal o corrosión.',
     cya: 'El estabilizante es ácido, así que antes hay que subir el pH.',
   },
   precedesDrain: 'Protege el agua hasta que la vacíes. Omítelo si vas a vaciar ahora mismo.',
@@ -63,11 +63,11 @@ export const plan: typeof english = {
     sun: 'Deja actuar al sol',
     noSun: 'Espera a que baje',
     method:
-      'No añadas más, apaga el dosificador o el clorador salino y quita la cubierta. Repite el análisis mañana.',
+      'No añadas más, apaga el dosificador o el clorador salino y quita la cubierta. Vuelve a analizar mañana.',
     skip: 'Usar neutralizador',
   },
-  chores: 'Registrar tareas',
-  testNow: 'Analizar ahora',
+  chores: 'Anotar tareas',
+  testNow: 'Medir ahora',
   testAlkalinity: 'Medir la alcalinidad',
   noSteps: {
     title: {
@@ -78,19 +78,19 @@ export const plan: typeof english = {
     },
     message: {
       inRange: 'El agua está en rango.',
-      done: 'Deja la bomba en marcha y repite el análisis antes de añadir más.',
+      done: 'Deja la bomba en marcha y vuelve a analizar antes de añadir más.',
       testDue: 'Los siguientes pasos salen de un análisis nuevo.',
-      blocked: 'Algunos valores siguen fuera de rango. Abajo verás por qué.',
+      blocked: 'Algunas lecturas siguen fuera de rango. Abajo verás por qué.',
     },
   },
   done: {
     title: 'Hecho',
-    retestLater: '{{doneAt}}\nRepite el análisis {{retestAt}} o después.',
-    retestNow: '{{doneAt}}\nYa puedes repetir el análisis.',
-    pending: 'No se añade nada más para {{names}} hasta que repitas el análisis.',
+    retestLater: '{{doneAt}}\nVuelve a analizar {{retestAt}} o después.',
+    retestNow: '{{doneAt}}\nYa puedes volver a analizar.',
+    pending: 'No se añade nada más para {{names}} hasta que vuelvas a analizar.',
   },
   later: {
-    title: 'Tras repetir el análisis',
+    title: 'Tras volver a analizar',
     rounds_one: '{{purpose}}',
     rounds_other: '{{purpose}}, en unas {{count}} tandas',
     ifStillHigh: '{{purpose}}, solo si el análisis da un valor alto',
@@ -103,21 +103,21 @@ export const plan: typeof english = {
   },
   note: {
     cleanup:
-      'Hay una limpieza de algas en curso. Te guía en cada tanda, y el resto del ajuste espera a que termine.',
+      'Hay una eliminación de algas en curso. Te guía en cada tanda, y el resto del ajuste espera a que termine.',
     missingAlkalinity:
       'El pH no se corrige, porque su dosis depende de la alcalinidad, que nunca se ha medido.',
     separateDays:
       'El calcio se añade con un día de diferencia respecto a cualquier incrementador de pH o alcalinidad, porque juntos enturbian el agua.',
     stale:
-      'Valores demasiado antiguos para dosificar: {{names}}. Repite el análisis para completar el plan.',
+      'Lecturas demasiado antiguas para dosificar: {{names}}. Vuelve a analizar para completar el plan.',
     fillWaterTooHigh:
       'Este plan no puede corregir {{name}}: tu agua de llenado también supera el objetivo.',
     noProduct:
       'Este plan no puede corregir {{name}}: todos los productos que sirven están ocultos.',
     unresolved:
-      'Este plan aún no puede dejar {{name}} en rango. Repite el análisis para ver los siguientes pasos.',
+      'Este plan aún no puede dejar {{name}} en rango. Vuelve a analizar para ver los siguientes pasos.',
     saturation: {
-      low: 'El agua seguirá tendiendo a corroer el revestimiento y las juntas. A esta temperatura, tus rangos dejan poco margen.',
+      low: 'El agua seguirá tendiendo a atacar el hormigón y las juntas. A esta temperatura, tus rangos dejan poco margen.',
       high: 'El agua seguirá tendiendo a formar cal. Mantén el pH en la parte baja de su rango.',
     },
   },

@@ -19,7 +19,7 @@ export const pools: typeof english = {
     spa: '{{volume}} es poco habitual en un spa, y todas las dosis dependen de ello.',
     use: 'Usar {{volume}}',
     keep: 'Mantener {{volume}}',
-    change: 'Cambiarlo',
+    change: 'Corregir',
   },
   linerLabel: 'Revestimiento',
   liner: {
@@ -38,7 +38,7 @@ export const pools: typeof english = {
   },
   saltMin: 'Sal mínima',
   saltMax: 'Sal máxima',
-  saltHint: 'Usa el rango del manual de tu clorador. Los europeos suelen pedir de 3 a 5 g/L.',
+  saltHint: 'Usa el rango del manual de tu clorador. Los europeos suelen pedir de 3 a 5\u00a0g/L.',
   saltOrder: 'No puede ser menor que la mínima.',
   presetLabel: 'Objetivos recomendados',
   preset: {
@@ -48,7 +48,7 @@ export const pools: typeof english = {
     europe: 'Europa',
   },
   presetDescription: {
-    standard: 'Sirve para casi toda el agua de este tipo.',
+    standard: 'Sirve para la mayoría de los casos.',
     tablets: 'Más alcalinidad, porque las pastillas son ácidas.',
     indoor: 'Poco o ningún estabilizante, porque no hay sol.',
     europe: 'El pH más bajo que aconsejan las tiendas europeas.',
@@ -58,6 +58,6 @@ export const pools: typeof english = {
     button: { pool: 'Eliminar esta piscina', spa: 'Eliminar este spa' },
     title: '¿Eliminar {{name}}?',
     message:
-      'También se eliminan todos sus análisis, adiciones y mantenimientos. No se puede deshacer.',
+      'También se eliminan todos sus análisis, dosis y mantenimientos. No se puede deshacer.',
   },
 };

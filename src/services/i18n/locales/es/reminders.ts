@@ -11,7 +11,7 @@ export const reminders: typeof english = {
   },
   task: {
     test: 'Analizar el agua',
-    monthlyTest: 'Analizar {{names}}',
+    monthlyTest: 'Medir {{names}}',
     waterChange: 'Cambiar el agua',
     more: '{{names}} y {{moreCount}} más',
   },
@@ -50,7 +50,7 @@ export const reminders: typeof english = {
     notLogged: 'Hasta entonces, se cuenta desde el día en que añadiste este spa.',
   },
   body: {
-    retest: 'Toca volver a analizar {{names}}.',
+    retest: 'Toca volver a medir {{names}}.',
     testing: 'Toca analizar el agua.',
   },
 };

@@ -19,16 +19,16 @@ export const report: typeof english = {
   privacy: 'Tus costes y las notas de «Datos y notas» nunca aparecen en un informe.',
   empty: {
     title: 'Nada que informar',
-    log: 'Registra un análisis, un producto o un mantenimiento y aparecerá aquí.',
-    period: 'No hay registros en este periodo. Elige uno más largo.',
+    log: 'Anota un análisis, una dosis o un mantenimiento y aparecerá aquí.',
+    period: 'No hay nada anotado en este periodo. Elige uno más largo.',
   },
   result: {
     shared: 'Informe compartido',
-    cancelled: 'Cancelaste el envío, así que el informe no se envió.',
-    unknown: 'Si elegiste una app, ya tiene el informe. Si no, no se envió nada.',
+    cancelled: 'Has cancelado, así que el informe no se envió.',
+    unknown: 'Si elegiste una aplicación, ya tiene el informe. Si no, no se envió nada.',
     unavailable: 'No se puede compartir, así que el informe no se envió.',
     failed:
-      'No se pudo crear el informe. Comprueba que el teléfono tenga espacio e inténtalo de nuevo.',
+      'No se pudo crear el informe. Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
   },
   dateRange: 'Del {{start}} al {{end}}',
   labelSeparator: ': ',
@@ -37,7 +37,7 @@ export const report: typeof english = {
     latestTitle: 'Último análisis del agua',
     expectedLabel: 'Previsto tras el tratamiento',
     result: 'Resultado',
-    measuredOn: 'Medición del {{date}}.',
+    measuredOn: 'Lectura del {{date}}.',
     earlier: 'Antes: {{value}} ({{time}}).',
     expected: 'Previsto tras el tratamiento: aprox. {{value}}.',
   },
@@ -52,5 +52,5 @@ export const report: typeof english = {
   },
   notes: { title: 'Notas', latest: 'Las últimas {{shown}} de {{total}}' },
   footer:
-    'Las mediciones describen el agua en el momento del análisis. Elaborado el {{date}} con Limpid.',
+    'Las lecturas describen el agua en el momento del análisis. Elaborado el {{date}} con Limpid.',
 };

@@ -19,7 +19,7 @@ export const settings: typeof english = {
   highContrastHint: 'Se lee mejor a pleno sol',
   eachUnit: 'Elegir cada unidad',
   eachUnitHint: 'Galones imperiales, m³, °f, °dH, sal en g/L',
-  displayOnly: 'Las unidades solo cambian lo que se muestra. Tus registros no se alteran.',
+  displayOnly: 'Las unidades solo cambian lo que se muestra. Tus datos no se alteran.',
   quantity: {
     volume: 'Volumen de agua',
     length: 'Longitudes',

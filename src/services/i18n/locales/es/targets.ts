@@ -30,13 +30,13 @@ export const targets: typeof english = {
     awaitsCya: 'Este rango seguirá a tu estabilizante cuando lo midas, salvo que escribas el tuyo.',
     ignoresCya: 'Tu rango no sigue al estabilizante. Restablécelo para que vuelva a seguirlo.',
     cleanup:
-      'El tratamiento contra las algas usa su propio rango. Este volverá a aplicarse cuando termine.',
+      'La eliminación de algas usa su propio rango. Este volverá a aplicarse cuando termine.',
   },
   unlikely: {
     title: 'Revisa este objetivo',
     message: '{{value}} es muy poco habitual para {{name}}, y las dosis buscarán ese valor.',
     keep: 'Mantener {{value}}',
-    change: 'Cambiarlo',
+    change: 'Corregir',
   },
   fillWater: {
     title: 'Agua de llenado',

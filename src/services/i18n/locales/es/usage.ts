@@ -11,11 +11,11 @@ export const usage: typeof english = {
   noPrice: 'Falta el precio',
   noPrices: 'Para ver los costes, toca un producto e indica su envase y su precio.',
   priceRule:
-    'Cada dosis conserva el precio con el que se registró. Las que no lo tenían usan el precio actual.',
-  loading: 'Aún se están cargando registros antiguos, así que los totales pueden aumentar.',
+    'Cada dosis conserva el precio con el que se anotó. Las que no lo tenían usan el precio actual.',
+  loading: 'Aún se están cargando entradas anteriores, así que los totales pueden aumentar.',
   empty: {
     title: 'Nada añadido en este periodo',
-    message: 'Registra lo que añades para ver cuánto usas y cuánto cuesta.',
-    logAddition: 'Registrar un producto',
+    message: 'Anota lo que añades para ver cuánto usas y cuánto cuesta.',
+    logAddition: 'Anotar una dosis',
   },
 };

@@ -1,7 +1,6 @@
 import type { about as english } from '../en/about';
 
 export const about: typeof english = {
-  title: 'À propos',
   version: 'Limpid, version {{version}}',
   topic: {
     privacy: {
@@ -14,7 +13,7 @@ export const about: typeof english = {
     },
     targets: {
       title: 'Des cibles indicatives',
-      body: 'Les plages conseillées visent les piscines et spas privés. Un bassin public doit suivre sa réglementation, qui peut différer.',
+      body: 'Les plages conseillées concernent les piscines et spas privés. Un bassin public doit suivre sa réglementation, qui peut différer.',
     },
     fonts: {
       title: 'Polices',

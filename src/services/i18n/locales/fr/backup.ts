@@ -32,15 +32,14 @@ export const backup: typeof english = {
   automatic: {
     title: 'Sauvegarde automatique',
     description: 'Au plus une fois par jour, après une modification',
-    failed:
-      'La sauvegarde automatique n’a pas été faite. La raison est dans Plus, Sauvegarde et restauration.',
+    failed: 'La sauvegarde automatique n’a pas été faite. La raison est dans Plus, Sauvegarde.',
   },
   share: {
     title: 'Envoyer un fichier de sauvegarde',
     description: 'Pour le garder ailleurs, ou passer entre iPhone et Android',
   },
   fewerEntries: {
-    title: 'Sauvegarder un journal bien plus court ?',
+    title: 'Sauvegarder un journal bien plus court\u00a0?',
     message:
       'Ce téléphone a moins de la moitié des entrées de votre dernière sauvegarde. Si ce n’est pas voulu, restaurez plutôt une sauvegarde.',
     confirm: 'Sauvegarder quand même',
@@ -64,7 +63,7 @@ export const backup: typeof english = {
     newerVersion:
       'Ce fichier vient d’une version plus récente de Limpid. Mettez l’application à jour, puis réessayez.',
     damaged: 'Ce fichier est endommagé, incomplet ou a été modifié. Essayez-en un autre.',
-    tooLarge: 'La limite de 100 Mo ou 400 000 entrées est dépassée.',
+    tooLarge: 'La limite de 100\u00a0Mo ou 400\u00a0000 entrées est dépassée.',
     fewerEntries:
       'Ce téléphone a bien moins d’entrées que votre dernière sauvegarde. Sauvegardez si c’est voulu, sinon restaurez une sauvegarde.',
     writeFailed: 'Le fichier n’a pas pu être enregistré. Vérifiez l’espace libre et réessayez.',
@@ -89,7 +88,7 @@ export const backup: typeof english = {
     searching: 'Recherche des sauvegardes…',
     searchAgain: 'Chercher de nouveau',
     noneYet: 'Aucune pour l’instant. iCloud se synchronise peut-être encore.',
-    stillSyncing: 'Il en manque une ? iCloud se synchronise peut-être encore.',
+    stillSyncing: 'Il en manque une\u00a0? iCloud se synchronise peut-être encore.',
     showAll: 'Voir toutes les sauvegardes',
     entries_one: '{{number}} entrée',
     entries_other: '{{number}} entrées',
@@ -97,7 +96,7 @@ export const backup: typeof english = {
     findFile: {
       title: 'Retrouvez votre sauvegarde',
       message:
-        'Cherchez dans Google Drive ou là où vous l’avez enregistrée. Son nom commence par « limpid » et sa date, et finit par son nombre d’entrées.',
+        'Cherchez dans Google Drive ou là où vous l’avez enregistrée. Son nom commence par «\u00a0limpid\u00a0» et sa date, et finit par son nombre d’entrées.',
     },
     localCopies: 'Copies automatiques sur ce téléphone',
     beforeRestore: 'Faite avant une restauration',
@@ -137,10 +136,10 @@ export const backup: typeof english = {
     noCopy: 'Il n’y a aucune copie automatique utilisable sur ce téléphone.',
     restoreCopy: 'Restaurer cette copie',
     retry: 'Réessayer',
-    detail: 'Détail technique : {{detail}}',
+    detail: 'Détail technique\u00a0: {{detail}}',
     startOver: {
       button: 'Utiliser une sauvegarde ou repartir de zéro',
-      title: 'Repartir d’un journal vide ?',
+      title: 'Repartir d’un journal vide\u00a0?',
       message:
         'À l’écran suivant, vous pourrez restaurer une sauvegarde ou créer un bassin. Limpid n’utilisera plus le journal qui ne s’ouvre pas.',
       confirm: 'Repartir d’un journal vide',

@@ -38,7 +38,7 @@ export const calculator: typeof english = {
     'Un indice bas attaque l’enduit et les joints, un indice élevé dépose du tartre. Le CSI compte aussi le sel et les borates.',
   firstPart: 'Premier ajout sur {{partCount}} environ, {{whole}} en tout.',
   split: {
-    cap: 'Le total est trop pour une seule fois. Calculez chaque ajout d’après une nouvelle analyse.',
+    cap: 'C’est trop pour un seul ajout. Calculez chaque ajout d’après une nouvelle analyse.',
     ph: 'Davantage d’un coup pousserait le pH au-delà de {{limit}}. Calculez chaque ajout d’après une nouvelle analyse.',
     partialDose:
       'Un excès se corrige mal\u00a0: n’ajoutez le reste que si une nouvelle analyse le demande.',
@@ -51,7 +51,7 @@ export const calculator: typeof english = {
   acidInAll: 'Environ {{amount}} pour l’ensemble des ajouts.',
   retest: 'Refaites une analyse après {{retest}}.',
   waitAndRetest:
-    'Refaites une analyse après {{retest}}. Pas de baignade pendant au moins {{wait}}, ni avant que le désinfectant et le pH soient corrects.',
+    'Refaites une analyse après {{retest}}. Avant toute baignade, attendez au moins {{wait}} et vérifiez que le désinfectant et le pH sont dans la cible.',
   alreadyTreated: 'Déjà traité',
   mixing: {
     title: 'À ajouter {{time}} au plus tôt',
@@ -70,7 +70,7 @@ export const calculator: typeof english = {
       'Essayez d’abord d’attendre. Cessez de doser et ouvrez la couverture\u00a0: le taux baisse seul.',
     cleanupRunning: 'Un rattrapage d’eau verte est en cours\u00a0: il lui faut un chlore élevé.',
     replaceWaterBeforeShock:
-      'Avec autant de stabilisant, remplacez une partie de l’eau avant un choc.',
+      'Avec autant de stabilisant, renouvelez une partie de l’eau avant un choc.',
   },
   noDose: {
     awaitingRetest: 'Analysez avant d’en rajouter',
@@ -90,14 +90,14 @@ export const calculator: typeof english = {
   reason: {
     invalidInput: 'Corrigez le champ signalé.',
     missingTarget: 'La quantité s’affiche pendant la saisie.',
-    missingReading: 'Il faut connaître {{name}} pour ce calcul.',
+    missingReading: 'Il faut mesurer {{name}} pour ce calcul.',
     atTarget: 'L’eau est déjà à la cible.',
     pastTarget: {
       up: 'La valeur dépasse déjà la cible.',
       down: 'La valeur est déjà sous la cible.',
     },
     invalidPhTest:
-      'Quand {{name}} dépasse {{limit}}, le pH mesuré est trop élevé. Laissez-le baisser, puis remesurez les deux.',
+      'Quand {{name}} dépasse {{limit}}, l’analyse surestime le pH. Laissez ce taux baisser, puis remesurez les deux.',
     noProduct: 'Tous les produits adaptés sont masqués. Réaffichez-en un dans Plus, Produits.',
     unsuitableForSpa: 'Trop acide pour un spa.',
     unconfirmedLabelRate:
@@ -105,7 +105,7 @@ export const calculator: typeof english = {
     unreachable:
       'Ce produit ne peut pas amener l’eau à cette cible. Essayez une cible plus proche ou un autre produit.',
     fillWaterTooHigh:
-      'Avec une eau de remplissage à {{value}}, on ne peut pas descendre aussi bas. Choisissez une cible plus haute.',
+      'Avec une eau d’appoint à {{value}}, on ne peut pas descendre aussi bas. Choisissez une cible plus haute.',
     blockedByPh: {
       up: 'Ce produit ferait passer le pH sous {{limit}}.',
       down: 'Ce produit ferait passer le pH au-dessus de {{limit}}.',
@@ -117,14 +117,14 @@ export const calculator: typeof english = {
       pool: 'Videz ce volume, puis remplissez',
       spa: 'Vidangez et remplissez le spa',
     },
-    spaShare: 'Remplacer {{total}} suffirait, mais mieux vaut vidanger un spa en entier.',
+    spaShare: 'Renouveler {{total}} suffirait, mais mieux vaut vidanger un spa en entier.',
     rounds:
-      'Faites-le {{roundCount}} fois, en brassant et en analysant entre deux. Cela équivaut à {{total}} d’un coup, ce qui pourrait abîmer le bassin.',
+      'Faites-le {{roundCount}} fois, en brassant et en analysant à chaque fois. Cela équivaut à {{total}} d’un coup, ce qui pourrait abîmer le bassin.',
     safety: {
-      pool: 'Coupez la pompe et le chauffage. Ne videz jamais quand le sol est détrempé.',
+      pool: 'Coupez la pompe et le chauffage. Ne videz jamais quand le terrain est humide.',
       spa: 'Coupez le courant jusqu’à ce que le spa soit de nouveau plein.',
     },
-    fillValue: 'Calculé pour une eau de remplissage à {{value}}.',
+    fillValue: 'Calculé pour une eau d’appoint à {{value}}.',
   },
   whatIf: {
     prompt: 'Saisissez une quantité pour voir son effet sur l’eau.',
@@ -134,7 +134,7 @@ export const calculator: typeof english = {
   },
   remember: 'Toujours utiliser celui-ci',
   remembered: 'Enregistré dans Produits',
-  fillWater: 'Votre eau de remplissage',
+  fillWater: 'Votre eau d’appoint',
   guide: 'En savoir plus sur {{name}}',
   safetyGuide: 'Manipuler les produits en sécurité',
   logAddition: 'Noter cet ajout',

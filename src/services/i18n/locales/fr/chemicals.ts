@@ -17,7 +17,7 @@ export const chemicals: typeof english = {
     tradePct: 'Chlore pour piscine américain, par exemple 10\u00a0% ou 12,5\u00a0%',
     weightPct: 'Eau de Javel américaine, par exemple 6\u00a0% ou 7,5\u00a0%',
     activeChlorinePct: 'Étiquettes françaises, par exemple 9,6\u00a0% c.a.',
-    gPerL: 'Étiquettes espagnoles, par exemple 150 g/L',
+    gPerL: 'Étiquettes espagnoles, par exemple 150\u00a0g/L',
   },
   phosphateRate:
     'Certaines marques sont 15 fois plus fortes que d’autres. Reportez ici les trois valeurs de votre étiquette.',

@@ -3,7 +3,7 @@ import type { cleanup as english } from '../en/cleanup';
 export const cleanup: typeof english = {
   summary: 'Rattrapage d’eau verte, jour {{day}}',
   step: {
-    test: 'Analysez {{names}}',
+    test: 'Mesurez {{names}}',
     dilutedTest: 'Refaites l’analyse en diluant',
     morningTest: 'Faites l’analyse du matin',
     replaceWater: 'Renouvelez {{percent}} de l’eau',
@@ -16,24 +16,24 @@ export const cleanup: typeof english = {
     preparationTest:
       'Le stabilisant fixe le niveau choc, et le pH n’est plus lisible quand le chlore est élevé. Si le stabilisant dépasse 80, analysez moitié eau du bassin, moitié eau du robinet, puis doublez le résultat.',
     roundTest:
-      'Analysez et complétez au moins deux fois par jour. Plus vous le faites souvent, plus vite l’eau s’éclaircit. Utilisez une trousse FAS-DPD\u00a0: bandelettes et pastilles peuvent indiquer zéro quand le chlore est très élevé.',
+      'Analysez et complétez au moins deux fois par jour. Plus vous le faites souvent, plus vite l’eau s’éclaircit. Utilisez une trousse FAS-DPD\u00a0: bandelettes et pastilles DPD peuvent indiquer zéro quand le chlore est très élevé.',
     dilutedTest:
       'Le chlore dépasse peut-être l’échelle de votre trousse. Analysez un volume d’eau du bassin pour trois d’eau distillée, et saisissez le résultat multiplié par quatre.',
     morningTest:
-      'Analysez le chlore libre et le chlore combiné avant que le soleil touche l’eau, et avant tout ajout.',
+      'Mesurez le chlore libre et le chlore combiné avant que le soleil touche l’eau, et avant tout ajout.',
     replaceWater:
-      'Le stabilisant dépasse 100, c’est trop pour un choc. Coupez pompe et chauffage, gardez le fond bien couvert et ne vidangez jamais sur sol détrempé. Remplissez, puis analysez de nouveau.',
+      'Le stabilisant dépasse 100, c’est trop pour un choc. Coupez pompe et chauffage, gardez le fond bien couvert et ne vidangez jamais quand le terrain est humide. Remplissez, puis refaites une analyse.',
     noDose:
-      'C’est impossible avec vos produits ou votre eau de remplissage actuels. Le calcul de dose explique pourquoi.',
+      'C’est impossible avec vos produits ou votre eau d’appoint actuels. Le calculateur explique pourquoi.',
     waitForRetest:
-      'Laissez tourner la pompe pendant le mélange. Analysez de nouveau avant tout ajout.',
+      'Laissez tourner la filtration pendant le mélange. Refaites une analyse avant tout ajout.',
     waitBetweenDoses:
-      'Laissez tourner la pompe. Le dernier produit doit se mélanger avant le suivant\u00a0: l’acide et le chlore dégagent un gaz toxique s’ils se rencontrent.',
-    holdLevel: 'Rien à ajouter pour l’instant. Analysez de nouveau dans quelques heures.',
+      'Laissez tourner la filtration. Le dernier produit doit se mélanger avant le suivant\u00a0: l’acide et le chlore dégagent un gaz toxique s’ils se rencontrent.',
+    holdLevel: 'Rien à ajouter pour l’instant. Refaites une analyse dans quelques heures.',
     waitOvernight:
-      'Le test de nuit a commencé. Laissez la pompe en marche et coupez électrolyseur ou doseur. Si l’eau était encore au soleil, refaites l’analyse à la nuit tombée.',
+      'Le test de nuit a commencé. Laissez tourner la filtration et coupez tout électrolyseur ou doseur. Si l’eau était encore au soleil, refaites l’analyse à la nuit tombée.',
     finish:
-      'Laissez le chlore revenir à sa plage habituelle, puis analysez le pH avant toute baignade. Rallumez électrolyseur ou doseur.',
+      'Laissez le chlore revenir à sa plage habituelle, puis mesurez le pH avant toute baignade. Rallumez l’électrolyseur ou le doseur.',
   },
   phase: {
     preparation: 'Jour {{day}} · Préparation',
@@ -42,12 +42,12 @@ export const cleanup: typeof english = {
   },
   action: {
     test: 'Saisir l’analyse',
-    logDose: 'Je l’ai ajouté',
-    changeAmount: 'Modifier la quantité',
+    logDose: 'C’est ajouté',
+    changeAmount: 'Modifier la dose',
     logReplacement: 'Noter le renouvellement',
     skip: {
-      ph: 'Passer le pH',
-      cya: 'Passer le stabilisant',
+      ph: 'Sauter le pH',
+      cya: 'Sauter le stabilisant',
     },
     finish: 'Terminer',
     leave: 'C’est tout pour l’instant',
@@ -73,11 +73,11 @@ export const cleanup: typeof english = {
     },
     combinedChlorine: {
       title: 'Chlore combiné de {{limit}} au plus',
-      hint: 'À analyser une fois l’eau limpide.',
+      hint: 'À mesurer une fois l’eau limpide.',
     },
     overnightLoss: {
       title: 'Perte de nuit de {{limit}} au plus',
-      hint: 'Au niveau choc, analysez le chlore à la nuit tombée puis tôt le matin. N’ajoutez rien entre-temps.',
+      hint: 'Au niveau choc, mesurez le chlore à la nuit tombée puis tôt le matin. N’ajoutez rien entre-temps.',
     },
     passed: 'Réussi\u00a0: {{value}}',
     failed: 'Pas encore\u00a0: {{value}}',
@@ -93,7 +93,7 @@ export const cleanup: typeof english = {
     button: 'Arrêter le rattrapage',
     title: 'Arrêter avant la fin\u00a0?',
     message:
-      'Les algues qui survivent reviennent souvent en quelques jours. Vos analyses et ajouts restent dans l’historique.',
+      'Les algues qui survivent reviennent souvent en quelques jours. Vos analyses et ajouts restent dans le journal.',
     confirm: 'Arrêter',
     cancel: 'Continuer',
   },
@@ -104,7 +104,7 @@ export const cleanup: typeof english = {
         'Pour une eau verte ou trouble, ou du chlore combiné tenace. Cette méthode (SLAM) prend de quelques jours à deux semaines.',
       prepare: {
         title: 'Préparez',
-        body: 'Retirez les débris, puis analysez et ajustez le stabilisant et le pH.',
+        body: 'Retirez les débris, puis mesurez et ajustez le stabilisant et le pH.',
       },
       treat: {
         title: 'Maintenez le chlore élevé',
@@ -122,7 +122,7 @@ export const cleanup: typeof english = {
         'Dans un spa, changer l’eau est plus rapide et plus sûr que des jours de choc, car le biofilm se cache dans les canalisations.',
       prepare: {
         title: 'Purgez les canalisations',
-        body: 'Retirez le filtre et faites tourner les jets avec un nettoyant, selon son étiquette.',
+        body: 'Retirez le filtre et faites tourner les jets avec un nettoyant pour canalisations, selon son étiquette.',
       },
       treat: {
         title: 'Vidangez et frottez',
@@ -132,19 +132,19 @@ export const cleanup: typeof english = {
         title: 'Remplissez et analysez',
         body: 'Le plan équilibre et désinfecte ensuite l’eau neuve.',
       },
-      note: 'Pas de baignade avant que l’eau neuve soit dans les plages.',
+      note: 'Pas de baignade avant que l’eau neuve soit dans la cible.',
       action: 'Noter le changement d’eau',
     },
     bromineShock: {
       summary:
-        'Une piscine au brome se choque au chlore liquide, qui devient du brome dans l’eau. Aucun stabilisant n’est nécessaire.',
+        'Dans une piscine au brome, le choc se fait au chlore liquide, qui devient du brome dans l’eau. Aucun stabilisant n’est nécessaire.',
       prepare: {
         title: 'Préparez',
         body: 'Brossez et réglez le pH entre 7,2 et 7,5. Attendez 30 minutes après tout acide.',
       },
       treat: {
-        title: 'Choquez le soir',
-        body: 'Ajoutez la dose choc de l’étiquette et filtrez toute la nuit. Recommencez chaque soir s’il reste des algues et moins de 10 ppm de brome.',
+        title: 'Traitez le soir',
+        body: 'Ajoutez la dose choc de l’étiquette et filtrez toute la nuit. Recommencez chaque soir s’il reste des algues et moins de 10\u00a0ppm de brome.',
       },
       finish: {
         title: 'Laissez redescendre',

@@ -3,7 +3,7 @@ import type { dashboard as english } from '../en/dashboard';
 export const dashboard: typeof english = {
   verdict: {
     noTests: 'Pas encore d’analyse',
-    inRange: 'L’eau est dans les cibles',
+    inRange: 'L’eau est dans la cible',
     cleanup: 'Rattrapage en cours',
     wait: 'Attendez, puis remesurez',
     waitForParameters: 'Attendez, puis remesurez {{names}}',
@@ -63,7 +63,7 @@ export const dashboard: typeof english = {
     lower: 'Baissez {{name}} à {{target}}.',
     replaceWater: 'Renouvelez une partie de l’eau pour baisser {{name}}.',
     fillWaterTooHigh:
-      'Renouveler l’eau ne servira à rien\u00a0: votre eau de remplissage en contient trop, elle aussi.',
+      'Renouveler l’eau ne servira à rien\u00a0: votre eau d’appoint en contient trop, elle aussi.',
     waitForSun: 'N’en ajoutez plus. Le soleil fera baisser {{name}}.',
     waitForDecay: 'N’en ajoutez plus et laissez l’eau découverte jusqu’à ce que {{name}} baisse.',
     shock:
@@ -76,13 +76,13 @@ export const dashboard: typeof english = {
     rebalance:
       'Ajustez le pH, l’alcalinité ou la dureté dans leurs plages pour le rapprocher de {{target}}.',
     testMissing: 'Mesurez {{name}} pour obtenir un conseil.',
-    retestStale: 'Cette mesure est ancienne. Mesurez à nouveau {{name}}.',
+    retestStale: 'Cette mesure est ancienne. Remesurez {{name}}.',
     retestAfterDose: 'Ajout\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
-    retestAfterDoseDue: 'Ajout\u00a0: {{addedAt}}. Mesurez à nouveau avant d’en rajouter.',
+    retestAfterDoseDue: 'Ajout\u00a0: {{addedAt}}. Remesurez avant d’en rajouter.',
     retestAfterSideEffect:
-      'Votre dernier ajout devrait avoir corrigé cet écart. Mesurez pour le confirmer.',
+      'Votre dernier ajout devrait avoir corrigé cet écart. Remesurez pour le confirmer.',
     retestOffScale:
-      'La valeur est peut-être dans la plage\u00a0: l’échelle de votre trousse s’arrête trop tôt. Utilisez une trousse à l’échelle plus étendue.',
+      'La valeur est peut-être dans la cible, mais votre trousse ne lit pas assez loin. Utilisez une échelle plus étendue.',
     checkTest:
       'Vérifiez l’analyse\u00a0: le chlore total ne peut pas être inférieur au chlore libre.',
     phUnreliable:
@@ -166,7 +166,7 @@ export const dashboard: typeof english = {
     footnote: 'Estimé d’après vos dernières mesures.',
     activeChlorine: {
       title: 'Chlore actif (HOCl)',
-      text: 'C’est la part du chlore libre qui tue germes et algues en ce moment. À votre taux de chlore idéal, elle serait de {{ideal}}.',
+      text: 'C’est la part du chlore libre qui tue microbes et algues en ce moment. À votre taux de chlore idéal, elle serait de {{ideal}}.',
     },
     phCeiling: {
       title: 'Plafond de pH',

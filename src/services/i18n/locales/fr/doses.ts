@@ -55,11 +55,11 @@ export const doses: typeof english = {
     acid: 'Portez lunettes et gants. Ne mélangez jamais avec du chlore ou du brome.',
     base: 'Portez des lunettes. Ne mélangez jamais avec un acide, et pas de calcium le même jour.',
     caustic:
-      'Ce produit brûle et peut aveugler. Portez lunettes et gants. Ne mélangez jamais avec un acide.',
+      'Ce produit brûle et peut rendre aveugle. Portez lunettes et gants. Ne mélangez jamais avec un acide.',
     oxidizer: 'Portez lunettes et gants. Ne mélangez jamais avec un acide ou un autre produit.',
     reducer: 'Portez des gants. Ne mélangez jamais avec un acide ou un désinfectant solide.',
     calcium:
-      'Ce produit chauffe\u00a0: ne le dissolvez pas dans un seau. Pas de pH plus ni de TAC plus le même jour.',
+      'Ce produit chauffe\u00a0: ne le dissolvez jamais dans un seau. Pas de pH plus ni de TAC plus le même jour.',
     neutral: 'Ajoutez ce produit seul, sans personne dans l’eau.',
   },
   labelWins: 'Si l’étiquette du produit dit autre chose, suivez l’étiquette.',

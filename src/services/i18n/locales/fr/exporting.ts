@@ -1,7 +1,6 @@
 import type { exporting as english } from '../en/exporting';
 
 export const exporting: typeof english = {
-  title: 'Exporter',
   scope: 'À exporter',
   allPools: 'Tous les bassins',
   fileTypeLabel: 'Type de fichier',
@@ -37,7 +36,7 @@ export const exporting: typeof english = {
     pool: 'Bassin',
     entryType: 'Type',
     chemical: 'Produit',
-    strength: 'Concentration (%)',
+    strength: 'Teneur (%)',
     amount: 'Quantité',
     unit: 'Unité',
     cost: 'Coût',

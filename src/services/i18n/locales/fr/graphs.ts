@@ -24,7 +24,7 @@ export const graphs: typeof english = {
     message: 'Il faut deux mesures pour tracer une courbe. Analysez l’eau pour voir la tendance.',
     indexMessage:
       'Il faut deux valeurs pour tracer une courbe. Mesurez le pH, l’alcalinité, la dureté calcique et la température pour obtenir cet indice.',
-    testNow: 'Mesurer maintenant',
+    testNow: 'Analyser l’eau',
     showAll: 'Voir tout l’historique',
   },
   gauge: {

@@ -12,7 +12,7 @@ export const importing: typeof english = {
   reading: 'Lecture du fichier…',
   confirm: 'Importer',
   done: 'Journal importé',
-  seeHistory: 'Voir l’historique',
+  seeHistory: 'Voir le journal',
   undo: 'Annuler cet import',
   undone: 'Import annulé',
   nothingNew: 'Rien de nouveau à ajouter',
@@ -120,7 +120,7 @@ export const importing: typeof english = {
     unknownParameter: '{{text}} ne correspond à aucune mesure suivie par Limpid.',
     notYesOrNo: '«\u00a0{{text}}\u00a0» n’est ni un oui ni un non.',
     incompleteAddition:
-      'Cet ajout demande un produit, son ID Limpid, une concentration, une quantité et une unité.',
+      'Cet ajout demande un produit, son ID Limpid, une teneur, une quantité et une unité.',
     incompleteMaintenance:
       '«\u00a0{{text}}\u00a0» n’a pas d’ID Limpid, ou sa part d’eau n’est pas comprise entre 0 et 100.',
     missingDate: 'Cette ligne n’a pas de date.',

@@ -27,7 +27,7 @@ export const maintenance: typeof english = {
     title: 'Tâches d’entretien',
     custom: 'Vos tâches',
     customHint:
-      'Vos tâches sont proposées pour tous vos bassins. Les entrées passées gardent leur nom d’origine.',
+      'Vos tâches sont proposées pour tous vos bassins. Les renommer ou les supprimer ne change pas les entrées passées.',
     noneTitle: 'Aucune pour l’instant',
     noneHint: 'Ajoutez ce qui manque à la liste ci-dessous.',
     remindersHint: 'Seules les tâches planifiées ont une échéance',

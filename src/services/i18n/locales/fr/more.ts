@@ -3,12 +3,12 @@ import type { more as english } from '../en/more';
 export const more: typeof english = {
   section: {
     tools: 'Outils',
-    pool: 'Cette piscine',
+    pool: 'Ce bassin',
     spa: 'Ce spa',
     app: 'Application',
   },
   link: {
-    Calculator: 'Calcul de dose',
+    Calculator: 'Calculateur',
     VolumeCalculator: 'Calcul du volume',
     Cleanup: 'Rattrapage d’eau verte',
     Guide: 'Guide de dosage',
@@ -21,10 +21,10 @@ export const more: typeof english = {
     SaltCell: 'Électrolyseur',
     Reminders: 'Rappels',
     Settings: 'Réglages',
-    Backup: 'Sauvegarde et restauration',
+    Backup: 'Sauvegarde',
     Export: 'Exporter',
     Import: 'Importer un journal',
-    About: 'À propos de Limpid',
+    About: 'À propos',
   },
   switchPool: '{{name}}, changer de bassin',
 };

@@ -4,5 +4,4 @@ export const onboarding: typeof english = {
   tagline: 'Analysez l’eau. Obtenez la dose exacte. Tenez le journal.',
   privacy: 'Ni compte ni suivi. Vos données restent sur ce téléphone.',
   createPool: 'Créer votre premier bassin',
-  restore: 'Restaurer une sauvegarde',
 };

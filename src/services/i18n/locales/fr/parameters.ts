@@ -71,5 +71,5 @@ export const parameters: typeof english = {
   },
   summary: '{{name}} {{value}}, {{status}}, cible de {{range}}',
   targetSummary: '{{name}}, cible de {{range}}',
-  expectedSummary: '{{summary}}, valeur attendue de {{value}}',
+  expectedSummary: '{{summary}}, attendu\u00a0: environ {{value}}',
 };

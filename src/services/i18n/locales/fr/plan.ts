@@ -13,10 +13,10 @@ export const plan: typeof english = {
     replacement: 'J’ai renouvelé l’eau',
     aeration: 'J’ai lancé l’aération',
   },
-  loggedToast: 'Enregistré\u00a0: {{name}}',
-  skip: 'Ignorer',
-  skippedToast: 'Étape ignorée\u00a0: {{name}}',
-  skipped: 'Étapes ignorées',
+  loggedToast: 'Noté\u00a0: {{name}}',
+  skip: 'Sauter',
+  skippedToast: 'Étape sautée\u00a0: {{name}}',
+  skipped: 'Étapes sautées',
   restore: 'Rétablir',
   changeAmount: 'Modifier la dose',
   amount: {
@@ -41,11 +41,11 @@ export const plan: typeof english = {
     ph: 'À la place de «\u00a0{{product}}\u00a0», qui laisserait le pH trop bas.',
   },
   motive: {
-    csi: 'Cette valeur est correcte. L’étape corrige l’indice de calcite, contre le tartre ou la corrosion.',
+    csi: 'Cette mesure est dans la cible. L’étape corrige l’indice de calcite, contre le tartre ou la corrosion.',
     cya: 'Le stabilisant est acide\u00a0: il faut d’abord monter le pH.',
   },
   precedesDrain:
-    'Cette étape protège l’eau jusqu’à la vidange. Ignorez-la si vous videz tout de suite.',
+    'Cette étape protège l’eau jusqu’à la vidange. Sautez-la si vous videz tout de suite.',
   wait: {
     planned: 'Attendez {{duration}}',
     pump: 'Laissez tourner la filtration',
@@ -64,7 +64,7 @@ export const plan: typeof english = {
     sun: 'Laissez faire le soleil',
     noSun: 'Attendez que le taux baisse',
     method:
-      'N’ajoutez plus rien, coupez le doseur ou l’électrolyseur et retirez la couverture. Refaites une analyse demain.',
+      'N’en ajoutez plus, coupez le doseur ou l’électrolyseur et retirez la couverture. Refaites une analyse demain.',
     skip: 'Utiliser un neutralisant',
   },
   chores: 'Noter l’entretien',
@@ -78,10 +78,10 @@ export const plan: typeof english = {
       blocked: 'Rien à ajouter pour l’instant',
     },
     message: {
-      inRange: 'L’eau est dans les plages visées.',
+      inRange: 'L’eau est dans la cible.',
       done: 'Laissez tourner la filtration et refaites une analyse avant tout autre ajout.',
       testDue: 'La suite dépend d’une nouvelle analyse.',
-      blocked: 'Certaines valeurs restent hors plage. Voyez pourquoi ci-dessous.',
+      blocked: 'Certaines mesures restent hors cible. Voyez pourquoi ci-dessous.',
     },
   },
   done: {
@@ -112,7 +112,7 @@ export const plan: typeof english = {
     stale:
       'Mesures trop anciennes pour doser\u00a0: {{names}}. Refaites une analyse pour compléter le plan.',
     fillWaterTooHigh:
-      'Ce plan ne peut pas corriger {{name}}\u00a0: votre eau de remplissage dépasse aussi la cible.',
+      'Ce plan ne peut pas corriger {{name}}\u00a0: votre eau d’appoint dépasse aussi la cible.',
     noProduct:
       'Ce plan ne peut pas corriger {{name}}\u00a0: tous les produits adaptés sont masqués.',
     unresolved:

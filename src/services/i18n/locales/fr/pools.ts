@@ -19,7 +19,7 @@ export const pools: typeof english = {
     spa: '{{volume}}, c’est inhabituel pour un spa, et toutes les doses en dépendent.',
     use: 'Utiliser {{volume}}',
     keep: 'Garder {{volume}}',
-    change: 'Le modifier',
+    change: 'Corriger',
   },
   linerLabel: 'Revêtement',
   liner: {
@@ -38,8 +38,8 @@ export const pools: typeof english = {
   },
   saltMin: 'Sel minimum',
   saltMax: 'Sel maximum',
-  saltHint: 'Reprenez la plage de la notice de l’électrolyseur, souvent 3 à 5 g/L en Europe.',
-  saltOrder: 'Ne peut pas être sous le minimum.',
+  saltHint: 'Reprenez la plage de la notice de l’électrolyseur, souvent 3 à 5\u00a0g/L en Europe.',
+  saltOrder: 'Ne doit pas être inférieur au minimum.',
   presetLabel: 'Cibles conseillées',
   preset: {
     standard: 'Standard',

@@ -48,7 +48,7 @@ export const products: typeof english = {
     'sulfuric-acid': 'pH moins liquide',
     'sodium-bicarbonate': 'TAC plus',
     'sodium-carbonate': 'pH plus en poudre',
-    'boric-acid': 'Apporte des borates sans guère changer le pH',
+    'boric-acid': 'Apporte des borates et change peu le pH',
     'borax-decahydrate': 'Tétraborate de sodium décahydraté, le borax ménager',
     'borax-pentahydrate': 'Tétraborate de sodium pentahydraté',
     'disodium-octaborate-tetrahydrate': 'Oxyde de bore et de sodium tétrahydraté',

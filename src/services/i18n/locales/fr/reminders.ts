@@ -11,7 +11,7 @@ export const reminders: typeof english = {
   },
   task: {
     test: 'Analyser l’eau',
-    monthlyTest: 'Analyser {{names}}',
+    monthlyTest: 'Mesurer {{names}}',
     waterChange: 'Changer l’eau',
     more: '{{names}} et {{moreCount}} de plus',
   },
@@ -50,7 +50,7 @@ export const reminders: typeof english = {
     notLogged: 'D’ici là, le décompte part du jour où vous avez ajouté ce spa.',
   },
   body: {
-    retest: 'Il est temps de contrôler {{names}}.',
+    retest: 'Il est temps de remesurer {{names}}.',
     testing: 'Il est temps d’analyser l’eau.',
   },
 };

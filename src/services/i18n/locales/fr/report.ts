@@ -20,8 +20,8 @@ export const report: typeof english = {
     'Vos coûts et les notes de «\u00a0Fiche et notes\u00a0» ne figurent jamais dans un rapport.',
   empty: {
     title: 'Rien à présenter',
-    log: 'Enregistrez une analyse, un ajout ou un entretien pour créer un rapport.',
-    period: 'Rien n’a été enregistré sur cette période. Choisissez-en une plus longue.',
+    log: 'Notez une analyse, un ajout ou un entretien pour créer un rapport.',
+    period: 'Rien n’a été noté sur cette période. Choisissez-en une plus longue.',
   },
   result: {
     shared: 'Rapport partagé',
@@ -39,7 +39,7 @@ export const report: typeof english = {
     expectedLabel: 'Attendu après traitement',
     result: 'Résultat',
     measuredOn: 'Mesure du {{date}}.',
-    earlier: 'Était de {{value}} à {{time}}.',
+    earlier: 'Avant\u00a0: {{value}} à {{time}}.',
     expected: 'Attendu après traitement\u00a0: environ {{value}}.',
   },
   additions: 'Produits ajoutés',

@@ -24,7 +24,7 @@ export const saltCell: typeof english = {
     runLonger: 'L’électrolyseur ne suffit pas avec votre durée de filtration. Allongez-la.',
     undersized:
       'Cela ne suffit pas\u00a0: ajoutez {{fc}} de chlore liquide par jour. Cherchez des algues, un manque de stabilisant ou de sel, ou du tartre sur la cellule.',
-    note: 'Contrôlez dans deux ou trois jours. L’électrolyseur maintient le niveau\u00a0: si le chlore est bas, remontez-le d’abord au chlore liquide.',
+    note: 'Remesurez dans deux ou trois jours. L’électrolyseur maintient le niveau\u00a0: si le chlore est bas, remontez-le d’abord au chlore liquide.',
   },
   keep: 'Garder tel quel',
   apply: 'Réglé sur {{percent}}',

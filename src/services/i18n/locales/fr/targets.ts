@@ -37,7 +37,7 @@ export const targets: typeof english = {
     title: 'Vérifiez cette cible',
     message: '{{value}} est très inhabituel pour {{name}}, et les doses viseront cette valeur.',
     keep: 'Garder {{value}}',
-    change: 'Modifier',
+    change: 'Corriger',
   },
   fillWater: {
     title: 'Eau d’appoint',

@@ -11,11 +11,11 @@ export const usage: typeof english = {
   noPrice: 'Prix manquant',
   noPrices: 'Pour voir les coûts, touchez un produit et indiquez son format et son prix.',
   priceRule:
-    'Chaque ajout garde le prix en vigueur à son enregistrement. Ceux qui n’en avaient pas prennent le prix actuel.',
-  loading: 'L’historique est en cours de chargement\u00a0: ces totaux peuvent augmenter.',
+    'Chaque ajout garde le prix en vigueur quand il a été noté. Ceux qui n’en avaient pas prennent le prix actuel.',
+  loading: 'Le journal est en cours de chargement\u00a0: ces totaux peuvent augmenter.',
   empty: {
     title: 'Aucun ajout sur cette période',
-    message: 'Enregistrez vos ajouts pour suivre votre consommation et son coût.',
-    logAddition: 'Enregistrer un ajout',
+    message: 'Notez vos ajouts pour suivre votre consommation et son coût.',
+    logAddition: 'Noter un ajout',
   },
 };

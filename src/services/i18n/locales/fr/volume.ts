@@ -22,6 +22,6 @@ export const volume: typeof english = {
   depthHint:
     'Mesurez la hauteur d’eau, pas celle de la paroi. Pour un fond plat, une seule profondeur suffit.',
   incomplete: 'Saisissez les mesures pour voir le volume.',
-  outOfRange: 'Le volume doit être supérieur à 0 et d’au plus {{max}}.',
+  outOfRange: 'Le volume doit être supérieur à 0, sans dépasser {{max}}.',
   use: 'Utiliser ce volume',
 };
