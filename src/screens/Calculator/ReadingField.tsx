@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import type { FieldProps } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { NumberField } from '../../../components/NumberField';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter, Readings } from '../../services/chemistry/parameters';
 import { checkReading } from '../../services/chemistry/plausibility/checkReading';
@@ -65,11 +66,7 @@ export function ReadingQueryNotice({
   readings,
 }: ReadingInputProps & { label: string; readings: Readings }): ReactNode {
   const format = useFormat();
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettledText(text), QUERY_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [text]);
+  const settledText = useDebouncedValue(text, QUERY_DELAY_MS);
 
   const { units } = format;
   const result = validateNumber(text, getReadingRule(parameter, units));

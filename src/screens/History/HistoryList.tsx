@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
 import { useTheme } from '../../../components/theme/ThemeProvider';
 import { SPACING } from '../../../components/theme/tokens';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useExclusiveWrite } from '../../hooks/useWrite';
 import type { HistoryItem, LogEntry } from '../../services/logbook/history/historyItems';
@@ -28,6 +29,9 @@ const DRAW_DISTANCE = 500;
 
 /** FlashList's default of two rows would take five layout passes to fill the screen. */
 const INITIAL_BATCH = { initialDrawBatchSize: 8 };
+
+/** One frame, so that a typed character paints before its results. */
+const SEARCH_DELAY_MS = 16;
 
 interface HistoryListProps {
   pool: Pool;
@@ -52,7 +56,10 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   const { pool, log, collection, query, isLoading, header, onEdit } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { items, loadMore } = useHistoryItems(log[collection], useDeferredValue(query));
+  // Not useDeferredValue: FlashList stores `data` while it renders, so it crashes if React then
+  // discards that render.
+  const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const { items, loadMore } = useHistoryItems(log[collection], settledQuery);
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   // Rows take only carried values from the log, so a delete need not wait for all of them to render.
   const deferredLog = useDeferredValue(log);

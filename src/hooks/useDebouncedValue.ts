@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Follows `value` once it has not changed for `delayMs`. */
+export function useDebouncedValue(value: string, delayMs: number): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeout);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
