@@ -1,4 +1,4 @@
-// Follows the output of `inspect plans` in a simpler water model that shares no code with the app:
+// Simulates the output of `inspect plans` in a simpler water model that shares no code with the app:
 // Davies activities, one approximate ion pair, and chlorine counted as consumed.
 import type { PrintedPlan } from '../dev/inspect/planCommand';
 
@@ -28,8 +28,8 @@ const CHEMICALS = {
 };
 
 const SEPARATIONS = [
-  { groups: ['acid', 'chlorine'], minutes: 30 },
-  { groups: ['base', 'calcium'], minutes: 1_440 },
+  { first: 'acid', second: 'chlorine', minMinutes: 30 },
+  { first: 'base', second: 'calcium', minMinutes: 1_440 },
 ];
 
 /** The non-carbonate alkalinity, and the charge and CO2 share of the carbon, at `ph`. */
@@ -108,34 +108,32 @@ function getMaxReplacement({ kind, liner }: PlanRow) {
   return liner === 'fiberglass' ? 1 / 4 : 1 / 3;
 }
 
-/** One message for each broken safety rule. */
+/** One message for each violated safety rule. */
 export function findUnsafeSteps(row: PlanRow, { steps }: PrintedPlan) {
   const violations: string[] = [];
   const lastTimes = {};
   let water = createCheckerWater(row);
   let minutes = 0;
   steps.forEach((step, index) => {
-    const assertRule = (isMet: boolean, rule: string) =>
-      isMet || violations.push(`step ${index}: ${rule}`);
+    const checkRule = (isMet: boolean, rule: string) => {
+      if (!isMet) violations.push(`step ${index}: ${rule}`);
+    };
     const phBefore = water.ph;
     water = applyStep(water, row, step);
-    assertRule(water.ph >= Math.min(7, phBefore - 0.005), 'pH below 7.0');
-    assertRule(water.ph <= Math.max(8.2, phBefore + 0.005), 'pH above 8.2');
+    checkRule(water.ph >= Math.min(7, phBefore - 0.005), 'pH below 7.0');
+    checkRule(water.ph <= Math.max(8.2, phBefore + 0.005), 'pH above 8.2');
     if ('wait_minutes' in step) minutes += step.wait_minutes;
-    if ('aerate_to_ph' in step) assertRule(!isPastCeiling(water, row.temp_c), 'pH ceiling');
+    if ('aerate_to_ph' in step) checkRule(!isPastCeiling(water, row.temp_c), 'pH ceiling');
     if ('replace_fraction' in step)
-      assertRule(step.replace_fraction <= getMaxReplacement(row), 'replacement limit');
+      checkRule(step.replace_fraction <= getMaxReplacement(row), 'replacement limit');
     if ('chemical' in step) {
       const { group, cap } = CHEMICALS[step.chemical];
-      assertRule(step.mg_per_l > 0 && step.mg_per_l <= cap, 'dose cap');
+      checkRule(step.mg_per_l > 0 && step.mg_per_l <= cap, 'dose cap');
       lastTimes[group] = minutes;
-      for (const {
-        groups: [first, second],
-        minutes: minGap,
-      } of SEPARATIONS) {
+      for (const { first, second, minMinutes } of SEPARATIONS) {
         if (!(first in lastTimes && second in lastTimes)) continue;
-        assertRule(
-          Math.abs(lastTimes[first] - lastTimes[second]) >= minGap,
+        checkRule(
+          Math.abs(lastTimes[first] - lastTimes[second]) >= minMinutes,
           `${first} with ${second}`,
         );
       }

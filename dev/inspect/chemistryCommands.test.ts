@@ -14,7 +14,7 @@ function getSortedErrors(table, column, getError) {
   const file = readFileSync(join(__dirname, '../../test/fixtures/reference', `${table}.csv`));
   const { data } = Papa.parse(file.toString(), { header: true, skipEmptyLines: true });
   return COMMANDS[table](file)
-    .map((answer, index) => getError(answer[column] ?? Infinity, Number(data[index][column])))
+    .map((output, index) => getError(output[column] ?? Infinity, Number(data[index][column])))
     .sort((first, second) => first - second);
 }
 

@@ -3,6 +3,7 @@ import { solveDose } from '../../src/services/chemistry/dosing/solveDose';
 import { computeActiveChlorine } from '../../src/services/chemistry/model/activeChlorine';
 import { computePhCeiling } from '../../src/services/chemistry/model/aeration';
 import { computeCsi } from '../../src/services/chemistry/model/csi';
+import { getIndexValue } from '../../src/services/chemistry/model/saturationIndex';
 import {
   createWater,
   getKnownReadings,
@@ -31,8 +32,7 @@ function readProduct(row: Row): Product {
 }
 
 function getCsiValue(water: Water): number | null {
-  const csi = computeCsi(water);
-  return csi.kind === 'value' ? csi.value : null;
+  return getIndexValue(computeCsi(water)) ?? null;
 }
 
 function hasReadings(water: Water, ...parameters: MeasuredParameter[]): boolean {

@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import { inspectLog } from './logCommand';
 
-const AFTER_THE_SAMPLES = Date.UTC(2027, 0);
+/** Later than every date in the fixtures. */
+const IMPORT_TIME = Date.UTC(2027, 0);
 
-function readSample(name: string) {
+function readFixture(name: string) {
   const path = `test/fixtures/logs/${name}`;
   return {
     bytes: readFileSync(`${path}.csv`),
@@ -15,13 +16,13 @@ function readSample(name: string) {
 test.each(['poolmath', 'store-tests', 'french-excel', 'one-reading-per-row'])(
   'prints the tests of %s.csv',
   async (name) => {
-    const { bytes, expected } = readSample(name);
-    const { tests, skipped } = await inspectLog(bytes, AFTER_THE_SAMPLES);
+    const { bytes, expected } = readFixture(name);
+    const { tests, skipped } = await inspectLog(bytes, IMPORT_TIME);
     expect({ tests, skipped: skipped.length }).toEqual(expected);
   },
 );
 
 test.each(['day-or-month', 'no-dates'])('refuses %s.csv with a question', async (name) => {
-  const { bytes, expected } = readSample(name);
-  await expect(inspectLog(bytes, AFTER_THE_SAMPLES)).rejects.toThrow(new RegExp(expected.refused));
+  const { bytes, expected } = readFixture(name);
+  await expect(inspectLog(bytes, IMPORT_TIME)).rejects.toThrow(new RegExp(expected.refused));
 });

@@ -18,7 +18,8 @@ import { compareEntries, EMPTY_POOL_LOG } from '../../src/services/logbook/poolL
 import type { WaterTest } from '../../src/services/logbook/records/entries';
 import { settingsSchema } from '../../src/services/logbook/records/settings';
 import { getLocalTimeMs } from '../../src/services/logbook/time';
-import { Refusal } from './refusal';
+import { InputError } from './inputError';
+import { getColumnName } from './table';
 
 const PRINTED_DECIMALS = 3;
 
@@ -57,8 +58,8 @@ function formatTest(test: WaterTest): PrintedTest {
   const values: PrintedTest['values'] = {};
   for (const parameter of MEASURED_PARAMETERS) {
     const value = test.values[parameter];
-    const key = parameter === 'temperature' ? 'temp_c' : parameter;
-    if (value !== undefined) values[key] = roundToDecimals(value, PRINTED_DECIMALS);
+    if (value === undefined) continue;
+    values[getColumnName(parameter)] = roundToDecimals(value, PRINTED_DECIMALS);
   }
   return {
     at: new Date(getLocalTimeMs(test)).toISOString().slice(0, 'yyyy-mm-ddThh:mm'.length),
@@ -69,9 +70,9 @@ function formatTest(test: WaterTest): PrintedTest {
 
 export async function inspectLog(bytes: Uint8Array, now = Date.now()): Promise<PrintedLog> {
   const { question, records, skippedCells } = await createPreview(bytes, now).catch((error) => {
-    throw new Refusal(formatRefusal(getImportRefusal(error), format));
+    throw new InputError(formatRefusal(getImportRefusal(error), format));
   });
-  if (question) throw new Refusal(formatQuestion(question, format));
+  if (question) throw new InputError(formatQuestion(question, format));
   return {
     tests: [...records.tests].sort(compareEntries).map(formatTest),
     skipped: skippedCells.map((cell) => ({

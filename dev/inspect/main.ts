@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { inspectDoses, inspectEffects, inspectIndices, inspectPhDoses } from './chemistryCommands';
+import { InputError } from './inputError';
 import { inspectPlans } from './planCommand';
-import { Refusal } from './refusal';
 
 // The app shows UTC times in the device's zone. In this zone they print as the file has them.
 process.env.TZ = 'UTC';
@@ -21,15 +21,15 @@ const COMMANDS = new Map<string, (file: Uint8Array) => unknown>([
 async function runCommand([name = '', path]: string[]): Promise<void> {
   const command = COMMANDS.get(name);
   if (!command || !path) {
-    throw new Refusal(`Usage: npm run -s inspect -- ${[...COMMANDS.keys()].join('|')} FILE`);
+    throw new InputError(`Usage: npm run -s inspect -- ${[...COMMANDS.keys()].join('|')} FILE`);
   }
   const file = await readFile(path).catch((error: Error) => {
-    throw new Refusal(error.message);
+    throw new InputError(error.message);
   });
   console.log(JSON.stringify(await command(file)));
 }
 
 runCommand(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Refusal ? error.message : error);
+  console.error(error instanceof InputError ? error.message : error);
   process.exitCode = 1;
 });

@@ -6,9 +6,21 @@ import { findMissedTargets, findUnsafeSteps, type PlanRow } from '../../test/pla
 import { inspectPlans } from './planCommand';
 
 const BALANCED_ROW: PlanRow = {
-  ...{ ph: 7.5, ta: 80, ch: 350, cya: 40, borate: 0, salt: 1_000, fc: 6, temp_c: 27 },
-  ...{ litres: 40_000, kind: 'pool', liner: 'plaster', sanitizer: 'chlorine' },
-  ...{ fill_ph: 7.6, fill_ta: 80, fill_ch: 100 },
+  ph: 7.5,
+  ta: 80,
+  ch: 350,
+  cya: 40,
+  borate: 0,
+  salt: 1_000,
+  fc: 6,
+  temp_c: 27,
+  litres: 40_000,
+  kind: 'pool',
+  liner: 'plaster',
+  sanitizer: 'chlorine',
+  fill_ph: 7.6,
+  fill_ta: 80,
+  fill_ch: 100,
 };
 
 function inspectRow(row: PlanRow) {

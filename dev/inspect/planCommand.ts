@@ -1,4 +1,3 @@
-import { PARAMETER_DEFINITIONS, type Readings } from '../../src/services/chemistry/parameters';
 import {
   LINERS,
   MAX_VOLUME_LITRES,
@@ -29,16 +28,6 @@ export interface PrintedPlan {
 const TEST_TIME = Date.UTC(2026, 5, 1, 9);
 const TARGET_PARAMETERS = ['ph', 'fc', 'bromine', 'ta', 'ch', 'cya', 'salt'] as const;
 
-function readFillWater(row: Row): Readings {
-  const fillWater: Readings = {};
-  for (const parameter of ['ph', 'ta', 'ch'] as const) {
-    const column = `fill_${parameter}`;
-    if (!row[column]?.trim()) continue;
-    fillWater[parameter] = readNumber(row, column, PARAMETER_DEFINITIONS[parameter].possibleRange);
-  }
-  return fillWater;
-}
-
 function readPool(row: Row): Pool {
   const pool = createPool(
     {
@@ -53,7 +42,7 @@ function readPool(row: Row): Pool {
     },
     { existingPools: [], unitSystem: 'us', now: TEST_TIME },
   );
-  return { ...pool, fillWater: readFillWater(row) };
+  return { ...pool, fillWater: readReadings(row, 'fill_') };
 }
 
 function createRowPlan(row: Row): Plan {

@@ -4,8 +4,8 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { NumberField } from '../../../components/NumberField';
 import { useFormat } from '../../hooks/useFormat';
+import { checkLabelStrength } from '../../services/chemistry/plausibility/checkStrength';
 import type { Product } from '../../services/chemistry/products/product';
-import { queryLabelStrength } from '../../services/chemistry/products/strengthQuery';
 import { formatStrength } from '../../services/i18n/productText';
 import {
   createStrengthSchema,
@@ -51,7 +51,7 @@ export function StrengthQueryNotice({
   const { scale } = basis;
   const strengthPct = createStrengthSchema(basis, format).safeParse(text).data;
   if (strengthPct === undefined || strengthPct === basis.strengthPct) return null;
-  const query = queryLabelStrength(builtInId, strengthPct, scale);
+  const query = checkLabelStrength(builtInId, strengthPct, scale);
   if (!query) return null;
   return (
     <Notice tone="warning" message={format.t(`products.strengthQuery.${query.cause}`)}>

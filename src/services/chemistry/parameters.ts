@@ -31,7 +31,9 @@ export type Parameter = MeasuredParameter | DerivedParameter;
 /** Values in storage units (ppm, °C, mV, NTU). An untested parameter is an absent key. */
 export type Readings = Partial<Record<MeasuredParameter, number>>;
 
-export type Direction = 'up' | 'down';
+export const DIRECTIONS = ['up', 'down'] as const;
+
+export type Direction = (typeof DIRECTIONS)[number];
 
 export type StorageUnit = 'none' | 'ppm' | 'mV' | 'ntu' | 'celsius';
 
@@ -81,6 +83,15 @@ export function isDerivedParameter(parameter: Parameter): parameter is DerivedPa
   return parameter === 'csi' || parameter === 'lsi';
 }
 
+/** The value of the last displayed digit, in storage units: 0.1 for pH. */
+export function getDisplayStep(parameter: Parameter): number {
+  return 10 ** -PARAMETER_DEFINITIONS[parameter].decimals;
+}
+
 export function isInRange(value: number, range: NumberRange): boolean {
   return value >= range.min && value <= range.max;
+}
+
+export function clampToRange(value: number, { min, max }: NumberRange): number {
+  return Math.min(Math.max(value, min), max);
 }

@@ -40,6 +40,10 @@ export function getPpmPerDrop(parameter: MeasuredParameter, sampleSizeMl: Sample
   return titration.microgramsPerDrop / sampleSizeMl;
 }
 
+export const OFF_SCALE_SIDES = ['below', 'above'] as const;
+
+export type OffScaleSide = (typeof OFF_SCALE_SIDES)[number];
+
 /** The highest value at which a kit's scale starts, in storage units. */
 const MAX_SCALE_STARTS: Record<MeasuredParameter, number> = {
   fc: 1,
@@ -62,6 +66,6 @@ const MAX_SCALE_STARTS: Record<MeasuredParameter, number> = {
 };
 
 /** The side on which the true value lies when `value` is the end of a kit's scale. */
-export function getOffScaleSide(parameter: MeasuredParameter, value: number): 'below' | 'above' {
+export function getOffScaleSide(parameter: MeasuredParameter, value: number): OffScaleSide {
   return value <= MAX_SCALE_STARTS[parameter] ? 'below' : 'above';
 }

@@ -6,6 +6,10 @@ const MASS_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
 const LIQUID_UNITS = ['ml', 'L', 'floz', 'gal', 'impFloz', 'impGal'] as const;
 export const AMOUNT_UNITS = [...MASS_UNITS, ...LIQUID_UNITS] as const;
 
+export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 export type AmountUnit = (typeof AMOUNT_UNITS)[number];
@@ -80,7 +84,7 @@ export function trimFloatError(value: number): number {
 
 /** Rounds half away from zero in decimal arithmetic, identically on every platform. */
 export function roundToDecimals(value: number, decimals: number): number {
-  // Doubles round identically except near a tie, so only that case pays for decimal.js.
+  // Doubles round identically except near a tie, so only that case uses the slower decimal.js.
   const scale = 10 ** decimals;
   const scaled = Math.abs(value) * scale;
   const isNearTie = Math.abs((scaled % 1) - 0.5) <= scaled * 10 ** (1 - SIGNIFICANT_DIGITS);

@@ -2,8 +2,7 @@ import type { CareItem } from '../logbook/careItem';
 import type { CleanupStep } from '../logbook/cleanup/cleanupStep';
 import type { ChlorineForecast } from '../logbook/forecast/chlorineForecast';
 import type { Task } from '../logbook/schedule/dueTasks';
-import { countDaysSince } from '../logbook/schedule/maintenanceSchedule';
-import { createTimestamp } from '../logbook/time';
+import { countDaysBetween, createTimestamp } from '../logbook/time';
 import type { Formatter } from './formatter';
 import { formatMaintenanceEvent } from './maintenanceText';
 import { formatAdjustment } from './productText';
@@ -69,7 +68,7 @@ function formatMinimumTime(minimumAt: number | null, format: Formatter, now: num
   const { t } = format;
   if (minimumAt === null) return t('forecast.minimum.notSoon');
   if (minimumAt <= now) return t('forecast.minimum.now');
-  const dayCount = countDaysSince(now, minimumAt);
+  const dayCount = countDaysBetween(now, minimumAt);
   if (dayCount === 0) return t('forecast.minimum.today');
   if (dayCount === 1) return t('forecast.minimum.tomorrow');
   return t('forecast.minimum.weekday', {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildFormatter } from '../../../test/builders';
-import { queryLabelStrength } from '../chemistry/products/strengthQuery';
+import { checkLabelStrength } from '../chemistry/plausibility/checkStrength';
 import { STRENGTH_SCALES } from '../chemistry/products/strengthScales';
 import { createStrengthSchema, formatStrengthInput } from './strengthInput';
 
@@ -42,7 +42,7 @@ test.each([
   ['36', 'activeChlorinePct', { cause: 'chlorometricDegrees', likelyPct: 11 }],
   ['36', 'gPerL', null],
 ])('the query for liquid chlorine "%s" in %s is %j', (text, scale, expectedQuery) => {
-  expect(queryLabelStrength('sodium-hypochlorite', parseStrength(text, scale), scale)).toEqual(
+  expect(checkLabelStrength('sodium-hypochlorite', parseStrength(text, scale), scale)).toEqual(
     expectedQuery,
   );
 });

@@ -1,6 +1,6 @@
 import type { SaturationIndex } from '../chemistry/model/saturationIndex';
 import type { Parameter } from '../chemistry/parameters';
-import { createTimestamp, getDayIndex, MINUTE_MS, type Timestamp } from '../logbook/time';
+import { countDaysAgo, createTimestamp, MINUTE_MS, type Timestamp } from '../logbook/time';
 import type { Guidance } from '../logbook/water/guidanceKinds';
 import type { ParameterStates } from '../logbook/water/parameterStates';
 import type { PendingRetest } from '../logbook/water/pendingRetests';
@@ -98,7 +98,7 @@ export function formatVerdict(verdict: Verdict, format: Formatter, separator = '
 
 /** "Tested today at 8:12", "Tested 8 days ago". */
 export function formatTestAge(test: Timestamp, format: Formatter, now: number): string {
-  const isRecent = getDayIndex(createTimestamp(now)) - getDayIndex(test) <= 1;
+  const isRecent = countDaysAgo(test, now) <= 1;
   const time = isRecent ? format.formatTimePhrase(test, now) : format.formatAge(test, now);
   return format.t('dashboard.testedAt', { time });
 }
@@ -107,7 +107,7 @@ export function formatTestAge(test: Timestamp, format: Formatter, now: number): 
 function formatShortTime(at: number, format: Formatter, now: number): string {
   const timestamp = createTimestamp(at);
   const time = format.formatTime(timestamp);
-  const isToday = getDayIndex(timestamp) === getDayIndex(createTimestamp(now));
+  const isToday = countDaysAgo(timestamp, now) === 0;
   return isToday ? time : `${format.formatShortDate(timestamp)}, ${time}`;
 }
 

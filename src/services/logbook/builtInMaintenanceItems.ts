@@ -1,9 +1,9 @@
 import type { PoolKind } from '../chemistry/poolTraits';
 
-/**
- * For each kind of water that an item applies to, its usual interval in days, or null when it has
- * no schedule. The ids are stored in user data: never rename or remove one.
- */
+/** For each pool kind that an item applies to, its default interval in days, or null for none. */
+export type MaintenanceIntervals = Partial<Record<PoolKind, number | null>>;
+
+/** The ids are stored in user data: never rename or remove one. */
 export const BUILT_IN_MAINTENANCE_ITEMS = {
   skim: { pool: 4 },
   'empty-baskets': { pool: 7 },
@@ -28,7 +28,7 @@ export const BUILT_IN_MAINTENANCE_ITEMS = {
   'replace-mineral-cartridge': { spa: 120 },
   'open-pool': { pool: 365 },
   winterize: { pool: 365 },
-} satisfies Record<string, Partial<Record<PoolKind, number | null>>>;
+} satisfies Record<string, MaintenanceIntervals>;
 
 export type BuiltInMaintenanceItemId = keyof typeof BUILT_IN_MAINTENANCE_ITEMS;
 

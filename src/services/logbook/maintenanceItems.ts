@@ -1,6 +1,7 @@
 import {
   BUILT_IN_MAINTENANCE_ITEMS,
   type BuiltInMaintenanceItemId,
+  type MaintenanceIntervals,
 } from './builtInMaintenanceItems';
 import { sliceByTime } from './poolLog';
 import type { CustomMaintenanceItem } from './records/customMaintenanceItem';
@@ -29,19 +30,25 @@ const TREATMENT_ITEM_IDS: readonly string[] = [
   'aerate',
 ] satisfies BuiltInMaintenanceItemId[];
 
+function listBuiltInItems({
+  kind,
+  sanitizer,
+}: Pick<Pool, 'kind' | 'sanitizer'>): MaintenanceItem[] {
+  const intervalsByItemId: Record<string, MaintenanceIntervals> = BUILT_IN_MAINTENANCE_ITEMS;
+  return Object.entries(intervalsByItemId).flatMap(([itemId, intervals]) => {
+    const intervalDays = intervals[kind];
+    const hasEquipment = sanitizer === 'salt' || !SALT_CELL_ITEM_IDS.includes(itemId);
+    return hasEquipment && intervalDays !== undefined ? [{ itemId, intervalDays }] : [];
+  });
+}
+
 /** The built-in items that apply to `pool`, then the custom items that are not deleted. */
 export function listMaintenanceItems(
   pool: Pick<Pool, 'kind' | 'sanitizer'>,
   customItems: readonly CustomMaintenanceItem[],
 ): MaintenanceItem[] {
-  const builtInItems = Object.entries<Partial<Record<Pool['kind'], number | null>>>(
-    BUILT_IN_MAINTENANCE_ITEMS,
-  ).flatMap(([itemId, { [pool.kind]: intervalDays }]) => {
-    const hasEquipment = pool.sanitizer === 'salt' || !SALT_CELL_ITEM_IDS.includes(itemId);
-    return hasEquipment && intervalDays !== undefined ? { itemId, intervalDays } : [];
-  });
   return [
-    ...builtInItems,
+    ...listBuiltInItems(pool),
     ...customItems
       .filter(({ isDeleted }) => !isDeleted)
       .map(({ id, name }) => ({ itemId: id, name, intervalDays: null })),

@@ -1,12 +1,8 @@
-import { createTimestamp, getLocalTimeMs, MINUTE_MS, type Timestamp } from './time';
+import { createTimestamp, floorToMinute, getLocalTimeMs, MINUTE_MS, type Timestamp } from './time';
 
 /** True when `timestamp` was recorded in the device's current time zone. */
 function isInDeviceZone({ at, utcOffsetMinutes }: Timestamp): boolean {
   return createTimestamp(at).utcOffsetMinutes === utcOffsetMinutes;
-}
-
-function floorToMinute(time: number): number {
-  return time - (time % MINUTE_MS);
 }
 
 /** A Date that reads, on this device, as `at` does in the time zone of `original`. */

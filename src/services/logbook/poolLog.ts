@@ -28,6 +28,14 @@ export function findIndexAfter(entries: readonly { at: number }[], time: number)
   return findPartitionIndex(entries, (entry) => entry.at > time);
 }
 
+/** The last entry with `at <= time`. */
+export function findLatestEntry<T extends { at: number }>(
+  entries: readonly T[],
+  time: number,
+): T | undefined {
+  return entries[findIndexAfter(entries, time) - 1];
+}
+
 /** The entries with `startTime <= at <= endTime`. */
 export function sliceByTime<T extends { at: number }>(
   entries: readonly T[],

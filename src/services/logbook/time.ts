@@ -26,3 +26,17 @@ export function getLocalTimeMs({ at, utcOffsetMinutes }: Timestamp): number {
 export function getDayIndex(timestamp: Timestamp): number {
   return Math.floor(getLocalTimeMs(timestamp) / DAY_MS);
 }
+
+/** Calendar days from the day that `timestamp` recorded to the device's day at `now`. */
+export function countDaysAgo(timestamp: Timestamp, now: number): number {
+  return getDayIndex(createTimestamp(now)) - getDayIndex(timestamp);
+}
+
+/** Calendar days from `startTime` to `endTime`, in the device's time zone. */
+export function countDaysBetween(startTime: number, endTime: number): number {
+  return countDaysAgo(createTimestamp(startTime), endTime);
+}
+
+export function floorToMinute(time: number): number {
+  return time - (time % MINUTE_MS);
+}

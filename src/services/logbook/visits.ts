@@ -1,13 +1,13 @@
-import { findIndexAfter, type PoolLog } from './poolLog';
+import { findLatestEntry, type PoolLog } from './poolLog';
+import type { Entry } from './records/entries';
 import { ENTRY_COLLECTIONS } from './records/recordSet';
 import { expandToWholeDays } from './series/periods';
 
 /** The time of the last entry of any collection with `at <= endTime`. */
 export function findLastEntryTime(log: PoolLog, endTime: number): number | undefined {
-  const times = ENTRY_COLLECTIONS.flatMap((collection) => {
-    const entries = log[collection];
-    return entries[findIndexAfter(entries, endTime) - 1]?.at ?? [];
-  });
+  const times = ENTRY_COLLECTIONS.flatMap(
+    (collection) => findLatestEntry<Entry>(log[collection], endTime)?.at ?? [],
+  );
   return times.length > 0 ? Math.max(...times) : undefined;
 }
 

@@ -7,7 +7,7 @@ import type { Water } from './water';
 
 const MAX_PH = PARAMETER_DEFINITIONS.ph.possibleRange.max;
 
-/** The forward function: the water once `mgPerL` of a pure substance has mixed into it. */
+/** The water once `mgPerL` of a pure substance has mixed into it. */
 export function applyEffect(water: Water, effect: Effect, mgPerL: number): Water {
   if (mgPerL === 0) return water;
   const { assumptions, alkalinityOffset, constants } = water;

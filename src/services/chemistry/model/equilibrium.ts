@@ -1,4 +1,4 @@
-import { PARAMETER_DEFINITIONS } from '../parameters';
+import { clampToRange, PARAMETER_DEFINITIONS } from '../parameters';
 import {
   computeCarbon,
   computeCarbonateAlkalinity,
@@ -73,10 +73,8 @@ export function solveCarbon(
   const ratios = computeCarbonateRatios(solution, hydrogen);
   const required = alkalinity - computeNonCarbonateAlkalinity(solution, hydrogen);
   const maxBicarbonate = solution.constants.carbonDioxideSolubility / ratios.carbonDioxide;
-  const bounded = Math.min(
-    Math.max(required, 0),
-    computeCarbonateAlkalinity(ratios, maxBicarbonate),
-  );
+  const maxAlkalinity = computeCarbonateAlkalinity(ratios, maxBicarbonate);
+  const bounded = clampToRange(required, { min: 0, max: maxAlkalinity });
   return {
     carbon: computeCarbon(ratios, solveBicarbonateFromAlkalinity(ratios, bounded)),
     alkalinityOffset: bounded - required,

@@ -1,3 +1,5 @@
+import { clampToRange } from '../parameters';
+
 const MAX_ITERATIONS = 100;
 const STEP_GROWTH = 3;
 const TOLERANCE = 1e-8;
@@ -23,7 +25,7 @@ export function findRoot(evaluate: (x: number) => number, search: RootSearch): n
   for (let step = y < 0 ? search.step : -search.step; y * previousY > 0; step *= STEP_GROWTH) {
     previousX = x;
     previousY = y;
-    x = Math.min(Math.max(x + step, search.min), search.max);
+    x = clampToRange(x + step, search);
     if (x === previousX) return x;
     y = evaluate(x);
   }

@@ -18,7 +18,7 @@ const MAX_FLOAT_ERROR = 1e-9;
 
 /**
  * The decimal sum of `terms`, rounded to one decimal. A sum in doubles rounds to the same tenth
- * unless it lies within floating-point error of a tie, so only that case pays for decimal.js.
+ * unless it lies within floating-point error of a tie, so only that case uses decimal.js.
  */
 function sumToOneDecimal(terms: number[]): number {
   const tenths = 10 * terms.reduce((sum, term) => sum + term);

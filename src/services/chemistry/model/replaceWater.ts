@@ -19,16 +19,17 @@ export function createFillWater(enteredValues: Readings, temperature: number): W
 /** Replaces `fraction` (0 to 1) of the water. The temperature is unchanged. */
 export function replaceWater(water: Water, fillWater: Readings, fraction: number): Water {
   const fill = createFillWater(fillWater, water.readings.temperature);
-  const mix = (value: number, fillValue = 0): number => value + (fillValue - value) * fraction;
+  const mixValues = (value: number, fillValue = 0): number =>
+    value + (fillValue - value) * fraction;
 
   const readings = { ...water.readings };
   for (const parameter of CONCENTRATION_PARAMETERS) {
     const value = readings[parameter];
-    if (value !== undefined) readings[parameter] = mix(value, fill.readings[parameter]);
+    if (value !== undefined) readings[parameter] = mixValues(value, fill.readings[parameter]);
   }
   const remainingTotals = addTotals(ZERO_TOTALS, water.totals, 1 - fraction);
   const totals = addTotals(remainingTotals, fill.totals, fraction);
-  const alkalinityOffset = mix(water.alkalinityOffset, fill.alkalinityOffset);
+  const alkalinityOffset = mixValues(water.alkalinityOffset, fill.alkalinityOffset);
   const solution = createSolution(totals, water.constants);
   readings.ph = solvePh(solution, totals.alkalinity + alkalinityOffset, readings.ph);
   return { ...water, readings, totals, alkalinityOffset };

@@ -6,3 +6,7 @@ export type SaturationIndex =
   | { kind: 'missingInput'; parameters: (typeof REQUIRED_INDEX_INPUTS)[number][] }
   | { kind: 'noCalcium' }
   | { kind: 'noCarbonateAlkalinity' };
+
+export function getIndexValue(index: SaturationIndex): number | undefined {
+  return index.kind === 'value' ? index.value : undefined;
+}

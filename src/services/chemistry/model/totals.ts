@@ -33,6 +33,9 @@ export const PPM_PER_MOLAR = {
   salt: 58_443,
 };
 
+/** mg/L of boric acid per ppm of borate, which is measured as boron. */
+export const BORIC_ACID_PER_BORON = 5.72;
+
 /** Returns `base + factor * added`. */
 export function addTotals(base: Totals, added: Totals, factor: number): Totals {
   return {
@@ -47,7 +50,10 @@ export function addTotals(base: Totals, added: Totals, factor: number): Totals {
   };
 }
 
-/** Grams of dissolved solids, counting the sodium that balances each total's charge. */
+/**
+ * Grams of dissolved solids. Each factor is a molar mass plus that of the sodium which balances the
+ * total's charge. Calcium displaces two sodium ions, so its factor is negative.
+ */
 export function computeDissolvedGrams(moles: Totals): number {
   return (
     22.99 * moles.alkalinity +

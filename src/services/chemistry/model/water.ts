@@ -3,7 +3,7 @@ import type { PoolTraits } from '../poolTraits';
 import { computeEquilibriumConstants, type EquilibriumConstants } from './constants';
 import { solveCarbon } from './equilibrium';
 import { createSolution } from './solution';
-import { PPM_PER_MOLAR, type Totals } from './totals';
+import { BORIC_ACID_PER_BORON, PPM_PER_MOLAR, type Totals } from './totals';
 
 const MODEL_INPUTS = ['fc', 'ph', 'ta', 'ch', 'cya', 'salt', 'temperature', 'borate'] as const;
 
@@ -40,9 +40,8 @@ const DEFAULT_FALLBACKS: ModelInputs = {
 
 const SPA_FALLBACKS: ModelInputs = { ...DEFAULT_FALLBACKS, ch: 175, temperature: 37 };
 
-/** mg/L of sodium bicarbonate per ppm of TA, and of boric acid per ppm of borate. */
+/** mg/L of sodium bicarbonate per ppm of TA. */
 const TDS_PER_TA = 1.68;
-const TDS_PER_BORATE = 5.72;
 
 /** The values assumed for a pool's unmeasured inputs. Pass `saltTarget` for a salt pool. */
 export function getFallbackReadings(
@@ -54,7 +53,7 @@ export function getFallbackReadings(
 }
 
 function estimateSalt(tds: number, { ta, cya, borate }: ModelInputs): number {
-  return Math.max(Math.round(tds - TDS_PER_TA * ta - cya - TDS_PER_BORATE * borate), 0);
+  return Math.max(Math.round(tds - TDS_PER_TA * ta - cya - BORIC_ACID_PER_BORON * borate), 0);
 }
 
 export function createWater(measured: Readings, fallbacks = DEFAULT_FALLBACKS): Water {

@@ -8,8 +8,8 @@ import {
 } from '../unitPreferences';
 import { checkReading } from './checkReading';
 
-const US = resolveUnitPreferences('us');
-const FRENCH = resolveUnitPreferences('metric', {
+const US_UNITS = resolveUnitPreferences('us');
+const FRENCH_UNITS = resolveUnitPreferences('metric', {
   alkalinity: 'frenchDegree',
   hardness: 'frenchDegree',
   salt: 'gPerL',
@@ -20,7 +20,7 @@ const FRENCH = resolveUnitPreferences('metric', {
 function checkTypedValue(
   parameter,
   typedValue,
-  { units = US, testValues = {}, previousValues = {} } = {},
+  { units = US_UNITS, testValues = {}, previousValues = {} } = {},
 ) {
   const value = convertToStoredValue(parameter, typedValue, units);
   const issue = checkReading(parameter, value, { units, testValues, previousValues });
@@ -50,16 +50,16 @@ describe('checkReading', () => {
   });
 
   it.each([
-    ['ta', 8, 'frenchDegree', 80, US],
-    ['ch', 25, 'frenchDegree', 250, US],
-    ['salt', 3.2, 'gPerL', 3_200, US],
-    ['tds', 3.5, 'gPerL', 3_500, US],
-    ['phosphate', 0.5, 'ppm', 500, US],
-    ['temperature', 28, 'celsius', 82.4, US],
-    ['ta', 120, 'ppm', 12, FRENCH],
-    ['salt', 4_500, 'ppm', 4.5, FRENCH],
-    ['phosphate', 500, 'ppb', 0.5, FRENCH],
-    ['temperature', 86, 'fahrenheit', 30, FRENCH],
+    ['ta', 8, 'frenchDegree', 80, US_UNITS],
+    ['ch', 25, 'frenchDegree', 250, US_UNITS],
+    ['salt', 3.2, 'gPerL', 3_200, US_UNITS],
+    ['tds', 3.5, 'gPerL', 3_500, US_UNITS],
+    ['phosphate', 0.5, 'ppm', 500, US_UNITS],
+    ['temperature', 28, 'celsius', 82.4, US_UNITS],
+    ['ta', 120, 'ppm', 12, FRENCH_UNITS],
+    ['salt', 4_500, 'ppm', 4.5, FRENCH_UNITS],
+    ['phosphate', 500, 'ppb', 0.5, FRENCH_UNITS],
+    ['temperature', 86, 'fahrenheit', 30, FRENCH_UNITS],
   ])('reads %s %d as %s and offers %d', (parameter, typedValue, unit, likelyValue, units) => {
     expect(checkTypedValue(parameter, typedValue, { units })).toMatchObject({
       cause: { kind: 'wrongUnit', unit },
@@ -128,7 +128,7 @@ describe('checkReading', () => {
     fc.assert(
       fc.property(
         fc.constantFrom(...MEASURED_PARAMETERS),
-        fc.constantFrom(US, FRENCH),
+        fc.constantFrom(US_UNITS, FRENCH_UNITS),
         fc.nat(999),
         fc.integer({ min: -3, max: 2 }),
         (parameter, units, digits, exponent) => {

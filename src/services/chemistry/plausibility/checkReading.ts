@@ -1,3 +1,4 @@
+import { BORIC_ACID_PER_BORON } from '../model/totals';
 import {
   type MeasuredParameter,
   type NumberRange,
@@ -70,7 +71,6 @@ const TYPO_RULES: Partial<Record<MeasuredParameter, TypoRule>> = {
   orp: { typicalRange: { min: 500, max: 900 }, factors: [0.1, 10, 1_000] },
 };
 
-const BORIC_ACID_PER_BORON = 5.72;
 const FC_MARGIN_OVER_MUSTARD = 5;
 const MAX_TYPICAL_CC = 1;
 

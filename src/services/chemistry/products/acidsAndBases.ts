@@ -1,10 +1,11 @@
 import { createEffect } from '../model/effect';
+import { MINUTES_PER_HOUR } from '../units';
 import {
   HYDROCHLORIC_ACID_DENSITIES,
   SODIUM_HYDROXIDE_DENSITIES,
   SULFURIC_ACID_DENSITIES,
 } from './density';
-import { MINUTES_PER_HOUR, type ProductDefinition } from './product';
+import type { ProductDefinition } from './product';
 
 const ACID = {
   adjustments: [

@@ -1,5 +1,6 @@
 import { createEffect } from '../model/effect';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type ProductDefinition } from './product';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../units';
+import type { ProductDefinition } from './product';
 
 const BORAX = {
   form: 'solid',

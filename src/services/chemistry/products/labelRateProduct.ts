@@ -1,14 +1,10 @@
 import { BROMINE_PER_CHLORINE, createLinearEffect, type Effect } from '../model/effect';
 import { addTotals, ZERO_TOTALS } from '../model/totals';
 import type { Direction, MeasuredParameter } from '../parameters';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../units';
 import { BUILT_IN_PRODUCTS } from './builtInProducts';
 import { computeLabelYield, getLabelForm, type LabelRate } from './labelRate';
-import {
-  type Adjustment,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  type ProductDefinition,
-} from './product';
+import type { Adjustment, ProductDefinition } from './product';
 import type { BuiltInProductId } from './productIds';
 
 type Template = Pick<

@@ -1,7 +1,7 @@
 import { createLinearEffect } from '../model/effect';
-import { convertUnit } from '../units';
+import { convertUnit, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../units';
 import { computeLabelYield, getLabelForm, type LabelRate } from './labelRate';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type Product } from './product';
+import type { Product } from './product';
 
 /** A concentrated brand's rate. Others are up to 15 times weaker. */
 export const DEFAULT_PHOSPHATE_LABEL_RATE: LabelRate = {

@@ -5,8 +5,6 @@ import type { Amount } from '../units';
 import type { DensityTable } from './density';
 import type { BuiltInProductId } from './productIds';
 
-export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const SPA_RETEST_MINUTES = 30;
 
 export interface Adjustment {

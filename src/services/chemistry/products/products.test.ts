@@ -2,7 +2,6 @@ import { buildProduct, getRelativeError } from '../../../../test/chemistry';
 import { convertAmountToDose } from './concentration';
 import { getRetestMinutes } from './product';
 import { BUILT_IN_PRODUCT_IDS } from './productIds';
-import { queryStrength } from './strengthQuery';
 import {
   convertFromLabelStrength,
   convertToLabelStrength,
@@ -83,25 +82,5 @@ describe('liquid chlorine label scales', () => {
 
   it.each(STRENGTH_SCALES)('shows a %s strength as it was typed', (scale) => {
     expect(convertToLabelStrength(convertFromLabelStrength(12.3, scale), scale)).toBe(12.3);
-  });
-});
-
-describe('queryStrength', () => {
-  it.each([
-    ['dichlor', 99, 56, 'compoundPct'],
-    ['trichlor', 99, 90, 'compoundPct'],
-    ['hydrochloric-acid', 20, 31.45, 'baumeDegrees'],
-    ['hydrochloric-acid', 100, 31.45, 'strongerThanSold'],
-    ['calcium-chloride-dihydrate', 77, 100, 'anhydrousPct'],
-    ['sodium-hypochlorite', 36, 11, 'chlorometricDegrees'],
-    ['sodium-hypochlorite', 40, 4, 'gramsPerLitre'],
-  ])('queries %s at %d and offers %d', (id, strengthPct, likelyPct, cause) => {
-    expect(queryStrength(id, strengthPct)).toEqual({ cause, likelyPct });
-  });
-
-  it('accepts every default strength', () => {
-    expect(
-      BUILT_IN_PRODUCT_IDS.filter((id) => queryStrength(id, buildProduct(id).strengthPct)),
-    ).toEqual([]);
   });
 });

@@ -6,7 +6,8 @@ import {
   type Effect,
 } from '../model/effect';
 import type { Totals } from '../model/totals';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type ProductDefinition } from './product';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../units';
+import type { ProductDefinition } from './product';
 
 const BROMINE_MOLAR_MASS = 159.808;
 

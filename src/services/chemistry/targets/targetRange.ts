@@ -1,4 +1,5 @@
 import {
+  getDisplayStep,
   isDerivedParameter,
   type NumberRange,
   type Parameter,
@@ -21,8 +22,7 @@ export function createRange(min: number, ideal: number, max: number): TargetRang
 }
 
 function isNearBound(parameter: Parameter, value: number, { min, max }: NumberRange): boolean {
-  const displayStep = 10 ** -PARAMETER_DEFINITIONS[parameter].decimals;
-  return Math.min(Math.abs(value - min), Math.abs(value - max)) < displayStep;
+  return Math.min(Math.abs(value - min), Math.abs(value - max)) < getDisplayStep(parameter);
 }
 
 /**

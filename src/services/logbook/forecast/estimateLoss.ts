@@ -28,7 +28,7 @@ const INTERVAL_RANGE_MS = { min: 16 * HOUR_MS, max: 10 * DAY_MS };
 /** One drop of a drop kit, in ppm. */
 const KIT_ERROR = 0.5;
 
-/** A larger miss, in ppm, is a typo or an unlogged dose. */
+/** A larger residual, in ppm, is a typo or an unlogged dose. */
 const MAX_RESIDUAL = 4;
 
 /** Per day, from 0.003 to about 3. The best one is then refined in steps of 7%. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
+import { DIRECTIONS, MEASURED_PARAMETERS } from '../../chemistry/parameters';
 import { LABEL_RATE_ADJUSTMENTS } from '../../chemistry/products/labelRateProduct';
 import { canAdjust } from '../../chemistry/products/product';
 import { BUILT_IN_PRODUCT_IDS } from '../../chemistry/products/productIds';
@@ -25,7 +25,7 @@ const labelRateChemicalSchema = commonSchema
   .extend({
     kind: z.literal('labelRate'),
     parameter: z.enum(MEASURED_PARAMETERS),
-    direction: z.enum(['up', 'down']),
+    direction: z.enum(DIRECTIONS),
     labelRate: labelRateSchema,
   })
   .refine(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
+import { OFF_SCALE_SIDES } from '../../chemistry/testKits';
 import { createTimestamp } from '../time';
 import {
   amountSchema,
@@ -32,7 +33,7 @@ export const waterTestSchema = entrySchema.extend({
     'values must contain at least one reading',
   ),
   /** Readings at the end of the kit's scale, with the side on which the true value may lie. */
-  offScale: z.partialRecord(z.enum(MEASURED_PARAMETERS), z.enum(['below', 'above'])).optional(),
+  offScale: z.partialRecord(z.enum(MEASURED_PARAMETERS), z.enum(OFF_SCALE_SIDES)).optional(),
 });
 
 /** `name` and `strengthPct` are copied at logging time, so later product edits change nothing. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
+import { DIRECTIONS, MEASURED_PARAMETERS } from '../../chemistry/parameters';
 import { amountSchema, idSchema } from './fields';
 
 /** Identifies a step across recalculations of the plan. */
 const stepPurposeSchema = z.object({
   kind: z.enum(['dose', 'replacement', 'aeration', 'decay']),
   parameter: z.enum(MEASURED_PARAMETERS),
-  direction: z.enum(['up', 'down']),
+  direction: z.enum(DIRECTIONS),
 });
 
 const doseChoiceSchema = z.object({ chemicalId: idSchema, amount: amountSchema.optional() });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
+import { OFF_SCALE_SIDES } from '../../chemistry/testKits';
 import { entryDetailsSchema, timestampSchema } from '../entryDetails';
 import { sampleSizeSchema } from './testEntrySettings';
 
@@ -9,7 +10,7 @@ export const readingInputSchema = z.object({
   text: z.string(),
   /** Set when `text` is a count of drops instead of a value in the display unit. */
   sampleSizeMl: sampleSizeSchema.nullable(),
-  offScale: z.enum(['below', 'above']).nullable(),
+  offScale: z.enum(OFF_SCALE_SIDES).nullable(),
   /**
    * In storage units: a value that was stored, picked from a list or confirmed in a query. It is
    * saved instead of `text`, which may be rounded, and is not queried.

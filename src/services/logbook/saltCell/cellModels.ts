@@ -1,7 +1,7 @@
-import { convertUnit } from '../../chemistry/units';
+import { convertUnit, HOURS_PER_DAY } from '../../chemistry/units';
 
 /** US makers rate a cell in pounds of chlorine per 24 hours, and others in grams per hour. */
-export const GRAMS_PER_HOUR_IN_POUND_PER_DAY = convertUnit(1, 'lb', 'g') / 24;
+export const GRAMS_PER_HOUR_IN_POUND_PER_DAY = convertUnit(1, 'lb', 'g') / HOURS_PER_DAY;
 
 /** No cell works below this, in ppm, so a range typed in g/L is rejected instead of stored. */
 export const MIN_CELL_SALT = 500;

@@ -1,5 +1,5 @@
 import { MG_PER_GRAM } from '../../chemistry/model/totals';
-import { trimFloatError } from '../../chemistry/units';
+import { HOURS_PER_DAY, trimFloatError } from '../../chemistry/units';
 import type { SaltCellSettings } from '../records/saltCellSettings';
 
 export type CellSetup = Omit<SaltCellSettings, 'earlierOutputs'>;
@@ -11,7 +11,6 @@ export type CellAdvice =
   /** `shortfall` is the FC per day that must be added by hand. */
   | { kind: 'undersized'; outputPct: number; pumpHours: number; shortfall: number };
 
-const HOURS_PER_DAY = 24;
 const OUTPUT_STEP_PCT = 5;
 const MAX_EARLIER_OUTPUT_COUNT = 20;
 

@@ -2,11 +2,11 @@ import type { MeasuredParameter } from '../../chemistry/parameters';
 import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import { resolveTargets } from '../../chemistry/targets/resolveTargets';
 import type { MaintenanceItem } from '../maintenanceItems';
-import { findIndexAfter, type PoolLog } from '../poolLog';
+import { findLatestEntry, type PoolLog } from '../poolLog';
 import type { Pool } from '../records/pool';
+import { countDaysBetween } from '../time';
 import { getReadingsAsOf } from '../water/timeline';
 import {
-  countDaysSince,
   getWaterChange,
   listScheduledItems,
   type ScheduledItem,
@@ -25,14 +25,20 @@ const DAYS_PER_WEEK = 7;
 const MONTHLY_TEST_DAYS = 30;
 const MONTHLY_PARAMETERS = ['ta', 'ch', 'cya', 'salt'] as const;
 
+/** From 1 to 7: the same weekday is a week later. */
+function countDaysToWeekday(startWeekday: number, endWeekday: number): number {
+  const difference = endWeekday - startWeekday;
+  return difference > 0 ? difference : difference + DAYS_PER_WEEK;
+}
+
 function findDueTest({ reminders }: Pool, { tests }: PoolLog, now: number): Task | undefined {
-  const latestTest = tests[findIndexAfter(tests, now) - 1];
+  const latestTest = findLatestEntry(tests, now);
   if (!latestTest) return undefined;
   const testedWeekday = new Date(latestTest.at).getDay();
-  const dayGaps = reminders.testWeekdays.map(
-    (weekday) => (weekday - testedWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK || DAYS_PER_WEEK,
+  const dayGaps = reminders.testWeekdays.map((weekday) =>
+    countDaysToWeekday(testedWeekday, weekday),
   );
-  const daysUntilDue = Math.min(...dayGaps) - countDaysSince(latestTest.at, now);
+  const daysUntilDue = Math.min(...dayGaps) - countDaysBetween(latestTest.at, now);
   return daysUntilDue <= 0 ? { kind: 'test', daysUntilDue } : undefined;
 }
 
@@ -41,7 +47,7 @@ function findDueMonthlyTest(pool: Pool, log: PoolLog, now: number): Task | undef
   const readings = getReadingsAsOf(log, now);
   const targets = resolveTargets(pool, readings.cya?.value);
   const getDaysUntilDue = (parameter: MeasuredParameter): number =>
-    MONTHLY_TEST_DAYS - countDaysSince(readings[parameter]?.at ?? now, now);
+    MONTHLY_TEST_DAYS - countDaysBetween(readings[parameter]?.at ?? now, now);
   const parameters = MONTHLY_PARAMETERS.filter(
     (parameter) =>
       targets[parameter].enabled &&

@@ -1,3 +1,4 @@
+import { clampToRange } from '../../chemistry/parameters';
 import { convertUnit, trimFloatError } from '../../chemistry/units';
 import { type MaintenanceItem, REPLACE_WATER_ID } from '../maintenanceItems';
 import type { PoolLog } from '../poolLog';
@@ -20,7 +21,7 @@ export interface WaterChange {
 }
 
 const GALLONS_PER_BATHER_DAY = 3;
-const MAX_WATER_CHANGE_DAYS = 120;
+const WATER_CHANGE_DAYS_RANGE = { min: 1, max: 120 };
 
 const lastEventCaches = new WeakMap<readonly MaintenanceEvent[], Map<string, MaintenanceEvent>>();
 
@@ -71,10 +72,10 @@ export function listScheduledItems(
     .sort((left, right) => left.daysUntilDue - right.daysUntilDue);
 }
 
-/** The trade's rule: US gallons / 3 / bathers per day. */
+/** The industry formula: US gallons / 3 / bathers per day. */
 function computeWaterChangeDays(volumeLitres: number, bathersPerDay: number): number {
   const days = convertUnit(volumeLitres, 'L', 'gal') / GALLONS_PER_BATHER_DAY / bathersPerDay;
-  return Math.min(Math.max(Math.floor(trimFloatError(days)), 1), MAX_WATER_CHANGE_DAYS);
+  return clampToRange(Math.floor(trimFloatError(days)), WATER_CHANGE_DAYS_RANGE);
 }
 
 /** Undefined unless `pool` is a spa. */

@@ -1,10 +1,10 @@
+import { BUILT_IN_PRODUCTS } from '../products/builtInProducts';
+import type { BuiltInProductId } from '../products/productIds';
+import { convertToLabelStrength, type StrengthScale } from '../products/strengthScales';
 import { trimFloatError } from '../units';
-import { BUILT_IN_PRODUCTS } from './builtInProducts';
-import type { BuiltInProductId } from './productIds';
-import { convertToLabelStrength, type StrengthScale } from './strengthScales';
 
 /** A valid but unlikely strength, with what the label probably meant. */
-export interface StrengthQuery {
+export interface StrengthIssue {
   cause:
     | 'compoundPct'
     | 'baumeDegrees'
@@ -38,11 +38,8 @@ const DUAL_LABEL_IDS: readonly BuiltInProductId[] = ['dichlor', 'trichlor', 'bro
 const ACID_PCT_BY_BAUME: Record<number, number> = { 18: 27.9, 20: 31.45, 22: 35.2 };
 const TRADE_PCT_BY_CHLOROMETRIC_DEGREES: Record<number, number> = { 36: 11, 48: 15.2 };
 
-/** Null when `strengthPct` is ordinary for the product. */
-export function queryStrength(
-  id: BuiltInProductId | null,
-  strengthPct: number,
-): StrengthQuery | null {
+/** Null when `strengthPct` is likely for the product. */
+function checkStrength(id: BuiltInProductId | null, strengthPct: number): StrengthIssue | null {
   if (id === null) return null;
   const acidPct = ACID_PCT_BY_BAUME[strengthPct];
   if (id === 'hydrochloric-acid' && acidPct) return { cause: 'baumeDegrees', likelyPct: acidPct };
@@ -61,14 +58,14 @@ export function queryStrength(
   return { cause, likelyPct: BUILT_IN_PRODUCTS[id].strengthPct };
 }
 
-/** As `queryStrength`, for a `strengthPct` that was typed in `scale`. */
-export function queryLabelStrength(
+/** As `checkStrength`, for a `strengthPct` that was typed in `scale`. */
+export function checkLabelStrength(
   id: BuiltInProductId | null,
   strengthPct: number,
   scale: StrengthScale,
-): StrengthQuery | null {
+): StrengthIssue | null {
   const labelValue = convertToLabelStrength(strengthPct, scale);
-  if (scale !== 'gPerL') return queryStrength(id, labelValue);
+  if (scale !== 'gPerL') return checkStrength(id, labelValue);
   if (labelValue <= MAX_LIQUID_CHLORINE_PCT)
     return { cause: 'percentAsGramsPerLitre', likelyPct: labelValue };
   return strengthPct > MAX_LIQUID_CHLORINE_PCT

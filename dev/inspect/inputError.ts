@@ -1,2 +1,2 @@
 /** Bad input. Its message goes to standard error, with exit status 1. */
-export class Refusal extends Error {}
+export class InputError extends Error {}
