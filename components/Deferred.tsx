@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
 /**
- * For content below the first screenful: it mounts and updates after the rest has painted.
+ * For content below the initial viewport: it mounts and updates after the rest has painted.
  * A controlled input must not lag behind its typed text, so wrap fields in DeferredMount instead.
  */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {

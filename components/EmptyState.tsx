@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   const { colors, tintBorder } = useTheme();
   return (
     <Stack gap="md" padding="xl">
-      <View style={[styles.emblem, tintBorder, { backgroundColor: colors.hero }]}>
+      <View style={[styles.illustration, tintBorder, { backgroundColor: colors.hero }]}>
         <View style={styles.icon}>
           <Icon source={icon} color="onHero" size={36} />
         </View>
@@ -39,6 +39,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const styles = StyleSheet.create({
-  emblem: { width: 92, alignSelf: 'center', paddingBottom: SPACING.md, borderRadius: RADIUS.md },
+  illustration: {
+    width: 92,
+    alignSelf: 'center',
+    paddingBottom: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
   icon: { alignItems: 'center', padding: SPACING.lg },
 });

@@ -10,7 +10,7 @@ interface FigureProps {
   detail?: string;
 }
 
-/** A result in the largest type. */
+/** A value in the `display` text style. */
 export function Figure({ value, detail }: FigureProps): ReactNode {
   return (
     <View style={styles.figure}>

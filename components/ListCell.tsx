@@ -5,7 +5,7 @@ const STALE_INDEX_MESSAGE = 'index out of bounds';
 
 /**
  * Every FlashList's `CellRendererComponent`. A cell's layout event can arrive after the list has
- * shrunk, and FlashList then throws outside rendering, which ends the app (Shopify/flash-list#2291).
+ * shrunk, and FlashList then throws outside rendering, which is fatal (Shopify/flash-list#2291).
  */
 export function ListCell({ onLayout, ...props }: ViewProps): ReactNode {
   function reportLayout(event: LayoutChangeEvent): void {

@@ -13,7 +13,7 @@ const KEYBOARD_BOTTOM_OFFSET = 112;
 
 export interface ScreenProps {
   header?: ReactNode;
-  /** Pinned under the content, within reach of a thumb. */
+  /** Pinned under the content. */
   footer?: ReactNode;
   /** Pinned edge to edge under the toast, so that its keys never move. */
   keypad?: ReactNode;

@@ -15,12 +15,15 @@ export interface Option<Value> {
   description?: string;
 }
 
-interface SegmentedProps<Value> {
-  /** The group's accessible name. SegmentedField also shows it. */
+export interface OptionGroupProps<Value> {
+  /** The group's accessible name. */
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+}
+
+interface SegmentedProps<Value> extends OptionGroupProps<Value> {
   /** Smaller labels, to fit more options on one line. */
   isCompact?: boolean;
   /** Two options a line. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from './Divider';
-import type { Option } from './Segmented';
+import type { OptionGroupProps } from './Segmented';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeProvider';
 import { MIN_TOUCH_TARGET, SPACING } from './theme/tokens';
@@ -10,21 +10,13 @@ import { Touchable } from './Touchable';
 
 const INDICATOR_HEIGHT = 4;
 
-interface TabStripProps<Value> {
-  /** The accessible name of the tab list. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 /** Edge-to-edge tabs that switch the content of one screen. */
 export function TabStrip<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: TabStripProps<Value>): ReactNode {
+}: OptionGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View>

@@ -6,8 +6,8 @@ import { useTheme } from './theme/ThemeProvider';
 import { TILE_OPACITIES } from './theme/tokens';
 
 const TILE_SIZE = 14;
-const GROUT_WIDTH = 1.5;
-const TILE_PITCH = TILE_SIZE + GROUT_WIDTH;
+const TILE_GAP = 1.5;
+const TILE_PITCH = TILE_SIZE + TILE_GAP;
 
 /** All tiles of one opacity. A view for each tile would slow the opening of every screen. */
 function createTilePath(tileCount: number, opacity: number): string {
@@ -31,7 +31,7 @@ export const TileStrip = memo(function TileStrip({
       aria-hidden
       width="100%"
       height={TILE_SIZE}
-      viewBox={`0 0 ${tileCount * TILE_PITCH - GROUT_WIDTH} ${TILE_SIZE}`}
+      viewBox={`0 0 ${tileCount * TILE_PITCH - TILE_GAP} ${TILE_SIZE}`}
       preserveAspectRatio="none"
     >
       {[...new Set(TILE_OPACITIES)].map((opacity) => (

@@ -10,12 +10,12 @@ import { estimateLabelWidth, getChartFontSize } from './ChartText';
 import { type ChartGeometry, type ChartPoint, createChartGeometry } from './geometry';
 
 interface ChartProps {
-  /** What the chart shows, in words, for screen readers. */
+  /** The chart's accessible name. */
   summary: string;
   height: number;
   xAxis: Axis;
   yAxis: Axis;
-  /** Room for labels at the ends of lines. */
+  /** Increase it for labels at the ends of lines. */
   paddingRight?: number;
   /** For touch only: give screen readers and keyboards buttons that do the same. */
   onPress?: (pixel: ChartPoint, geometry: ChartGeometry) => void;
@@ -24,7 +24,7 @@ interface ChartProps {
 }
 
 function PressOverlay({ onPress }: { onPress: (pixel: ChartPoint) => void }): ReactNode {
-  // The location is read on touch-down, since a finger rolls as it lifts.
+  // The location is read on touch-down, because it drifts before touch-up.
   const pixelRef = useRef<ChartPoint>({ x: 0, y: 0 });
   return (
     <Pressable

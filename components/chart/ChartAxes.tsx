@@ -9,7 +9,7 @@ import { ChartText, estimateLabelWidth, getChartFontSize } from './ChartText';
 import { type ChartGeometry, clampToDomain } from './geometry';
 
 const TICK_LENGTH = 5;
-/** At full strength the grid would compete with the data. */
+/** At full opacity, grid lines have the same contrast as the series. */
 const HIGH_CONTRAST_GRID_OPACITY = 0.3;
 
 interface ChartAxesProps {

@@ -21,7 +21,7 @@ function getRoundStep(minStep: number): number {
 
 /**
  * An axis with round ticks that contains `min` and `max`. Ticks have at most `maxDecimals`, and
- * `formatTick` receives the count of decimals that tells them apart.
+ * `formatTick` receives the decimal count of the step.
  */
 export function createLinearAxis(
   { min, max }: Domain,

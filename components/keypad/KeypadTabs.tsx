@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Option } from '../Segmented';
+import type { OptionGroupProps } from '../Segmented';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_TARGET } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { KeyLabel } from './KeyLabel';
-
-interface KeypadTabsProps<Value> {
-  /** The group's accessible name. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 /** Selects a set of keys. It has no boxes, so that it is not mistaken for a row of keys. */
 export function KeypadTabs<Value extends string>({
@@ -21,7 +13,7 @@ export function KeypadTabs<Value extends string>({
   options,
   value,
   onChange,
-}: KeypadTabsProps<Value>): ReactNode {
+}: OptionGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.tabs}>

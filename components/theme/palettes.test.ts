@@ -1,7 +1,7 @@
 import { PALETTES } from './palettes';
 
 const SURFACES = ['bg', 'surface', 'sunken'];
-const TINTS = ['lowTint', 'okTint', 'highTint', 'dangerTint'];
+const TINTS = ['lowTint', 'okTint', 'highTint'];
 
 const TEXT_BACKGROUNDS = {
   text: [...SURFACES, ...TINTS],
@@ -14,7 +14,7 @@ const TEXT_BACKGROUNDS = {
   low: ['bg', 'surface', 'lowTint'],
   ok: ['bg', 'surface', 'okTint'],
   high: ['bg', 'surface', 'highTint'],
-  danger: ['bg', 'surface', 'dangerTint'],
+  danger: ['bg', 'surface'],
   surface: ['danger', 'text'],
 };
 

@@ -19,7 +19,6 @@ const light = {
   lowTint: '#E4E8FF',
   okTint: '#DAF3EA',
   highTint: '#FFEBD6',
-  dangerTint: '#FFE3E7',
 };
 
 export type ColorToken = keyof typeof light;
@@ -46,7 +45,6 @@ const dark: Palette = {
   lowTint: '#1B2650',
   okTint: '#0F3A31',
   highTint: '#40280C',
-  dangerTint: '#471722',
 };
 
 const lightHighContrast: Palette = {
@@ -70,7 +68,6 @@ const lightHighContrast: Palette = {
   lowTint: '#FFFFFF',
   okTint: '#FFFFFF',
   highTint: '#FFFFFF',
-  dangerTint: '#FFFFFF',
 };
 
 const darkHighContrast: Palette = {
@@ -94,7 +91,6 @@ const darkHighContrast: Palette = {
   lowTint: '#000000',
   okTint: '#000000',
   highTint: '#000000',
-  dangerTint: '#000000',
 };
 
 export const PALETTES = { light, dark, lightHighContrast, darkHighContrast };

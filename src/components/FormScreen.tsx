@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { StackScreen, type StackScreenProps } from './StackScreen';
+import { StackScreen } from './StackScreen';
 
-interface FormScreenProps extends Pick<StackScreenProps, 'title' | 'pool' | 'layout' | 'children'> {
+interface FormScreenProps extends Pick<
+  ComponentProps<typeof StackScreen>,
+  'title' | 'pool' | 'layout' | 'children'
+> {
   saveLabel?: string;
   isSaving: boolean;
   onSave: () => void;

@@ -17,7 +17,7 @@ interface StackHeaderProps {
   onClose?: () => void;
 }
 
-export type StackScreenProps = StackHeaderProps & Omit<ScreenProps, 'header'>;
+type Props = StackHeaderProps & Omit<ScreenProps, 'header'>;
 
 const StackHeader = memo(function StackHeader({
   title,
@@ -44,13 +44,7 @@ const StackHeader = memo(function StackHeader({
   );
 });
 
-export function StackScreen({
-  title,
-  pool,
-  onBack,
-  onClose,
-  ...screenProps
-}: StackScreenProps): ReactNode {
+export function StackScreen({ title, pool, onBack, onClose, ...screenProps }: Props): ReactNode {
   const header = <StackHeader title={title} pool={pool} onBack={onBack} onClose={onClose} />;
   return <Screen header={header} {...screenProps} />;
 }

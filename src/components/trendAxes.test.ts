@@ -36,23 +36,36 @@ test('a tick that is round in °F is positioned at its stored °C', () => {
   expect(ticks.find(({ label }) => label === '50').value).toBeCloseTo(10);
 });
 
-test('a value axis contains its readings and has distinct labels', () => {
+describe('any value axis', () => {
   const fraction = fc.oneof(fc.constantFrom(0, 0.5), fc.double({ min: 0, max: 1, noNaN: true }));
-  fc.assert(
-    fc.property(
-      fc.constantFrom(...MEASURED_PARAMETERS),
-      fc.array(fraction, { minLength: 2, maxLength: 3 }),
-      fc.constantFrom(US_FORMAT, EUROPEAN_FORMAT),
-      (parameter, fractions, format) => {
-        const { min, max } = PARAMETER_DEFINITIONS[parameter].possibleRange;
-        const values = fractions.map((value) => min + value * (max - min));
-        const axis = buildValueAxis(parameter, values, [values[0], values[0]], format);
+  const axisCase = fc
+    .record({
+      parameter: fc.constantFrom(...MEASURED_PARAMETERS),
+      fractions: fc.array(fraction, { minLength: 2, maxLength: 3 }),
+      format: fc.constantFrom(US_FORMAT, EUROPEAN_FORMAT),
+    })
+    .map(({ parameter, fractions, format }) => {
+      const { min, max } = PARAMETER_DEFINITIONS[parameter].possibleRange;
+      const values = fractions.map((value) => min + value * (max - min));
+      return { values, axis: buildValueAxis(parameter, values, [values[0], values[0]], format) };
+    });
+
+  test('contains its readings', () => {
+    fc.assert(
+      fc.property(axisCase, ({ axis, values }) => {
         expect(axis.min).toBeLessThan(Math.min(...values) + 1e-6);
         expect(axis.max).toBeGreaterThan(Math.max(...values) - 1e-6);
+      }),
+    );
+  });
+
+  test('has distinct labels', () => {
+    fc.assert(
+      fc.property(axisCase, ({ axis }) => {
         expect(new Set(listLabels(axis)).size).toBe(Math.max(axis.ticks.length, 2));
-      },
-    ),
-  );
+      }),
+    );
+  });
 });
 
 test.each([

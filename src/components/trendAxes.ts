@@ -14,7 +14,7 @@ import {
 import type { Series } from '../services/logbook/series/series';
 import { createTimestamp } from '../services/logbook/time';
 
-/** Keeps the extreme readings off the frame, as a fraction of the values' span. */
+/** Padding beyond the lowest and highest values, as a fraction of their span. */
 const MARGIN_FRACTION = 0.05;
 
 /**

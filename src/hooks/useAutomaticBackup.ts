@@ -5,10 +5,10 @@ import { AppState } from 'react-native';
 import { useToast } from '../../components/toast/ToastProvider';
 import { useServices } from './useServices';
 
-/** Keeps the work away from the launch, and lets an undo toast expire first. */
+/** Defers the tasks until start-up has finished and any undo toast has expired. */
 const IDLE_DELAY_MS = 15_000;
 
-/** Runs the automatic copy and backup once the data has been idle, and on leaving the app. */
+/** Runs the automatic copy and backup once the data has been idle, and on backgrounding. */
 export function useAutomaticBackup(): void {
   const { backup } = useServices();
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useCallback, useState } from 'react';
 import type { UnavailableReason } from '../services/platform/backup';
 import { useServices } from './useServices';
 
-/** Polling also notices a network or an account that returns while the app stays in front. */
+/** Polling also detects a network or account change while the app is in the foreground. */
 const POLL_INTERVAL_MS = 3_000;
 
-/** Why the backup store cannot be used now, or null if it can or the check has no answer. */
+/** Null when the backup store is available, and when the check is pending or has failed. */
 export function useBackupUnavailableReason(): UnavailableReason | null {
   const { backup } = useServices();
   const [reason, setReason] = useState<UnavailableReason | null>(null);

@@ -11,7 +11,7 @@ interface FormExit {
   saveAndExit: (write: () => Promise<unknown>, exit?: () => void) => Promise<void>;
 }
 
-/** Handles both ways out of a form: saving, and leaving, which asks first while `isDirty`. */
+/** Handles saving and closing a form. Closing requires confirmation while `isDirty`. */
 export function useFormExit(isDirty: boolean, onDiscard?: () => void): FormExit {
   const { t } = useTranslation();
   const navigation = useNavigation();

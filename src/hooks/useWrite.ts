@@ -6,7 +6,7 @@ import { useToast } from '../../components/toast/ToastProvider';
 /** Resolves to true if the write was stored. Never rejects. */
 type RunWrite = (write: () => Promise<unknown>) => Promise<boolean>;
 
-/** Returns a function that runs a write and tells the user if it fails. */
+/** Returns a function that runs a write and shows an error toast if it fails. */
 export function useWrite(): RunWrite {
   const { t } = useTranslation();
   const { showToast } = useToast();

@@ -51,7 +51,6 @@ interface DoseFigureProps {
   pool: Pick<PoolTraits, 'kind' | 'volumeLitres'>;
 }
 
-/** The amount in the largest type, with its second measure. */
 export function DoseFigure({ product, amount, pool }: DoseFigureProps): ReactNode {
   const format = useFormat();
   return (

@@ -5,7 +5,13 @@ import { buildBackupText, buildLogbook } from '../../../test/backup';
 import { buildPool, buildUserData } from '../../../test/builders';
 import { fileSystem, resetFileSystem } from '../../../test/doubles/expoFileSystem';
 import { createPickedFile } from '../../../test/doubles/fakeFiles';
-import { launchApp, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  launchApp,
+  openFromMore,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { createTestPlatform, readStoredData } from '../../../test/testPlatform';
 import { createDirectoryBackupStore } from '../../services/device/directoryBackupStore';
 
@@ -20,8 +26,7 @@ async function openBackupWithPicker(authority: string | null) {
   const platform = await createTestPlatform(DATA);
   platform.backup.store = createDirectoryBackupStore();
   await launchApp(platform);
-  await pressControl('tab', 'More');
-  await pressButton('Backup and restore');
+  await openFromMore('Backup');
   return platform;
 }
 

@@ -21,7 +21,7 @@ import { UnitButton } from './UnitButton';
 /** Fits "100 fl oz". With large text the unit button wraps instead of splitting the amount. */
 const MIN_FIGURE_WIDTH = 200;
 
-function DoseAnswer({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
+function DoseResultView({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const { result, parameter } = dose;
@@ -51,7 +51,7 @@ function DoseAnswer({ water, choices, dose, onChange }: DoseModeProps): ReactNod
   );
 }
 
-/** The answer above its product fields, which stay mounted whatever the answer is. */
+/** The result above its product fields, which stay mounted for every `result.kind`. */
 export function DoseCard(props: DoseModeProps): ReactNode {
   const format = useFormat();
   const { catalog, water, choices, dose, onChange } = props;
@@ -64,7 +64,7 @@ export function DoseCard(props: DoseModeProps): ReactNode {
     <Card>
       <DoseNotices catalog={catalog} water={water} dose={dose} />
       <Stack gap="md" aria-live="polite" testID="calculator-answer">
-        <DoseAnswer {...props} />
+        <DoseResultView {...props} />
       </Stack>
       {catalogProduct && !isParameterBlocked && (
         <ProductFields

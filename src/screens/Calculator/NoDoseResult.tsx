@@ -11,7 +11,11 @@ import { MAX_SANITIZER_FOR_PH_TEST } from '../../services/chemistry/dosing/phTes
 import { getSanitizerParameter } from '../../services/chemistry/targets/presets';
 import type { Formatter } from '../../services/i18n/formatter';
 import { formatAdjustment } from '../../services/i18n/productText';
-import { formatPendingRetest } from '../../services/i18n/waterText';
+import {
+  formatBoundWithUnit,
+  formatEstimateWithUnit,
+  formatPendingRetest,
+} from '../../services/i18n/waterText';
 import type { DoseChoices, DoseResult, DoseState } from './doseState';
 import type { WaterInputs } from './useWaterInputs';
 
@@ -42,14 +46,11 @@ function formatReason(
     case 'invalidPhTest':
       return t('calculator.reason.invalidPhTest', {
         name: t(`parameters.inSentence.${sanitizer}`),
-        limit: format.appendUnit(
-          sanitizer,
-          format.formatBound(sanitizer, MAX_SANITIZER_FOR_PH_TEST[sanitizer]),
-        ),
+        limit: formatBoundWithUnit(sanitizer, MAX_SANITIZER_FOR_PH_TEST[sanitizer], format),
       });
     case 'fillWaterTooHigh':
       return t('calculator.reason.fillWaterTooHigh', {
-        value: format.appendUnit(parameter, format.formatEstimate(parameter, result.fillValue)),
+        value: formatEstimateWithUnit(parameter, result.fillValue, format),
       });
     case 'blockedByPh':
       return t(`calculator.reason.blockedByPh.${result.requiredPhDirection}`, {

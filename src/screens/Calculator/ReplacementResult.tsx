@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Figure } from '../../../components/Figure';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { ReplacementAmount } from '../../components/dose/ReplacementAmount';
 import { useFormat } from '../../hooks/useFormat';
 import type { ReplacementCalculation } from '../../services/chemistry/dosing/calculation';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
+import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import type { Pool } from '../../services/logbook/records/pool';
 
 interface ReplacementResultProps {
@@ -23,18 +24,14 @@ export function ReplacementResult({ result, parameter, pool }: ReplacementResult
   return (
     <>
       <View>
-        <Figure
-          value={format.formatPercent(roundPct)}
-          detail={format.formatVolume((pool.volumeLitres * roundPct) / 100)}
-        />
-        <Text variant="label">{t(`calculator.replacement.label.${pool.kind}`)}</Text>
+        <ReplacementAmount replacedPct={roundPct} pool={pool} />
       </View>
       {pool.kind === 'spa' && <Text>{t('calculator.replacement.spaShare', { total })}</Text>}
       {roundCount > 1 && <Text>{t('calculator.replacement.rounds', { roundCount, total })}</Text>}
       <Notice tone="warning" message={t(`calculator.replacement.safety.${pool.kind}`)} />
       <Text variant="caption" color="textMuted">
         {t('calculator.replacement.fillValue', {
-          value: format.appendUnit(parameter, format.formatEstimate(parameter, fillValue)),
+          value: formatEstimateWithUnit(parameter, fillValue, format),
         })}
       </Text>
     </>

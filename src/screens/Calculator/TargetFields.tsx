@@ -19,7 +19,7 @@ export function TargetFields({ water, choices, dose, onChange }: DoseModeProps):
   const { parameter, direction } = choices;
   const [isEditing, setIsEditing] = useState(false);
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
-  // The levels give way to the answer, which the keyboard would otherwise cover.
+  // The levels are hidden while typing, so that the result stays above the keyboard.
   const showsLevels = parameter === 'fc' && direction === 'up' && !(isEditing && isKeyboardOpen);
   const currentProps = { water, parameter, label: t('calculator.now') };
   const targetProps = {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -9,6 +8,7 @@ import {
   findFormProduct,
   getBlankAdditionValues,
 } from '../../components/dose/additionForm';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { useFormat } from '../../hooks/useFormat';
 import {
   simulateAddition,
@@ -29,7 +29,7 @@ export interface WhatIf {
   result?: { addition: AdditionDose; simulation: Simulation };
 }
 
-/** The calculator run forwards, starting with the product `initialProduct`. */
+/** Simulates the addition in its form, whose product defaults to `initialProduct`. */
 export function useWhatIf(
   catalog: ProductCatalog,
   water: WaterInputs,
@@ -42,8 +42,9 @@ export function useWhatIf(
   const form: WhatIfForm = useForm({
     defaultValues: { addition: getBlankAdditionValues(initialProduct, format) },
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(z.object({ addition: createSchema(values.addition) }))(values, context, options),
+    resolver: createDynamicResolver(({ addition }: { addition: AdditionValues }) =>
+      z.object({ addition: createSchema(addition) }),
+    ),
   });
   const values = useWatch({ control: form.control, name: 'addition' });
   const product = findFormProduct(catalog, values.chemicalId);

@@ -2,7 +2,13 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildPool, buildTest, buildUserData, NOW } from '../../../test/builders';
-import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { readStoredData } from '../../../test/testPlatform';
 import { BALANCED_VALUES } from '../../../test/waterScenario';
 import { DAY_MS } from '../../services/logbook/time';
@@ -73,8 +79,7 @@ describe('targets', () => {
 
   async function openTargets(poolFields = {}) {
     const platform = await renderApp(buildUserData({ pools: [buildPool(poolFields)] }));
-    await pressControl('tab', 'More');
-    await pressButton('Targets');
+    await openFromMore('Targets');
     return platform;
   }
 

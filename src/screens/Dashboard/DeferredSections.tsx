@@ -16,7 +16,7 @@ const Sections = memo(function Sections({ snapshot }: { snapshot: DashboardSnaps
   );
 });
 
-/** Everything below the first screenful, rendered after the rest has painted. */
+/** Everything below the initial viewport, rendered after the rest has painted. */
 export function DeferredSections({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   const deferredSnapshot = useDeferredValue<DashboardSnapshot | null>(snapshot, null);
   if (!deferredSnapshot) return null;

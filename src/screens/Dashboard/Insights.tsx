@@ -4,6 +4,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { useFormat } from '../../hooks/useFormat';
 import type { Formatter } from '../../services/i18n/formatter';
+import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import { type CsiSpan, getWaterInsights } from '../../services/logbook/water/insights';
 import type { DashboardSnapshot } from './snapshot';
 
@@ -13,11 +14,9 @@ function formatActiveChlorine(ppm: number, format: Formatter): string {
 }
 
 function formatCsiRisks({ coldest, warmest, risks }: CsiSpan, format: Formatter): string {
-  const formatTemperature = (celsius: number): string =>
-    format.appendUnit('temperature', format.formatEstimate('temperature', celsius));
   const temperatures = {
-    coldest: formatTemperature(coldest.temperature),
-    warmest: formatTemperature(warmest.temperature),
+    coldest: formatEstimateWithUnit('temperature', coldest.temperature, format),
+    warmest: formatEstimateWithUnit('temperature', warmest.temperature, format),
   };
   if (risks.length === 0) return format.t('dashboard.insight.csiSpan.harmless', temperatures);
   return risks.map((risk) => format.t(`dashboard.insight.csiSpan.${risk}`, temperatures)).join(' ');

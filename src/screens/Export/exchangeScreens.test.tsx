@@ -4,13 +4,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUserData } from '../../../test/builders';
 import { createPickedFile } from '../../../test/doubles/fakeFiles';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { openFromMore, pressButton, renderApp } from '../../../test/renderApp';
 import { readStoredData } from '../../../test/testPlatform';
 
 async function openScreen(name: string) {
   const platform = await renderApp(buildUserData());
-  await pressControl('tab', 'More');
-  await pressButton(name);
+  await openFromMore(name);
   return platform;
 }
 

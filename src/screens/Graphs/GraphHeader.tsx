@@ -24,7 +24,7 @@ interface GraphHeaderProps {
   onChangeParameter: (parameter: Parameter) => void;
 }
 
-/** All of them, with the pool's enabled ones first. */
+/** Every parameter, with those enabled for `pool` first. */
 function listParameters(pool: Pool): Parameter[] {
   const targets = resolveTargets(pool, undefined);
   return [

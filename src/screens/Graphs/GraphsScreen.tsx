@@ -15,6 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { useActivePool, usePoolLog } from '../../hooks/usePools';
 import { REQUIRED_INDEX_INPUTS } from '../../services/chemistry/model/saturationIndex';
 import { isDerivedParameter } from '../../services/chemistry/parameters';
+import { getSanitizerParameter } from '../../services/chemistry/targets/presets';
 import { getPeriodSpan, type GraphPeriod } from '../../services/logbook/series/periods';
 import type { TabScreenProps } from '../navigation/routes';
 import { GraphHeader } from './GraphHeader';
@@ -28,7 +29,7 @@ export function GraphsScreen({ navigation, route }: TabScreenProps<'Graphs'>): R
   const pool = useActivePool();
   const log = usePoolLog(pool.id);
   const [period, setPeriod] = useState<GraphPeriod>('month');
-  const parameter = route.params?.parameter ?? (pool.sanitizer === 'bromine' ? 'bromine' : 'fc');
+  const parameter = route.params?.parameter ?? getSanitizerParameter(pool.sanitizer);
   const span = getPeriodSpan(period, useNow());
   const series = useSeries(pool, log, parameter, span);
 

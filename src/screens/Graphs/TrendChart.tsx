@@ -16,7 +16,7 @@ import { ADDITION_MARK_STYLES, TrendLegend } from './TrendLegend';
 const CHART_HEIGHT = 240;
 const MARKER_SIZE = 12;
 const SELECTED_MARKER_SIZE = 22;
-/** More markers than this would merge into a ribbon and hide the line. */
+/** Above this count, markers overlap and cover the line. */
 const MAX_MARKER_COUNT = 64;
 
 interface TrendChartProps {

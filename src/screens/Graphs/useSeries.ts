@@ -8,7 +8,7 @@ import { ALL_TIME, type TimeSpan } from '../../services/logbook/series/periods';
 import { createReadingCache, type ReadingCache } from '../../services/logbook/series/readingCache';
 import { createSeries, type Series } from '../../services/logbook/series/series';
 
-/** Leaves the first paint undisturbed. */
+/** Defers the computation until after the first paint. */
 const PRECOMPUTE_DELAY_MS = 250;
 
 /**

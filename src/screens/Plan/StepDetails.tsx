@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Figure } from '../../../components/Figure';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { ReplacementAmount } from '../../components/dose/ReplacementAmount';
 import { useFormat } from '../../hooks/useFormat';
 import { isOutdoorPool } from '../../services/chemistry/targets/presets';
 import type { AerationStep, ReplacementStep } from '../../services/logbook/plan/steps';
@@ -17,15 +17,11 @@ interface ReplacementDetailsProps {
 }
 
 export function ReplacementDetails({ step, pool, isCurrent }: ReplacementDetailsProps): ReactNode {
-  const { t, formatPercent, formatVolume } = useFormat();
+  const { t } = useFormat();
   return (
     <>
       <Stack gap="sm">
-        <Figure
-          value={formatPercent(step.replacedPct)}
-          detail={formatVolume((pool.volumeLitres * step.replacedPct) / 100)}
-        />
-        <Text variant="label">{t(`calculator.replacement.label.${pool.kind}`)}</Text>
+        <ReplacementAmount replacedPct={step.replacedPct} pool={pool} />
         <StepChanges step={step} pool={pool} />
       </Stack>
       {isCurrent && (

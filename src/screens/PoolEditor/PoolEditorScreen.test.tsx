@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPool, buildTest, buildUserData, LITRES_IN_10K_GALLONS } from '../../../test/builders';
-import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { fillField, openFromMore, pressButton, renderApp } from '../../../test/renderApp';
 import { readStoredData } from '../../../test/testPlatform';
 
 async function fillFirstPool(volumeText) {
@@ -14,8 +14,7 @@ async function fillFirstPool(volumeText) {
 
 async function openExistingPool(data) {
   const platform = await renderApp(data);
-  await pressControl('tab', 'More');
-  await pressButton('Details and notes');
+  await openFromMore('Details and notes');
   return platform;
 }
 

@@ -18,7 +18,7 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
   const pools = usePools();
   const activePoolId = useActivePool().id;
   const { updateSettings } = useSettings();
-  const isFull = pools.length >= MAX_POOL_COUNT;
+  const isAtPoolLimit = pools.length >= MAX_POOL_COUNT;
 
   async function selectPool(poolId: string): Promise<void> {
     const isStored = await updateSettings({ activePoolId: poolId });
@@ -28,7 +28,7 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
 
   const footer = (
     <>
-      {isFull && (
+      {isAtPoolLimit && (
         <Text variant="caption" color="textMuted" align="center">
           {t('switcher.limit', { limit: MAX_POOL_COUNT })}
         </Text>
@@ -36,7 +36,7 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
       <Button
         icon={Plus}
         label={t('switcher.add')}
-        isDisabled={isFull}
+        isDisabled={isAtPoolLimit}
         onPress={() => navigation.navigate('PoolEditor', {})}
       />
     </>

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTest, buildUserData } from '../../../test/builders';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { openFromMore, pressButton, renderApp } from '../../../test/renderApp';
 
 jest.mock('../About/AboutScreen', () => ({
   AboutScreen() {
@@ -15,8 +15,7 @@ async function openFailingScreen() {
   const platform = await renderApp(
     buildUserData({ tests: [buildTest({ ph: 7.5 }, { note: 'After rain' })] }),
   );
-  await pressControl('tab', 'More');
-  await pressButton('About');
+  await openFromMore('About');
   return platform;
 }
 
