@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { buildBackupText, buildLogbook } from '../backup';
@@ -13,6 +11,7 @@ import {
   relaunchWithoutDatabase,
 } from './support/backup';
 import { expect, test } from './support/fixtures';
+import { readSharedText } from './support/storedData';
 
 const DATA = buildUserData(
   {
@@ -26,9 +25,9 @@ const DATA = buildUserData(
 
 async function downloadBackup(page: Page) {
   await openFromMore(page, 'Backup');
-  const download = page.waitForEvent('download');
-  await getButton(page, /^Send a backup file/).click();
-  return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  return JSON.parse(
+    await readSharedText(page, () => getButton(page, /^Send a backup file/).click()),
+  );
 }
 
 test('check 11: backup, delete app data, restore: profiles, history and settings return', async ({

@@ -15,7 +15,7 @@ async function expectStep(page: Page, title: string | RegExp) {
   await expect(getControl(page, 'heading', title)).toBeVisible();
 }
 
-async function logDose(page: Page, title: string, amount: RegExp) {
+async function verifyAndLogDose(page: Page, title: string, amount: RegExp) {
   await expectStep(page, title);
   await expect(getText(page, amount)).toBeVisible();
   await getButton(page, 'I added this').click();
@@ -29,21 +29,21 @@ test('a green pool goes through a whole clean-up', async ({ page }) => {
 
   await test.step('preparation', async () => {
     await enterReadings(page, { fc: 0, ph: 8, ta: 80, cya: 20 });
-    await logDose(page, 'Raise stabilizer', /^13\soz$/);
+    await verifyAndLogDose(page, 'Raise stabilizer', /^13\soz$/);
     await expectStep(page, /^Next step today/);
     await page.clock.fastForward(21 * MINUTE_MS);
-    await logDose(page, 'Lower pH', /^\d+\sfl\soz$/);
+    await verifyAndLogDose(page, 'Lower pH', /^\d+\sfl\soz$/);
     await expectStep(page, /^Next step today/);
     await page.clock.fastForward(31 * MINUTE_MS);
   });
 
   await test.step('rounds', async () => {
-    await logDose(page, 'Raise free chlorine', /^1\.2\sgal$/);
+    await verifyAndLogDose(page, 'Raise free chlorine', /^1\.2\sgal$/);
     await expectStep(page, /^Next step today/);
     await page.clock.fastForward(3 * HOUR_MS);
     await expectStep(page, 'Test free chlorine');
     await enterReadings(page, { fc: 5 });
-    await logDose(page, 'Raise free chlorine', /^90\sfl\soz$/);
+    await verifyAndLogDose(page, 'Raise free chlorine', /^90\sfl\soz$/);
     await expectStep(page, /^Next step today/);
   });
 
@@ -62,7 +62,7 @@ test('a green pool goes through a whole clean-up', async ({ page }) => {
 
   await test.step('mustard day', async () => {
     await getButton(page, 'Add a mustard day').click();
-    await logDose(page, 'Raise free chlorine', /^100\sfl\soz$/);
+    await verifyAndLogDose(page, 'Raise free chlorine', /^100\sfl\soz$/);
     await expectStep(page, /^Next step today/);
     await page.clock.fastForward(DAY_MS + MINUTE_MS);
   });

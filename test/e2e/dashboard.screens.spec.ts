@@ -1,9 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../src/services/logbook/time';
 import { buildAddition, buildPool, buildTest, buildUserData, NOW } from '../builders';
 import { BALANCED_VALUES } from '../waterScenario';
-import { getButton, getField, getText, openFromMore } from './support/app';
+import { getButton, getField, getListRow, getText, openFromMore } from './support/app';
 import { describeScreen } from './support/describeScreen';
-import { getListRow } from './support/listRow';
 import { openPoolSwitcher } from './support/poolSwitcher';
 
 const FULL_TEST = buildTest(BALANCED_VALUES, { at: NOW - 6 * DAY_MS });

@@ -1,9 +1,16 @@
 import { i18n } from '../../src/services/i18n/translations';
 import { buildPool, buildTest, buildUserData } from '../builders';
 import { BALANCED_VALUES } from '../waterScenario';
-import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
+import {
+  getButton,
+  getControl,
+  getField,
+  getListRow,
+  getText,
+  openApp,
+  openFromMore,
+} from './support/app';
 import { expect, test } from './support/fixtures';
-import { getListRow } from './support/listRow';
 import { openPoolSwitcher, switchPool } from './support/poolSwitcher';
 import { enterTest } from './support/testEditor';
 

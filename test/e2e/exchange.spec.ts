@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
@@ -8,13 +6,11 @@ import { buildTest, buildUserData, NOW } from '../builders';
 import { getButton, getControl, getText, openApp, openFromMore } from './support/app';
 import { createCsvFile, pickImportFile } from './support/exchange';
 import { expect, test } from './support/fixtures';
+import { readSharedText } from './support/storedData';
 
-/** A download stands in for the share sheet. */
 async function exportCsvRows(page: Page) {
   await openFromMore(page, 'Export');
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share file').click();
-  const text = await readFile(await (await download).path(), 'utf8');
+  const text = await readSharedText(page, () => getButton(page, 'Share file').click());
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
@@ -34,7 +30,7 @@ test('check 10: exporting CSV shares a file that lists every test row', async ({
   await expect(getText(page, 'File shared')).toBeVisible();
 });
 
-test('an import is previewed, shown in History, and taken back by one undo', async ({ page }) => {
+test('an import is previewed, shown in History, and reverted by one undo', async ({ page }) => {
   await openApp(page, buildUserData());
   await page.clock.setSystemTime(NOW + 7 * DAY_MS);
   await pickImportFile(page, 'test/fixtures/logs/poolmath.csv');

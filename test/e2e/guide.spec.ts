@@ -1,5 +1,5 @@
 import { buildPool, buildTest, buildUserData } from '../builders';
-import { getButton, getText, openApp, openFromMore } from './support/app';
+import { getButton, getListRow, getText, openApp, openFromMore } from './support/app';
 import { describeScreen } from './support/describeScreen';
 import { expect, test } from './support/fixtures';
 
@@ -7,10 +7,7 @@ const data = buildUserData({ tests: [buildTest({ fc: 2, ta: 90, cya: 50 })] });
 
 async function openArticle(page, title, guideTitle = 'Dosing guide') {
   await openFromMore(page, guideTitle);
-  await page
-    .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) })
-    .click();
+  await getListRow(page, title).click();
 }
 
 describeScreen('guide', { data, open: (page, t) => openFromMore(page, t('more.link.Guide')) });

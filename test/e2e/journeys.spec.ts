@@ -3,9 +3,8 @@ import type { Page } from '@playwright/test';
 import { i18n } from '../../src/services/i18n/translations';
 import { DAY_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import { buildMaintenanceEvent, buildPool, buildTest, buildUserData, NOW } from '../builders';
-import { getButton, getControl, getField, getText, openApp } from './support/app';
+import { getButton, getControl, getField, getListRow, getText, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { getListRow } from './support/listRow';
 import { readSharedText, readStoredRecords } from './support/storedData';
 import {
   expectOnScreen,

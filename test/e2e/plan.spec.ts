@@ -54,7 +54,7 @@ test('acid cannot be logged until 30 minutes after chlorine', async ({ page }) =
   await expect(getButton(page, 'I added this')).toHaveCount(0);
 });
 
-test('a double tap logs one step, which Undo takes back', async ({ page }) => {
+test('a double tap logs one step, so one Undo reverts it', async ({ page }) => {
   await openTestedPlan(page, { fc: 0, ph: 6.8, ta: 180 });
   await getButton(page, 'I started aerating').dblclick({ delay: 100 });
   await expect(getButton(page, 'I added this')).toBeEnabled();

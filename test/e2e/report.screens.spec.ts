@@ -1,8 +1,7 @@
 import { buildPool, buildUserData } from '../builders';
 import { buildSeasonLog } from '../seasonLog';
-import { getText, openFromMore } from './support/app';
+import { getListRow, getText, openFromMore } from './support/app';
 import { describeScreen } from './support/describeScreen';
-import { getListRow } from './support/listRow';
 
 const pack = { size: { amount: 1, unit: 'gal' }, price: 6.5 } as const;
 const pools = [buildPool({ products: { 'sodium-hypochlorite': { pack } } })];

@@ -1,8 +1,15 @@
 import { DAY_MS } from '../../src/services/logbook/time';
 import { buildAddition, buildTest, buildUserData, NOW } from '../builders';
-import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
+import {
+  getButton,
+  getControl,
+  getField,
+  getListRow,
+  getText,
+  openApp,
+  openFromMore,
+} from './support/app';
 import { expect, test } from './support/fixtures';
-import { getListRow } from './support/listRow';
 import { readSharedText } from './support/storedData';
 
 test("the customer's options survive a restart and leave the app in English", async ({ page }) => {

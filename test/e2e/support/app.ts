@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { i18n } from '../../../src/services/i18n/translations';
 import type { UserData } from '../../../src/services/storage/actions';
 import { NOW } from '../../builders';
 
 type Name = string | RegExp;
+
+export const ENGLISH = i18n.getFixedT('en');
 
 /** Opens the app at NOW, on `data` or on an empty database. `page.clock` moves the time. */
 export async function openApp(page: Page, data?: UserData) {
@@ -26,6 +29,11 @@ export function getField(page: Page, label: string) {
   return getControl(page, 'textbox', label).or(
     page.getByRole('textbox').and(page.locator(`[aria-label^="${label}, "]`)),
   );
+}
+
+/** Matches by title, because a row's accessible name also has its value and description. */
+export function getListRow(page: Page, title: string) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 }
 
 /** Screens under the current one stay mounted, so hidden text is excluded. */

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
-import { i18n } from '../../../src/services/i18n/translations';
-import { getButton, getText, openFromMore } from './app';
-
-const ENGLISH: TFunction = i18n.getFixedT('en');
+import { ENGLISH, getButton, getText, openFromMore } from './app';
 
 /** From a tab. Ends on the Backup screen. */
 export async function createBackup(page: Page, t = ENGLISH) {

@@ -1,8 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
-import { i18n } from '../../../src/services/i18n/translations';
-import { getButton, openFromMore } from './app';
+import { ENGLISH, getButton, openFromMore } from './app';
 
 export function createCsvFile(lines: string[]) {
   return { name: 'pool-log.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
@@ -12,7 +10,7 @@ export function createCsvFile(lines: string[]) {
 export async function pickImportFile(
   page: Page,
   file: Parameters<FileChooser['setFiles']>[0],
-  t: TFunction = i18n.getFixedT('en'),
+  t = ENGLISH,
 ) {
   await openFromMore(page, t('more.link.Import'));
   const fileChooser = page.waitForEvent('filechooser');

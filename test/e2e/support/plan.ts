@@ -1,19 +1,15 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
-import { i18n } from '../../../src/services/i18n/translations';
-import { getButton, getControl } from './app';
-
-const ENGLISH = i18n.getFixedT('en');
+import { ENGLISH, getButton, getControl } from './app';
 
 /** One touch, from the dashboard. */
-export async function openPlan(page: Page, t: TFunction = ENGLISH) {
+export async function openPlan(page: Page, t = ENGLISH) {
   await page.getByRole('button', { name: t('dashboard.action.plan') }).click();
   await getControl(page, 'heading', t('plan.title')).waitFor();
 }
 
 /** One touch. Then moves the clock past the longest wait between two doses. */
-export async function logDoseAndWait(page: Page, t: TFunction = ENGLISH) {
+export async function logDoseAndWait(page: Page, t = ENGLISH) {
   await getButton(page, t('plan.log.dose')).click();
   await getButton(page, t('common.undo')).waitFor();
   await page.clock.fastForward('31:00');

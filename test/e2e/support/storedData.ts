@@ -2,11 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { i18n } from '../../../src/services/i18n/translations';
 import type { RecordSet } from '../../../src/services/logbook/records/recordSet';
-import { getButton, getControl, openFromMore } from './app';
+import { ENGLISH, getButton, getControl, openFromMore } from './app';
 
-/** The text of the file or message that `share` sends to the share sheet. */
+/** The text that `share` sends. In the browser, a download replaces the share sheet. */
 export async function readSharedText(page: Page, share: () => Promise<void>) {
   const download = page.waitForEvent('download');
   await share();
@@ -14,7 +13,7 @@ export async function readSharedText(page: Page, share: () => Promise<void>) {
 }
 
 /** Restarts the app, then reads the active pool's records from its JSON export. */
-export async function readStoredRecords(page: Page, t = i18n.getFixedT('en')): Promise<RecordSet> {
+export async function readStoredRecords(page: Page, t = ENGLISH): Promise<RecordSet> {
   await page.reload();
   await openFromMore(page, t('more.link.Export'));
   await getControl(page, 'radio', /JSON/).click();

@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { MeasuredParameter } from '../../../src/services/chemistry/parameters';
-import { i18n } from '../../../src/services/i18n/translations';
-import { getButton, getField } from './app';
+import { ENGLISH, getButton, getField } from './app';
 
 /** As the user types them, in display units. */
 type ReadingTexts = Partial<Record<MeasuredParameter, string | number>>;
 
-const english = i18n.getFixedT('en');
-
 /** One touch, from any tab. */
-export async function openNewTest(page: Page, t = english) {
+export async function openNewTest(page: Page, t = ENGLISH) {
   await page
     .getByTestId('tab-bar')
     .getByRole('button', { name: t('common.newTest') })
@@ -25,7 +22,7 @@ export async function pressKeys(page: Page, ...names: string[]) {
 }
 
 /** Types into the open form, and adds the rows that it does not show. */
-export async function fillReadings(page: Page, readings: ReadingTexts, t = english) {
+export async function fillReadings(page: Page, readings: ReadingTexts, t = ENGLISH) {
   await getButton(page, t('common.save')).waitFor();
   for (const [parameter, text] of Object.entries(readings)) {
     const name = t(`parameters.name.${parameter as MeasuredParameter}`);
@@ -38,14 +35,14 @@ export async function fillReadings(page: Page, readings: ReadingTexts, t = engli
 }
 
 /** Fills and saves the open form. No reading may be unlikely, since that opens a query. */
-export async function saveReadings(page: Page, readings: ReadingTexts, t = english) {
+export async function saveReadings(page: Page, readings: ReadingTexts, t = ENGLISH) {
   await fillReadings(page, readings, t);
   await pressKeys(page, t('common.save'));
   await page.getByTestId('keypad').waitFor({ state: 'hidden' });
 }
 
 /** Logs a test from any tab, and ends on the Water tab. */
-export async function enterTest(page: Page, readings: ReadingTexts, t = english) {
+export async function enterTest(page: Page, readings: ReadingTexts, t = ENGLISH) {
   await openNewTest(page, t);
   await saveReadings(page, readings, t);
 }
