@@ -24,6 +24,7 @@ import {
   type FillWaterFormValues,
   getInitialValues,
 } from './fillWaterForm';
+import { useConfirmFillWater } from './useConfirmFillWater';
 
 function formatAssumedValue(
   parameter: MeasuredParameter,
@@ -51,9 +52,11 @@ export function FillWaterScreen({ navigation, route }: StackScreenProps<'FillWat
     resolver: zodResolver(createFillWaterSchema(pool.fillWater, format)),
   });
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);
-  const saveFillWater = handleSubmit((fillWater) =>
-    saveAndExit(() => updatePool(pool.id, () => ({ fillWater }))),
-  );
+  const confirmFillWater = useConfirmFillWater(pool.fillWater);
+  const saveFillWater = handleSubmit(async (fillWater) => {
+    if (!(await confirmFillWater(fillWater))) return;
+    await saveAndExit(() => updatePool(pool.id, () => ({ fillWater })));
+  });
 
   return (
     <FormScreen
