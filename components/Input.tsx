@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { Text } from './Text';
 import { useTheme } from './theme/ThemeProvider';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from './theme/tokens';
 import { MAX_FONT_SCALES, TEXT_STYLES } from './theme/typography';
@@ -19,6 +20,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   ref?: Ref<InputHandle>;
   variant?: 'body' | 'title' | 'headline';
+  /** Shown after the value, and appended to the accessible name. */
+  unit?: string;
   isCentered?: boolean;
   isInvalid?: boolean;
   leading?: ReactNode;
@@ -30,6 +33,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({
   label,
   variant = 'body',
+  unit,
   isCentered,
   isInvalid,
   leading,
@@ -55,16 +59,19 @@ export function Input({
     >
       {leading}
       <TextInput
-        aria-label={label}
+        aria-label={unit ? `${label}, ${unit}` : label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         // Android also selects all when a focused input moves, so the next key would erase the text.
-        selectTextOnFocus={selectTextOnFocus && !isFocused}
+        // In an empty input, the delayed selection could only catch the first typed digits.
+        selectTextOnFocus={selectTextOnFocus && !isFocused && props.value !== ''}
         style={[
           styles.input,
           TEXT_STYLES[variant],
+          Boolean(leading) && styles.afterLeading,
+          Boolean(unit) && styles.beforeUnit,
           isCentered && styles.centered,
           props.multiline ? styles.multiline : styles.singleLine,
           { color: colors.text },
@@ -79,6 +86,16 @@ export function Input({
         }}
         {...props}
       />
+      {unit ? (
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+          style={styles.unit}
+        >
+          {unit}
+        </Text>
+      ) : null}
       {trailing}
     </View>
   );
@@ -102,6 +119,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  afterLeading: { paddingLeft: 0 },
+  beforeUnit: { paddingRight: 0 },
+  unit: { paddingRight: SPACING.sm },
   centered: { textAlign: 'center', paddingHorizontal: SPACING.xs },
   // With a line height, iOS draws a single-line input's text below its centre.
   singleLine: { lineHeight: undefined },

@@ -41,7 +41,7 @@ export function SearchField({ clearLabel, ...props }: SearchFieldProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  icon: { paddingLeft: SPACING.md },
+  icon: { paddingHorizontal: SPACING.md },
   // Overlaps the border, so that the field keeps its height when the button appears.
   clearButton: { marginVertical: -BORDER_WIDTH },
 });

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { Input, type InputHandle, type InputProps } from '../../../components/Input';
 import { MAX_FONT_SCALES } from '../../../components/theme/typography';
 
-const FIELD_WIDTH = 96;
-const MAX_HEADLINE_LENGTH = 4;
+const FIELD_WIDTH = 116;
+const MAX_HEADLINE_DIGIT_COUNT = 3;
 const MAX_PASTED_LENGTH = 20;
 
 interface ReadingFieldProps extends InputProps {
@@ -27,12 +27,14 @@ export function ReadingField({ isActive, onActivate, ...props }: ReadingFieldPro
     inputRef.current?.focus();
   }, [isActive]);
 
+  const digitCount = props.value.replace(/[.,]/g, '').length;
   return (
     <Input
       {...props}
       ref={inputRef}
+      testID="reading-field"
       isCentered
-      variant={props.value.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+      variant={digitCount > MAX_HEADLINE_DIGIT_COUNT ? 'title' : 'headline'}
       // `inputMode` would override showSoftInputOnFocus.
       keyboardType="decimal-pad"
       showSoftInputOnFocus={false}
@@ -45,7 +47,7 @@ export function ReadingField({ isActive, onActivate, ...props }: ReadingFieldPro
         if (!isFocusRequestedRef.current) onActivate();
         isFocusRequestedRef.current = false;
       }}
-      style={{ width: FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.headline) }}
+      style={{ width: FIELD_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.title) }}
     />
   );
 }

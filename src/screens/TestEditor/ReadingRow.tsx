@@ -104,7 +104,8 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
           </Text>
         </Pressable>
         <ReadingField
-          label={unit ? `${name}, ${unit}` : name}
+          label={name}
+          unit={unit}
           accessibilityHint={problem ?? meaning}
           value={input.text}
           isActive={isActive}

@@ -21,6 +21,10 @@ export async function applyLargeText(page: Page) {
     for (const cell of document.querySelectorAll<HTMLElement>('[data-testid="field-row"] > *')) {
       cell.style.flexBasis = `${parseFloat(cell.style.flexBasis) * 2}px`;
     }
+    // On a phone, a reading field's width follows the scale of its 24 px text.
+    for (const { parentElement } of document.querySelectorAll('[data-testid="reading-field"]')) {
+      parentElement.style.width = `${parseFloat(parentElement.style.width) * fontScales[24]}px`;
+    }
   }, FONT_SCALES);
 }
 
