@@ -209,3 +209,11 @@ test('LSI is calculated from typed values, with no test logged', async ({ page }
   for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
   await expect(getAnswer(page).getByText('−0.9', { exact: true })).toBeVisible();
 });
+
+test('the sign key enters a temperature below zero', async ({ page }) => {
+  await openApp(page, buildUserData({}, { unitSystem: 'metric' }));
+  await openCalculator(page, 'ph', 'down');
+  await getField(page, 'Temperature').fill('1');
+  await getButton(page, 'Change the sign of Temperature').click();
+  await expect(getField(page, 'Temperature')).toHaveValue('-1');
+});

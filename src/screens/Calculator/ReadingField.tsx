@@ -48,6 +48,7 @@ export function ReadingField({
       onFocus={() => onFocusChange?.(true)}
       onBlur={() => onFocusChange?.(false)}
       hint={formatInterpretation(text, rule, format) ?? hint}
+      signToggleLabel={rule.min < 0 ? format.t('common.toggleSign', { label }) : undefined}
       error={
         result.kind === 'number' || result.kind === 'blank'
           ? undefined
