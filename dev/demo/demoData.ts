@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
 import type { Readings } from '../../src/services/chemistry/parameters';
-import { createEntry } from '../../src/services/logbook/records/entries';
-import { poolSchema } from '../../src/services/logbook/records/pool';
+import { REPLACE_WATER_ID } from '../../src/services/logbook/maintenanceItems';
+import { createEntry, type MaintenanceEvent } from '../../src/services/logbook/records/entries';
+import { type Pool, poolSchema } from '../../src/services/logbook/records/pool';
 import { settingsSchema } from '../../src/services/logbook/records/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import type { UserData } from '../../src/services/storage/actions';
@@ -15,6 +16,7 @@ interface DemoPool {
 }
 
 const HISTORY_MS = 420 * DAY_MS;
+const SPA_REFILL_AGES_DAYS = [331, 235, 139, 44];
 
 const DEMO_POOLS: DemoPool[] = [
   {
@@ -70,6 +72,15 @@ const DEMO_POOLS: DemoPool[] = [
   },
 ];
 
+function listRefills(pool: Pool, now: number): MaintenanceEvent[] {
+  if (pool.kind !== 'spa') return [];
+  return SPA_REFILL_AGES_DAYS.map((ageDays) => ({
+    ...createEntry(pool.id, now - ageDays * DAY_MS),
+    items: [{ itemId: REPLACE_WATER_ID, name: 'Replace water' }],
+    replacedPct: 100,
+  }));
+}
+
 export function createDemoData(now: number): UserData {
   const poolData = DEMO_POOLS.map(({ details, intervalMs, latestTest }, index) => {
     const pool = poolSchema.parse({
@@ -89,6 +100,7 @@ export function createDemoData(now: number): UserData {
     return {
       ...log,
       pool,
+      maintenanceEvents: [...log.maintenanceEvents, ...listRefills(pool, now)],
       tests: [...log.tests, { ...createEntry(pool.id, latestTime), values: latestTest.values }],
     };
   });
