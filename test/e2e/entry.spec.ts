@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { i18n } from '../../src/services/i18n/translations';
-import { DAY_MS } from '../../src/services/logbook/time';
+import { DAY_MS, HOUR_MS } from '../../src/services/logbook/time';
 import { buildMaintenanceEvent, buildPool, buildTest, buildUserData, NOW } from '../builders';
 import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -130,4 +130,29 @@ test('an entry keeps its custom task after the task is renamed and deleted', asy
   await getButton(page, 'Back').click();
   await openHistory(page, 'maintenanceEvents');
   await expect(getHistoryRow(page)).toHaveAccessibleName(/Oil the gate$/);
+});
+
+test('fast typing after Enter keeps every digit', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await openNewTest(page);
+  await getField(page, 'pH').click();
+  await page.clock.pauseAt(NOW + HOUR_MS);
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('12');
+  await page.clock.runFor(100);
+  await page.keyboard.type('0');
+  await expect(getField(page, 'Alkalinity')).toHaveValue('120');
+});
+
+test('a move to another pool can be undone', async ({ page }) => {
+  const pools = [buildPool(), buildPool({ id: 'pool-2', name: 'Annex', sortOrder: 1 })];
+  await openApp(page, buildUserData({ pools, tests: [buildTest({ ph: 7.4 })] }));
+  await openHistory(page, 'tests');
+  await getHistoryRow(page).click();
+  await getButton(page, /^Pool or spa/).click();
+  await getControl(page, 'radio', /Annex/).click();
+  await getButton(page, 'Save').click();
+  await getText(page, 'Moved to Annex').waitFor();
+  await getButton(page, 'Undo').click();
+  await expect(getHistoryRow(page)).toHaveAccessibleName(/pH 7\.4/);
 });

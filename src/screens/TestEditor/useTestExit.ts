@@ -3,6 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
+import { useSaveEntry } from '../../hooks/useSaveEntry';
 import { useServices } from '../../hooks/useServices';
 import { applyEntryDetails } from '../../services/logbook/entryDetails';
 import type { WaterTest } from '../../services/logbook/records/entries';
@@ -41,6 +42,7 @@ export function useTestExit(
   const format = useFormat();
   const { clock } = useServices();
   const deleteEntry = useDeleteEntry();
+  const saveEntry = useSaveEntry();
   const { poolId } = setup.values.details;
   const draftWriter = useDraftWriter(form, poolId, setup.draftStatus !== 'unused');
   const hasUnsavedInput = useIsDirty(form) || hasRestoredDraft;
@@ -58,7 +60,10 @@ export function useTestExit(
     saveTest({ readings, details }) {
       const entry = applyEntryDetails(details, setup.test, clock.getTime());
       const test = createWaterTest(entry, readings, format);
-      return saveAndExit(() => draftWriter.saveTest(test), exitAfterSave);
+      return saveAndExit(
+        () => (setup.test ? saveEntry('tests', test, setup.test) : draftWriter.saveTest(test)),
+        exitAfterSave,
+      );
     },
     deleteTest: (test) => saveAndExit(() => deleteEntry('tests', test)),
   };
