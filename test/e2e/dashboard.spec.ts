@@ -1,5 +1,7 @@
 import { i18n } from '../../src/services/i18n/translations';
-import { buildPool, buildTest, buildUserData } from '../builders';
+import { DAY_MS } from '../../src/services/logbook/time';
+import { buildPool, buildTest, buildUserData, NOW } from '../builders';
+import { buildSeasonLog } from '../seasonLog';
 import { BALANCED_VALUES } from '../waterScenario';
 import {
   getButton,
@@ -86,4 +88,38 @@ test('a new surface moves the recommended targets and keeps an edited one', asyn
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Calcium, target 50 to 500 ppm')).toBeVisible();
   await expect(getButton(page, 'pH, target 7.1 to 7.8')).toBeVisible();
+});
+
+test('a dose logged from a scrolled dashboard brings the swim warning into view', async ({
+  page,
+}) => {
+  await openApp(page, buildUserData({ tests: [buildTest({ ...BALANCED_VALUES, ch: 150 })] }));
+  await getButton(page, /^Temperature/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Calcium/).click();
+  await getButton(page, 'Log this addition').click();
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Do not swim')).toBeInViewport();
+});
+
+test('a stale reading opens the test form on its own row', async ({ page }) => {
+  const tests = [buildTest(BALANCED_VALUES, { at: NOW - 90 * DAY_MS })];
+  await openApp(page, buildUserData({ tests }));
+  await getButton(page, /^Stabilizer/).click();
+  await expect(getField(page, 'Stabilizer')).toBeFocused();
+});
+
+test('the forecast does not repeat a measured low chlorine', async ({ page }) => {
+  const log = buildSeasonLog(20);
+  await openApp(page, buildUserData({ ...log, tests: [...log.tests, buildTest({ fc: 1.5 })] }));
+  await getControl(page, 'heading', /^Chlorine is low/).waitFor();
+  await expect(getText(page, 'probably low')).toHaveCount(0);
+});
+
+test('an unlikely fill water value is queried', async ({ page }) => {
+  await openApp(page, buildUserData());
+  await openFromMore(page, 'Targets');
+  await getListRow(page, 'Fill water').click();
+  await getField(page, 'Alkalinity').fill('800');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Did you mean 80 ppm?');
 });

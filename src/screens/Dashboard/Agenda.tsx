@@ -25,6 +25,12 @@ export function isUnavailableForecast(item: CareItem): boolean {
   return item.kind === 'forecast' && item.forecast.kind !== 'forecast';
 }
 
+function isLowForecast(item: CareItem, now: number): boolean {
+  return (
+    item.kind === 'forecast' && item.forecast.kind === 'forecast' && item.forecast.minimumAt === now
+  );
+}
+
 /** What is running, pending or due. It is collapsed, to keep the readings near the top. */
 export function Agenda({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode {
   const { pool, assessment, careItems, now } = snapshot;
@@ -33,8 +39,13 @@ export function Agenda({ snapshot }: { snapshot: DashboardSnapshot }): ReactNode
   const navigation = useNavigation<TabScreenProps<'Dashboard'>['navigation']>();
   const [isExpanded, setIsExpanded] = useState(false);
 
+  // The forecast would only repeat the verdict, as "probably low".
+  const { measured, expected } = assessment.states.fc;
+  const isChlorineKnownLow = measured?.status === 'low' && !expected;
+
   const rows = careItems
     .filter((item) => !isUnavailableForecast(item))
+    .filter((item) => !(isChlorineKnownLow && isLowForecast(item, now)))
     .map((item) => (
       <CareRow
         key={item.kind}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../../components/Screen';
@@ -7,7 +7,7 @@ import { SPACING } from '../../../components/theme/tokens';
 import { PoolBar } from '../../components/PoolBar';
 import { useCareItems } from '../../hooks/useCare';
 import { useNow } from '../../hooks/useNow';
-import { useActivePool } from '../../hooks/usePools';
+import { useActivePool, usePoolLog } from '../../hooks/usePools';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
 import type { TabScreenProps } from '../navigation/routes';
 import { Agenda } from './Agenda';
@@ -15,6 +15,7 @@ import { DeferredSections } from './DeferredSections';
 import { QuickActions } from './QuickActions';
 import { SwimWarnings } from './SwimWarnings';
 import { UpperReadings } from './UpperReadings';
+import { useScrollReset } from './useScrollReset';
 import { VerdictHeader } from './VerdictHeader';
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactNode {
@@ -26,10 +27,9 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
 
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
-  // Another pool or a new test has a new verdict, which must be in view.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [pool.id, assessment.latestTest?.id]);
+  const latestAddition = usePoolLog(pool.id).additions.at(-1);
+  // Another pool, test or dose changes the verdict and the swim warning, which must be in view.
+  useScrollReset(scrollRef, [pool.id, assessment.latestTest?.id, latestAddition?.id].join());
 
   return (
     <Screen

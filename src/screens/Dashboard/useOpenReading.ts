@@ -23,7 +23,7 @@ export function useOpenReading({
   return (parameter) => {
     const guidance = assessment.guidance.find((item) => item.parameter === parameter);
     if (!assessment.states[parameter].measured || guidance?.category === 'retest') {
-      navigation.navigate('TestEditor', { poolId });
+      navigation.navigate('TestEditor', { poolId, initialParameter: parameter });
     } else if (!guidance) {
       navigation.navigate('Graphs', { parameter });
     } else if (CLEANUP_KINDS.includes(guidance.kind)) {

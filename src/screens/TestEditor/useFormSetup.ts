@@ -20,6 +20,7 @@ export interface FormSetup {
   test: WaterTest | undefined;
   values: TestFormValues;
   parameters: MeasuredParameter[];
+  initialParameter: MeasuredParameter | null;
   /** True when the route asks for certain readings only. */
   isLimited: boolean;
   /** 'unused' leaves the pool's draft untouched. */
@@ -29,7 +30,7 @@ export interface FormSetup {
 /** What the form opens with. It is read once, so later writes do not reset the form. */
 export function useFormSetup(
   pool: Pool,
-  { testId, parameters: requestedParameters }: StackParams['TestEditor'],
+  { testId, parameters: requestedParameters, initialParameter }: StackParams['TestEditor'],
 ): FormSetup {
   const format = useFormat();
   const { store, clock } = useServices();
@@ -51,6 +52,7 @@ export function useFormSetup(
         test,
         values,
         parameters,
+        initialParameter: initialParameter ?? parameters[0] ?? null,
         isLimited: requestedParameters !== undefined,
         draftStatus,
       };

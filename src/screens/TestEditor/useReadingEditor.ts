@@ -10,7 +10,7 @@ import type { FormSetup } from './useFormSetup';
 /** A new test uses and updates the pool's entry settings. A stored test opens as numbers. */
 export function useReadingEditor(
   form: TestForm,
-  { test, parameters, draftStatus }: FormSetup,
+  { test, parameters, initialParameter, draftStatus }: FormSetup,
   { id: poolId, testEntry }: Pool,
 ): ReadingEditor {
   const actions = useActions();
@@ -19,7 +19,7 @@ export function useReadingEditor(
     createReadingEditor(form, {
       parameters,
       // A form that opens with values has no active row, so that a stray key cannot replace one.
-      activeParameter: test || draftStatus === 'restored' ? null : (parameters[0] ?? null),
+      activeParameter: test || draftStatus === 'restored' ? null : initialParameter,
       settings: test ? { ...testEntry, method: 'number' } : testEntry,
     }),
   );

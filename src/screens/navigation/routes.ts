@@ -23,8 +23,12 @@ export type StackParams = {
   /** Without `poolId` it creates a pool. The volume calculator returns `calculatedVolume`. */
   PoolEditor: { poolId?: string; calculatedVolume?: { litres: number } };
   VolumeCalculator: { poolId?: string };
-  /** `parameters` limits the form to those readings. */
-  TestEditor: PoolParams & { testId?: string; parameters?: MeasuredParameter[] };
+  /** `parameters` limits the form to those readings. `initialParameter` is focused first. */
+  TestEditor: PoolParams & {
+    testId?: string;
+    parameters?: MeasuredParameter[];
+    initialParameter?: MeasuredParameter;
+  };
   AdditionEditor: PoolParams & {
     additionId?: string;
     prefill?: Pick<Addition, 'chemicalId'> &
