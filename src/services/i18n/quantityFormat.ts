@@ -57,9 +57,8 @@ export function createQuantityFormat(
   /** Keeps every typed digit, and shortens the long fraction that a unit conversion produces. */
   function getDisplayValue(parameter: Parameter, value: number): number {
     const converted = convertToDisplayValue(parameter, value, units);
-    const maxDecimals = getMaxDecimals(parameter);
-    const isShort = Number(converted.toFixed(maxDecimals)) === converted;
-    return isShort ? converted : roundToDecimals(converted, maxDecimals - 1);
+    if (Number(converted.toFixed(getMaxDecimals(parameter))) === converted) return converted;
+    return roundToDecimals(converted, Math.max(getDisplayDecimals(parameter, units), 1));
   }
 
   function formatEstimate(parameter: Parameter, value: number): string {
