@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/ThemeProvider';
@@ -49,7 +50,18 @@ function toPercent(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
 
-export function RangeBar(props: RangeBarProps): ReactNode {
+/** Ranges are compared by value, because every assessment resolves them again. */
+function arePropsEqual(
+  { range, ...props }: RangeBarProps,
+  { range: nextRange, ...nextProps }: RangeBarProps,
+): boolean {
+  return (
+    shallow(props, nextProps) &&
+    shallow([range.min, range.ideal, range.max], [nextRange.min, nextRange.ideal, nextRange.max])
+  );
+}
+
+export const RangeBar = memo(function RangeBar(props: RangeBarProps): ReactNode {
   const { parameter, range, value, expectedValue } = props;
   const format = useFormat();
   const { colors } = useTheme();
@@ -97,7 +109,7 @@ export function RangeBar(props: RangeBarProps): ReactNode {
       </View>
     </View>
   );
-}
+}, arePropsEqual);
 
 const BAND_WIDTH = toPercent(BAND_END - BAND_START);
 

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { Row } from '../../../components/Row';
 import { SwipeRow } from '../../../components/SwipeRow';
@@ -13,15 +14,15 @@ import { formatNotePreview } from '../../services/i18n/noteText';
 import { formatAdditionName, formatStrength } from '../../services/i18n/productText';
 import { formatTestReadingSummary } from '../../services/i18n/testReadingText';
 import type { LogEntry } from '../../services/logbook/history/historyItems';
-import type { PoolLog } from '../../services/logbook/poolLog';
 import type { Addition } from '../../services/logbook/records/entries';
 import type { Pool } from '../../services/logbook/records/pool';
-import { listTestReadings, type TestReading } from '../../services/logbook/testReadings';
+import type { TestReading } from '../../services/logbook/testReadings';
 
 interface EntryRowProps {
   entry: LogEntry;
   pool: Pool;
-  log: PoolLog;
+  /** Empty unless `entry` is a test. */
+  readings: readonly TestReading[];
   onEdit: (entry: LogEntry) => void;
   onDelete: (entry: LogEntry) => void;
 }
@@ -65,11 +66,23 @@ function getAdditionContent(addition: Addition, pool: Pool, format: Formatter): 
   };
 }
 
-function getRowContent({ entry, pool, log }: EntryRowProps, format: Formatter): RowContent {
-  if ('values' in entry) return getTestContent(listTestReadings(pool, log, entry), format);
+function getRowContent({ entry, pool, readings }: EntryRowProps, format: Formatter): RowContent {
+  if ('values' in entry) return getTestContent(readings, format);
   if ('chemicalId' in entry) return getAdditionContent(entry, pool, format);
   const summary = formatMaintenanceEvent(entry, format);
   return { body: <Text variant="label">{summary}</Text>, summary };
+}
+
+/** Readings are compared by value, because every change to the log derives them again. */
+function arePropsEqual(
+  { readings, ...props }: EntryRowProps,
+  { readings: nextReadings, ...nextProps }: EntryRowProps,
+): boolean {
+  return (
+    shallow(props, nextProps) &&
+    readings.length === nextReadings.length &&
+    readings.every((reading, index) => shallow(reading, nextReadings[index]))
+  );
 }
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactNode {
@@ -103,7 +116,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactNode 
       </View>
     </SwipeRow>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },

@@ -15,6 +15,7 @@ import type { HistoryItem, LogEntry } from '../../services/logbook/history/histo
 import type { PoolLog } from '../../services/logbook/poolLog';
 import type { Pool } from '../../services/logbook/records/pool';
 import type { EntryCollection } from '../../services/logbook/records/recordSet';
+import { listTestReadings } from '../../services/logbook/testReadings';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
 import { useHistoryItems } from './useHistoryItems';
@@ -25,7 +26,7 @@ const END_REACHED_THRESHOLD = 4;
 const SCROLL_ANCHORING = { disabled: true };
 
 /** In dp beyond the viewport. The first paint has only the visible rows. */
-const DRAW_DISTANCE = 500;
+const DRAW_DISTANCE = 250;
 
 /** FlashList's default of two rows would take five layout passes to fill the screen. */
 const INITIAL_BATCH = { initialDrawBatchSize: 8 };
@@ -61,8 +62,6 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const { items, loadMore } = useHistoryItems(log[collection], settledQuery);
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
-  // Rows take only carried values from the log, so a delete need not wait for all of them to render.
-  const deferredLog = useDeferredValue(log);
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
 
@@ -75,9 +74,15 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       kind === 'day' ? (
         <DayHeading day={entry} />
       ) : (
-        <EntryRow entry={entry} pool={pool} log={deferredLog} onEdit={onEdit} onDelete={onDelete} />
+        <EntryRow
+          entry={entry}
+          pool={pool}
+          readings={'values' in entry ? listTestReadings(pool, log, entry) : []}
+          onEdit={onEdit}
+          onDelete={onDelete}
+        />
       ),
-    [pool, deferredLog, onEdit, onDelete],
+    [pool, log, onEdit, onDelete],
   );
 
   return (
