@@ -5,7 +5,7 @@ const FC_CYCLE = [6.5, 5.5, 4, 2.5, 7, 6, 5, 9.5, 7.5, 6, 4.5];
 const PH_CYCLE = [7.4, 7.5, 7.5, 7.6, 7.7, 7.8, 8, 7.5, 7.6];
 const CYA_CYCLE = [50, 50, 40, 30, 30, 40];
 
-/** `dayCount` days that end at NOW: FC and pH daily, a full test and chores weekly, and doses. */
+/** `dayCount` days that end at NOW: FC and pH daily, a full test and maintenance weekly, doses. */
 export function buildSeasonLog(dayCount: number) {
   const log = { tests: [], additions: [], maintenanceEvents: [] };
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {

@@ -2,7 +2,7 @@ import type { MeasuredParameter } from '../chemistry/parameters';
 import type { ReadingIssue } from '../chemistry/plausibility/checkReading';
 import type { Formatter } from './formatter';
 
-/** Why a reading is queried: "The decimal mark may be misplaced. Did you mean 7.5?" */
+/** The warning for a reading: "The decimal mark may be misplaced. Did you mean 7.5?" */
 export function formatReadingIssue(
   parameter: MeasuredParameter,
   { cause, likelyValue }: ReadingIssue,

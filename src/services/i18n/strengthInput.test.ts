@@ -41,8 +41,8 @@ test.each([
   ['12.5', 'gPerL', { cause: 'percentAsGramsPerLitre', likelyPct: 12.5 }],
   ['36', 'activeChlorinePct', { cause: 'chlorometricDegrees', likelyPct: 11 }],
   ['36', 'gPerL', null],
-])('the query for liquid chlorine "%s" in %s is %j', (text, scale, expectedQuery) => {
+])('the issue for liquid chlorine "%s" in %s is %j', (text, scale, expectedIssue) => {
   expect(checkLabelStrength('sodium-hypochlorite', parseStrength(text, scale), scale)).toEqual(
-    expectedQuery,
+    expectedIssue,
   );
 });

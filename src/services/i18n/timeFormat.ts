@@ -5,8 +5,9 @@ import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../chemistry/units';
 import type { DateFormat, Language } from '../logbook/records/settings';
-import { createTimestamp, getDayIndex, getLocalTimeMs, type Timestamp } from '../logbook/time';
+import { countDaysAgo, getLocalTimeMs, type Timestamp } from '../logbook/time';
 import { NO_BREAK_SPACE } from './numberFormat';
 
 const DATE_LOCALES = { en: enUS, es, fr };
@@ -17,8 +18,6 @@ const DATE_PATTERNS: Record<DateFormat, { full: string; short: string }> = {
   ymd: { full: 'yyyy-MM-dd', short: 'MM-dd' },
 };
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1_440;
 const DAYS_PER_MONTH = 30.4;
 const DAYS_PER_YEAR = 365;
 
@@ -48,10 +47,6 @@ const RELATIVE_DAYS: Record<number, 'tomorrow' | 'today' | 'yesterday'> = {
   0: 'today',
   1: 'yesterday',
 };
-
-function countDaysAgo(timestamp: Timestamp, now: number): number {
-  return getDayIndex(createTimestamp(now)) - getDayIndex(timestamp);
-}
 
 export function createTimeFormat(
   t: TFunction,

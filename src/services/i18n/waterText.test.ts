@@ -14,7 +14,7 @@ it.each([
   ['en', { fc: 1, ph: 8, ta: 150, ch: 100 }, 'Chlorine is low, pH is high and 2 more'],
   ['es', { fc: 1, ta: 40 }, 'Cloro bajo, alcalinidad baja'],
   ['fr', { ph: 8, ta: 150 }, 'pH élevé, alcalinité élevée'],
-])('words the verdict in %s for %j', (language, values, expected) => {
+])('formats the verdict in %s for %j', (language, values, expected) => {
   expect(formatVerdict(assessValues(values).verdict, buildFormatter({ language }))).toBe(expected);
 });
 
@@ -26,7 +26,7 @@ it.each([
     [buildAddition(STABILIZER_DOSE)],
     'Added 12:00, retest after 22 Jul, 12:00.',
   ],
-])('words the first guidance for %j', (values, additions, expected) => {
+])('formats the first guidance for %j', (values, additions, expected) => {
   const { guidance, states } = assessValues(values, additions);
   expect(formatGuidance(guidance[0], states, format, NOW)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { UNIT_PAIRS } from '../chemistry/amounts/amountUnits';
+import { getDefaultAmountUnit } from '../chemistry/amounts/amountUnits';
 import type { DoseSystem } from '../chemistry/unitPreferences';
 import { type Amount, type AmountUnit, convertUnit, isMassUnit } from '../chemistry/units';
 import { computeCost, resolveAdditionProduct } from './products/additions';
@@ -24,7 +24,7 @@ export interface ProductUsage {
   isFullyPriced: boolean;
 }
 
-/** A graph's week has both Mondays. Totals drop the first day, or a weekly dose would count twice. */
+/** A graph's week spans 8 days. Totals omit the first day, so that a weekly dose counts once. */
 export function getTotalsSpan(period: GraphPeriod, now: number): TimeSpan {
   const span = getPeriodSpan(period, now);
   return period === 'all' ? span : { ...span, startTime: addDays(span.startTime, 1).getTime() };
@@ -84,8 +84,11 @@ export function sumCosts(usages: readonly ProductUsage[]): number | undefined {
 
 /** Converts a total in g or mL to `doseSystem`. Rounding keeps every integer digit. */
 export function roundTotal({ amount, unit }: Amount, doseSystem: DoseSystem): Amount {
-  const { small, large, threshold } = UNIT_PAIRS[doseSystem][isMassUnit(unit) ? 'solid' : 'liquid'];
-  const displayUnit = amount < threshold ? small : large;
+  const displayUnit = getDefaultAmountUnit(
+    isMassUnit(unit) ? 'solid' : 'liquid',
+    doseSystem,
+    amount,
+  );
   const converted = convertUnit(amount, unit, displayUnit);
   const digitCount = Math.max(TOTAL_SIGNIFICANT_DIGITS, Math.ceil(Math.log10(converted)));
   return { amount: Number(converted.toPrecision(digitCount)), unit: displayUnit };

@@ -28,6 +28,16 @@ export const UNIT_PAIRS: Record<DoseSystem, Record<Product['form'], UnitPair>> =
   },
 };
 
+/** The unit in which `doseSystem` shows `baseAmount`, given in g or mL. */
+export function getDefaultAmountUnit(
+  form: Product['form'],
+  doseSystem: DoseSystem,
+  baseAmount: number,
+): AmountUnit {
+  const { small, large, threshold } = UNIT_PAIRS[doseSystem][form];
+  return baseAmount < threshold ? small : large;
+}
+
 /** The units offered for a product form, those of `doseSystem` first. */
 export function listAmountUnits(form: Product['form'], doseSystem: DoseSystem): AmountUnit[] {
   const primary = UNIT_PAIRS[doseSystem][form];

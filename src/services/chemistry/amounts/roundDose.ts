@@ -5,7 +5,7 @@ import { convertDoseToAmount } from '../products/concentration';
 import type { Product } from '../products/product';
 import type { DoseSystem } from '../unitPreferences';
 import { type Amount, type AmountUnit, convertUnit, isMassUnit, trimFloatError } from '../units';
-import { UNIT_PAIRS } from './amountUnits';
+import { getDefaultAmountUnit } from './amountUnits';
 
 const SIGNIFICANT_DIGITS = 2;
 const RELATIVE_TOLERANCE = 1e-9;
@@ -43,8 +43,7 @@ export function exceedsLimit(mgPerL: number, maxMgPerL: number): boolean {
 
 function selectUnit({ form }: Product, baseAmount: number, options: AmountOptions): AmountUnit {
   if (options.unit && isMassUnit(options.unit) === (form === 'solid')) return options.unit;
-  const { small, large, threshold } = UNIT_PAIRS[options.doseSystem][form];
-  return baseAmount < threshold ? small : large;
+  return getDefaultAmountUnit(form, options.doseSystem, baseAmount);
 }
 
 /** Rounds a positive dose to the nearest amount, or down if that would exceed `maxMgPerL`. */

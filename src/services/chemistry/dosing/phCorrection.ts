@@ -1,6 +1,7 @@
 import { type AmountOptions, roundDose, type RoundedDose } from '../amounts/roundDose';
 import { aerateWater } from '../model/aeration';
 import type { Water } from '../model/water';
+import { clampToRange } from '../parameters';
 import { applyDose } from '../products/applyProduct';
 import type { Product } from '../products/product';
 import { getDoseLimit } from './doseLimit';
@@ -41,10 +42,7 @@ export function planNeutralization(
   dose: SplitDose,
   options: AmountOptions,
 ): AcidCorrection | null {
-  const targetPh = Math.min(
-    Math.max(water.readings.ph, ACID_TARGET_PH_RANGE.min),
-    ACID_TARGET_PH_RANGE.max,
-  );
+  const targetPh = clampToRange(water.readings.ph, ACID_TARGET_PH_RANGE);
   const wholeMgPerL = solveDose(applyDose(water, base, dose.whole.mgPerL), acid, 'ph', targetPh);
   if (!wholeMgPerL) return null;
 

@@ -6,7 +6,7 @@ import { computePhCeiling } from '../model/aeration';
 import { createWater, getFallbackReadings } from '../model/water';
 import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS } from '../parameters';
 import { LINERS, MAX_VOLUME_LITRES, POOL_KINDS, SANITIZERS } from '../poolTraits';
-import { applyAmount, applyDose } from '../products/applyProduct';
+import { applyDose } from '../products/applyProduct';
 import { BUILT_IN_PRODUCTS } from '../products/builtInProducts';
 import { convertAmount, convertAmountToDose, convertDoseToAmount } from '../products/concentration';
 import { createLabelRateDefinition, LABEL_RATE_ADJUSTMENTS } from '../products/labelRateProduct';
@@ -14,7 +14,7 @@ import { AMOUNT_UNITS } from '../units';
 import { calculateAdjustment } from './calculator';
 import { simulateAddition } from './simulateAddition';
 
-const RUNS = { numRuns: 500 };
+const RUN_OPTIONS = { numRuns: 500 };
 const FLOAT_ERROR = 1e-6;
 
 /** Two significant figures, rounded down at worst, lose under a tenth. */
@@ -102,7 +102,7 @@ function listNonFiniteNumbers(value) {
 }
 
 function assertProperty(arbitrary, predicate) {
-  fc.assert(fc.property(arbitrary, predicate), RUNS);
+  fc.assert(fc.property(arbitrary, predicate), RUN_OPTIONS);
 }
 
 it('answers any valid request with finite numbers or a reason', () => {
@@ -164,7 +164,8 @@ it('never takes pH out of 7.0 to 8.2, or further out, with an acid or base', () 
     ['acid', 'base'].includes(dose.product.hazardClass),
   );
   assertProperty(acidAndBaseDoses, ({ request, dose, water }) => {
-    const { ph } = applyAmount(water, dose.product, dose.part, request.pool.volumeLitres).readings;
+    const mgPerL = convertAmountToDose(dose.product, dose.part, request.pool.volumeLitres);
+    const { ph } = applyDose(water, dose.product, mgPerL).readings;
     expect(ph).toBeGreaterThanOrEqual(Math.min(water.readings.ph, 7) - 0.001);
     expect(ph).toBeLessThanOrEqual(Math.max(water.readings.ph, 8.2) + 0.001);
   });

@@ -10,9 +10,9 @@ export interface DosingPool extends PoolTraits {
 
 export interface Replacement {
   kind: 'replacement';
-  /** The share that would reach the target if it were replaced at once. */
+  /** The percentage that would reach the target if it were replaced at once. */
   totalPct: number;
-  /** The share to replace in each round. 100 for a spa, which is drained and refilled. */
+  /** The percentage to replace in each round. 100 for a spa, which is drained and refilled. */
   roundPct: number;
   roundCount: number;
   fillValue: number;
@@ -39,7 +39,8 @@ export function solveReplacement(
   parameter: MeasuredParameter,
   target: number,
 ): Replacement | FillWaterTooHigh {
-  const { [parameter]: current = target, temperature } = water.readings;
+  const { temperature } = water.readings;
+  const current = water.readings[parameter] ?? target;
   const fillValue = createFillWater(pool.fillWater, temperature).readings[parameter] ?? 0;
   // Partial rounds approach the fill water's value but never reach it.
   const isReachable = pool.kind === 'spa' ? fillValue <= target : fillValue < target;

@@ -19,7 +19,7 @@ export interface Simulation extends DoseOutcome {
   isPhUnsafe: boolean;
 }
 
-/** The calculator run forwards: what any amount of any product would do. */
+/** The inverse of `calculateAdjustment`: the changes that `amount` of `product` makes. */
 export function simulateAddition({
   pool,
   readings,

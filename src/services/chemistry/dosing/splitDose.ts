@@ -7,7 +7,7 @@ import {
 import { createWater, type Water } from '../model/water';
 import type { Direction } from '../parameters';
 import { applyDose } from '../products/applyProduct';
-import type { Product } from '../products/product';
+import { getPartialFraction, type Product } from '../products/product';
 import { type DoseLimit, getDoseLimit } from './doseLimit';
 import { getPhDirection } from './solveDose';
 
@@ -50,10 +50,8 @@ function getPartLimit(
   isFirstDose = true,
 ): PartLimit {
   const limit = getDoseLimit(water, product);
-  const { partialDose } = product;
-  if (!partialDose || (!isFirstDose && partialDose.appliesTo === 'firstDose')) return limit;
-  const { fraction } = partialDose;
-  return fraction * mgPerL < limit.mgPerL
+  const fraction = getPartialFraction(product, isFirstDose);
+  return fraction < 1 && fraction * mgPerL < limit.mgPerL
     ? { kind: 'partialDose', mgPerL: fraction * mgPerL, fraction }
     : limit;
 }

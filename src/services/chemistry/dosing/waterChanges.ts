@@ -2,7 +2,7 @@ import { computeCsi } from '../model/csi';
 import { computeLsi } from '../model/lsi';
 import type { SaturationIndex } from '../model/saturationIndex';
 import { getKnownReadings, type Water } from '../model/water';
-import { MEASURED_PARAMETERS, type MeasuredParameter, PARAMETER_DEFINITIONS } from '../parameters';
+import { getDisplayStep, MEASURED_PARAMETERS, type MeasuredParameter } from '../parameters';
 import type { Sanitizer } from '../poolTraits';
 import { isAdvisedParameter } from '../targets/presets';
 
@@ -24,7 +24,7 @@ export interface WaterChanges {
 }
 
 function isVisibleDifference(parameter: MeasuredParameter, difference: number): boolean {
-  return Math.abs(difference) >= 0.5 * 10 ** -PARAMETER_DEFINITIONS[parameter].decimals;
+  return Math.abs(difference) >= getDisplayStep(parameter) / 2;
 }
 
 export function compareWaters(before: Water, after: Water, sanitizer: Sanitizer): WaterChanges {

@@ -75,7 +75,7 @@ describe('checkReading', () => {
     ['nitrate', 150, 'tooHigh'],
     ['turbidity', 30, 'tooHigh'],
     ['tds', 12_000, 'conductivity'],
-  ])('queries %s %d as %s without a correction', (parameter, typedValue, kind) => {
+  ])('warns of %s %d as %s without a correction', (parameter, typedValue, kind) => {
     expect(checkTypedValue(parameter, typedValue)).toEqual({
       severity: 'unlikely',
       cause: { kind },
@@ -106,7 +106,7 @@ describe('checkReading', () => {
     expect(checkTypedValue('fc', 30, { previousValues: { cya: 50 } })).toBeUndefined();
   });
 
-  it('queries FC over 40 at any CYA', () => {
+  it('warns of FC over 40 at any CYA', () => {
     expect(checkTypedValue('fc', 45, { testValues: { cya: 150 } }).likelyValue).toBe(4.5);
   });
 
@@ -124,7 +124,7 @@ describe('checkReading', () => {
     });
   });
 
-  it('never offers a value that it would query', () => {
+  it('never offers a value that it would warn of', () => {
     fc.assert(
       fc.property(
         fc.constantFrom(...MEASURED_PARAMETERS),

@@ -11,7 +11,7 @@ describe('checkLabelStrength', () => {
     ['calcium-chloride-dihydrate', 77, 100, 'anhydrousPct'],
     ['sodium-hypochlorite', 36, 11, 'chlorometricDegrees'],
     ['sodium-hypochlorite', 40, 4, 'gramsPerLitre'],
-  ])('queries %s at %d and offers %d', (id, strengthPct, likelyPct, cause) => {
+  ])('warns of %s at %d and offers %d', (id, strengthPct, likelyPct, cause) => {
     expect(checkLabelStrength(id, strengthPct, 'tradePct')).toEqual({ cause, likelyPct });
   });
 

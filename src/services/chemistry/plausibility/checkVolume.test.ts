@@ -29,7 +29,7 @@ describe('checkVolume', () => {
     expect(checkVolume(37.85411784, 'pool', 'gal').likelyValue).toBe(37_854.11784);
   });
 
-  it('queries a spa of the size of a pool', () => {
+  it('warns of a spa of the size of a pool', () => {
     expect(checkVolume(40_000, 'spa', 'L')).toEqual({
       severity: 'unlikely',
       cause: { kind: 'tooHigh' },

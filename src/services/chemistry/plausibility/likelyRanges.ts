@@ -3,7 +3,7 @@ import type { PoolKind } from '../poolTraits';
 import { getStatus } from '../targets/targetRange';
 import { convertUnit } from '../units';
 
-/** In storage units. A reading outside its range is queried, but can be saved. */
+/** In storage units. A reading outside its range raises a warning, but can be saved. */
 export const LIKELY_RANGES: Record<MeasuredParameter, NumberRange> = {
   fc: { min: 0, max: 40 },
   bromine: { min: 0, max: 20 },

@@ -1,7 +1,5 @@
 import { applyEffect } from '../model/applyEffect';
 import type { Water } from '../model/water';
-import type { Amount } from '../units';
-import { convertAmountToDose } from './concentration';
 import type { Product } from './product';
 
 /** The water after `mgPerL` of pure substance. Added chlorine counts as consumed except in FC. */
@@ -12,14 +10,4 @@ export function applyDose(water: Water, product: Product, mgPerL: number): Water
 /** As `applyDose`, but just after mixing, before any added chlorine is consumed. */
 export function applyFreshDose(water: Water, product: Product, mgPerL: number): Water {
   return applyEffect(water, product.freshEffect ?? product.effect, mgPerL);
-}
-
-/** As `applyDose`, for an amount of product in `volumeLitres`. */
-export function applyAmount(
-  water: Water,
-  product: Product,
-  amount: Amount,
-  volumeLitres: number,
-): Water {
-  return applyDose(water, product, convertAmountToDose(product, amount, volumeLitres));
 }

@@ -41,7 +41,7 @@ export interface Container {
 
 export interface ProductDefinition {
   form: 'solid' | 'liquid';
-  /** Share of the pure substance; for chlorine products, of available chlorine. */
+  /** Percentage of the pure substance; for chlorine products, of available chlorine. */
   strengthPct: number;
   /** Set for a liquid sold by weight %. Other liquids' strength is grams per 100 mL. */
   densityTable?: DensityTable;
@@ -57,7 +57,7 @@ export interface ProductDefinition {
   maxDoseMgPerL?: number;
   /** Replaces the general upper pH limit for a single dose. */
   maxPh?: number;
-  /** Share of the calculated need to add before a retest, where an overshoot is costly. */
+  /** Fraction of the calculated need to add before a retest, where an overshoot is costly. */
   partialDose?: { fraction: number; appliesTo: 'firstDose' | 'everyDose' };
   /** In a pool: `getRetestMinutes` also covers spas. */
   retestMinutes: number;
@@ -104,6 +104,12 @@ export function isDryChlorine({ form, freshEffect, builtInId }: Product): boolea
 /** A fixed pH change per amount ignores the water's buffering. */
 export function isApproximate(product: Product): boolean {
   return product.effect.yields.ph !== undefined;
+}
+
+/** The fraction of the calculated need to add before a retest. */
+export function getPartialFraction({ partialDose }: Product, isFirstDose: boolean): number {
+  if (!partialDose) return 1;
+  return isFirstDose || partialDose.appliesTo === 'everyDose' ? partialDose.fraction : 1;
 }
 
 /** Minutes after an addition from which a test reflects it. */

@@ -8,7 +8,7 @@ import { resolveTargets } from './resolveTargets';
 
 const SLAM = { startedAt: 0, level: 'slam' };
 
-function getTriple({ min, ideal, max }) {
+function getRangeTuple({ min, ideal, max }) {
   return [min, ideal, max];
 }
 
@@ -40,7 +40,7 @@ describe('presets', () => {
     [{ presetId: 'europe' }, 'ph', [7, 7.3, 7.6]],
     [{ presetId: 'europe', sanitizer: 'salt' }, 'cya', [20, 30, 75]],
   ])('gives %j the %s range %j', (poolFields, parameter, expected) => {
-    expect(getTriple(resolveTargets(buildPool(poolFields), undefined)[parameter])).toEqual(
+    expect(getRangeTuple(resolveTargets(buildPool(poolFields), undefined)[parameter])).toEqual(
       expected,
     );
   });
@@ -63,7 +63,7 @@ describe('presets', () => {
 
   it("takes the salt range from the pool's cell", () => {
     const pool = buildPool({ sanitizer: 'salt', saltRange: { min: 3_000, max: 5_000 } });
-    expect(getTriple(resolveTargets(pool, 70).salt)).toEqual([3_000, 4_000, 5_000]);
+    expect(getRangeTuple(resolveTargets(pool, 70).salt)).toEqual([3_000, 4_000, 5_000]);
   });
 
   it('names the measured CYA that FC follows', () => {
@@ -74,7 +74,7 @@ describe('presets', () => {
   });
 
   it('distinguishes a measured CYA of 0 from an unknown one', () => {
-    expect(getTriple(resolveTargets(buildPool(), 0).fc)).toEqual([1, 2, 4]);
+    expect(getRangeTuple(resolveTargets(buildPool(), 0).fc)).toEqual([1, 2, 4]);
   });
 });
 
@@ -83,7 +83,7 @@ describe('overrides', () => {
     const pool = buildPool({
       targetOverrides: { ph: { range: { min: 7.1, ideal: 7.5, max: 7.8 } } },
     });
-    expect(getTriple(resolveTargets(pool, 40).ph)).toEqual([7.1, 7.5, 7.8]);
+    expect(getRangeTuple(resolveTargets(pool, 40).ph)).toEqual([7.1, 7.5, 7.8]);
   });
 
   it('keeps the recommended FC range under an override', () => {
@@ -125,7 +125,9 @@ describe('a clean-up', () => {
   });
 
   it('keeps the everyday FC range above CYA 100', () => {
-    expect(getTriple(resolveTargets(buildPool({ cleanup: SLAM }), 150).fc)).toEqual([7.5, 9, 10]);
+    expect(getRangeTuple(resolveTargets(buildPool({ cleanup: SLAM }), 150).fc)).toEqual([
+      7.5, 9, 10,
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { type NumberRange, type Parameter, PARAMETERS } from '../parameters';
+import { clampToRange, type NumberRange, type Parameter, PARAMETERS } from '../parameters';
 import { STRIP_VALUES } from '../testKits';
 import { roundToDecimals, trimFloatError } from '../units';
 import {
@@ -103,7 +103,7 @@ function resolveEverydayTargets(pool: TargetSettings, measuredCya: number | unde
 function getCleanupCyaRange(everyday: TargetRange, cya: number, isOutdoor: boolean): TargetRange {
   const min = isOutdoor ? MIN_OUTDOOR_CLEANUP_CYA : 0;
   const max = Math.min(Math.max(everyday.max, 2 * min), MAX_MANAGEABLE_CYA);
-  const ideal = cya < min ? min : Math.min(Math.max(everyday.ideal, min), max);
+  const ideal = cya < min ? min : clampToRange(everyday.ideal, { min, max });
   return createRange(min, ideal, max);
 }
 
@@ -140,4 +140,12 @@ export function resolveTargets(pool: TargetSettings, measuredCya: number | undef
   if (!pool.cleanup || pool.sanitizer === 'bromine') return targets;
   const cya = measuredCya ?? targets.cya.recommended.ideal;
   return applyCleanup(targets, pool.cleanup, cya, isOutdoorPool(pool));
+}
+
+/** The value assumed for unmeasured salt. Undefined unless the pool has a salt cell. */
+export function getSaltTarget(
+  { sanitizer }: Pick<TargetSettings, 'sanitizer'>,
+  targets: Targets,
+): number | undefined {
+  return sanitizer === 'salt' ? targets.salt.ideal : undefined;
 }

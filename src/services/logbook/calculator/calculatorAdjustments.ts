@@ -1,6 +1,7 @@
 import { CALCULATOR_DIRECTIONS } from '../../chemistry/dosing/adjustments';
 import {
   type Direction,
+  DIRECTIONS,
   isDerivedParameter,
   type MeasuredParameter,
   type Parameter,
@@ -20,9 +21,7 @@ export function listCalculatorDirections(
   if (!isAdvisedParameter(parameter, catalog.pool.sanitizer)) return [];
   return (
     CALCULATOR_DIRECTIONS[parameter] ??
-    (['up', 'down'] as const).filter(
-      (direction) => listProductsFor(catalog, { parameter, direction }).length > 0,
-    )
+    DIRECTIONS.filter((direction) => listProductsFor(catalog, { parameter, direction }).length > 0)
   );
 }
 

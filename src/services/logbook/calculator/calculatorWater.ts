@@ -5,7 +5,11 @@ import {
   type Readings,
 } from '../../chemistry/parameters';
 import { getSanitizerParameter, isAdvisedParameter } from '../../chemistry/targets/presets';
-import { resolveTargets, type Targets } from '../../chemistry/targets/resolveTargets';
+import {
+  getSaltTarget,
+  resolveTargets,
+  type Targets,
+} from '../../chemistry/targets/resolveTargets';
 import type { Pool } from '../records/pool';
 import type { WaterAssessment } from '../water/assessWater';
 import { getCurrentValue } from '../water/parameterStates';
@@ -66,7 +70,7 @@ export function resolveCalculatorWater(
     readings,
     testedCya,
     targets,
-    saltTarget: pool.sanitizer === 'salt' ? targets.salt.ideal : undefined,
+    saltTarget: getSaltTarget(pool, targets),
     isPhUnreliable,
   };
 }

@@ -214,7 +214,7 @@ describe('exit conditions', () => {
       { tests: [buildTestAt(25, { fc: 16 }), buildTestAt(29, { fc: 16 })] },
     ],
     ['an age of three days', { hour: 103 }],
-  ])('%s voids the overnight test', (_name, overrides) => {
+  ])('%s invalidates the overnight test', (_name, overrides) => {
     expect(getProgress({ ...night, ...overrides }).conditions.overnightLoss).toEqual({
       isMet: false,
     });

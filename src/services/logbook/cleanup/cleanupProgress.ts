@@ -1,8 +1,7 @@
 import type { MeasuredParameter } from '../../chemistry/parameters';
 import type { DoseSystem } from '../../chemistry/unitPreferences';
 import { createProductCatalog } from '../products/productCatalog';
-import { countDaysSince } from '../schedule/maintenanceSchedule';
-import { DAY_MS, HOUR_MS } from '../time';
+import { countDaysBetween, DAY_MS, HOUR_MS } from '../time';
 import { assessWater } from '../water/assessWater';
 import { getCurrentValue, type MeasuredValue, type ParameterState } from '../water/parameterStates';
 import { createWaterHistory, type WaterInput } from '../water/waterHistory';
@@ -66,9 +65,9 @@ function findOvernightStep(
 ): CleanupStep | undefined {
   const { measured, pendingRetest } = assessment.states.fc;
   if (!clearWater.isMet || overnightLoss.isMet || !measured || pendingRetest) return undefined;
-  const window = getMorningWindow(history, measured.test);
-  if (!window || history.now > window.endTime) return undefined;
-  return history.now < window.startTime
+  const morningWindow = getMorningWindow(history, measured.test);
+  if (!morningWindow || history.now > morningWindow.endTime) return undefined;
+  return history.now < morningWindow.startTime
     ? { kind: 'waitOvernight' }
     : { kind: 'morningTest', parameters: ['fc', 'cc'] };
 }
@@ -104,7 +103,7 @@ export function getCleanupProgress(
     catalog: createProductCatalog(input.pool, input.customChemicals),
   };
   const conditions = getExitConditions(context);
-  const dayNumber = Math.max(countDaysSince(cleanup.startedAt, input.now), 0) + 1;
+  const dayNumber = Math.max(countDaysBetween(cleanup.startedAt, input.now), 0) + 1;
   const progress = { conditions, dayNumber, fc: context.assessment.states.fc };
 
   const preparationStep = findPreparationStep(context);

@@ -1,6 +1,7 @@
 import { calculateAdjustment } from '../../chemistry/dosing/calculator';
 import { getKnownReadings } from '../../chemistry/model/water';
 import type { Adjustment } from '../../chemistry/products/product';
+import { getSaltTarget } from '../../chemistry/targets/resolveTargets';
 import { findMixingConflict } from '../products/mixingConflict';
 import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
 import { getDefaultProduct, listProductsFor } from '../products/productSelection';
@@ -53,9 +54,9 @@ export function createAdjustmentStep(
     pool: history.pool,
     readings: getKnownReadings(assessment.expectedWater),
     product,
-    saltTarget: history.pool.sanitizer === 'salt' ? history.targets.salt.ideal : undefined,
+    saltTarget: getSaltTarget(history.pool, history.targets),
     isPhUnreliable: assessment.isPhUnreliable,
-    // The CYA target is a minimum, so no share of the dose is held back against an overshoot.
+    // The CYA target is a minimum, so the partial first dose does not apply.
     isFirstDose: false,
   });
   if (calculation.kind === 'replacement') {

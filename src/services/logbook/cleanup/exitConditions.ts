@@ -23,7 +23,7 @@ export type ExitConditions = Record<
 export function getExitConditions({ cleanup, history }: CleanupContext): ExitConditions {
   const oldestTime = Math.max(cleanup.startedAt, history.now - MAX_RESULT_AGE_MS);
   const loss = findOvernightLoss(history, oldestTime);
-  // Water without chlorine has no combined chlorine either, so a reading before the shock is void.
+  // Water without chlorine has no combined chlorine, so a reading before the shock is ignored.
   const shockTime = findFirstShockDose(history, cleanup.startedAt)?.orderTime ?? -Infinity;
   const { cc } = history.readings;
   return {

@@ -46,8 +46,9 @@ function measureLoss(
   evening: WaterTest,
   morning: WaterTest,
 ): number | undefined {
-  const window = getMorningWindow(history, evening);
-  if (!window || morning.at < window.startTime || morning.at > window.endTime) return undefined;
+  const morningWindow = getMorningWindow(history, evening);
+  if (!morningWindow || morning.at < morningWindow.startTime || morning.at > morningWindow.endTime)
+    return undefined;
   if (morning.offScale?.fc || !isUndisturbed(history, evening.at, morning.at)) return undefined;
   const loss = trimFloatError((evening.values.fc ?? 0) - (morning.values.fc ?? 0));
   // A gain beyond the kit's error means that a cell or feeder was running.

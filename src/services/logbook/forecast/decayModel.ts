@@ -15,10 +15,10 @@ export interface Segment {
   exposureDays: number;
 }
 
-/** Sunlight takes a share of FC. Other demand does not depend on FC, and equals this much more. */
+/** Sunlight takes a fraction of FC. Other demand does not depend on FC, and equals this much more. */
 const BASE_DEMAND_FC = 2;
 
-/** Outdoors the loss swings by this share of its mean, and is lowest at MIN_EXPOSURE_TIME_MS. */
+/** Outdoors loss varies by this fraction of its mean, and is lowest at MIN_EXPOSURE_TIME_MS. */
 const DAYLIGHT_AMPLITUDE = 0.8;
 const MIN_EXPOSURE_TIME_MS = HOUR_MS;
 

@@ -5,7 +5,11 @@ import type { Water } from '../../chemistry/model/water';
 import { isInRange, type MeasuredParameter, type NumberRange } from '../../chemistry/parameters';
 import { applyDose } from '../../chemistry/products/applyProduct';
 import { convertAmountToDose } from '../../chemistry/products/concentration';
-import type { Adjustment, Product } from '../../chemistry/products/product';
+import {
+  type Adjustment,
+  getPartialFraction,
+  type Product,
+} from '../../chemistry/products/product';
 import { canDose, getMargin, isNeeded } from './needs';
 import { limitDoseByPh } from './phLimit';
 import { isCleanupRunning, type PlanState } from './planState';
@@ -15,23 +19,14 @@ import type { DoseStep } from './steps';
 
 type SizedDose = Pick<DoseStep, 'dose' | 'amountSource'>;
 
-/** A dose that pH limits to a smaller share is postponed until pH has been corrected. */
-const MIN_PH_LIMITED_SHARE = 0.8;
+/** A dose that pH limits to a smaller fraction is postponed until pH has been corrected. */
+const MIN_PH_LIMITED_FRACTION = 0.8;
 
 /** Correcting a pH in this range would gain a limited dose little. */
 export const CORRECTED_PH_RANGE: NumberRange = { min: 7.45, max: 7.8 };
 
 /** Two significant figures round up by at most 5%. */
 const MAX_ROUNDING_FACTOR = 1.05;
-
-function getPartialFraction(
-  { isFirstDose }: PlanState,
-  { partialDose }: Product,
-  parameter: MeasuredParameter,
-): number {
-  if (!partialDose) return 1;
-  return partialDose.appliesTo === 'everyDose' || isFirstDose[parameter] ? partialDose.fraction : 1;
-}
 
 function calculateDose(
   state: PlanState,
@@ -41,7 +36,8 @@ function calculateDose(
 ): SizedDose | undefined {
   const neededMgPerL = solveDose(state.water, product, parameter, goal);
   if (!neededMgPerL) return undefined;
-  const partialMgPerL = neededMgPerL * getPartialFraction(state, product, parameter);
+  const isFirstDose = state.isFirstDose[parameter] ?? false;
+  const partialMgPerL = neededMgPerL * getPartialFraction(product, isFirstDose);
   const cap = getDoseCap(state.water, product);
   const upperBound = Math.min(partialMgPerL * MAX_ROUNDING_FACTOR, cap);
   const maxMgPerL = limitDoseByPh(state, product, upperBound);
@@ -50,7 +46,7 @@ function calculateDose(
     parameter !== 'ph' &&
     !isCleanupRunning(state) &&
     !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
-  if (maxMgPerL <= (canWaitForPh ? MIN_PH_LIMITED_SHARE * upperBound : 0)) return undefined;
+  if (maxMgPerL <= (canWaitForPh ? MIN_PH_LIMITED_FRACTION * upperBound : 0)) return undefined;
 
   const dose = roundDose(product, Math.min(partialMgPerL, maxMgPerL), state, maxMgPerL);
   if (maxMgPerL < partialMgPerL) return { dose, amountSource: maxMgPerL < cap ? 'ph' : 'cap' };

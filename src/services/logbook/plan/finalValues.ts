@@ -1,4 +1,5 @@
 import { computeCsi } from '../../chemistry/model/csi';
+import { getIndexValue } from '../../chemistry/model/saturationIndex';
 import { type Parameter, PARAMETER_DEFINITIONS, PARAMETERS } from '../../chemistry/parameters';
 import { roundToDecimals } from '../../chemistry/units';
 import type { ParameterStates } from '../water/parameterStates';
@@ -13,12 +14,11 @@ interface FinalValue {
 
 /** The enabled, fresh readings that differ at the end of the plan. */
 export function listFinalValues({ finalWater }: Plan, states: ParameterStates): FinalValue[] {
-  const csi = computeCsi(finalWater);
   const values: Partial<Record<Parameter, number>> = {
     ...finalWater.readings,
     // Total chlorine would repeat the FC row.
     tc: undefined,
-    csi: csi.kind === 'value' ? csi.value : undefined,
+    csi: getIndexValue(computeCsi(finalWater)),
   };
   return PARAMETERS.flatMap((parameter) => {
     const { measured, target } = states[parameter];

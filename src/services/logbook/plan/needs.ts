@@ -1,7 +1,12 @@
-import { type MeasuredParameter, PARAMETER_DEFINITIONS } from '../../chemistry/parameters';
+import {
+  getDisplayStep,
+  type MeasuredParameter,
+  PARAMETER_DEFINITIONS,
+} from '../../chemistry/parameters';
 import type { Adjustment } from '../../chemistry/products/product';
 import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import { getStatus, type Status } from '../../chemistry/targets/targetRange';
+import { roundToDecimals } from '../../chemistry/units';
 import { getCurrentValue, isInconclusive, type MeasuredValue } from '../water/parameterStates';
 import { isSkipped } from './choices';
 import { isAwaitingRetest, type PlanState } from './planState';
@@ -17,7 +22,7 @@ export const NEGLIGIBLE_CHANGE = 0.002;
 
 /** The allowance for model error: half of the last displayed digit, unless listed. */
 export function getMargin(parameter: MeasuredParameter): number {
-  return MODEL_MARGINS[parameter] ?? 10 ** -PARAMETER_DEFINITIONS[parameter].decimals / 2;
+  return MODEL_MARGINS[parameter] ?? getDisplayStep(parameter) / 2;
 }
 
 /** False for a parameter that is disabled, unmeasured, stale or unreliable. */
@@ -38,9 +43,9 @@ function getDisplayedStatus(
   value: number,
   measured: MeasuredValue,
 ): Status {
-  const scale = 10 ** PARAMETER_DEFINITIONS[parameter].decimals;
-  if (Math.abs(value - measured.value) * scale <= 0.5) return measured.status;
-  return getStatus(parameter, Math.round(value * scale) / scale, targets[parameter]);
+  if (Math.abs(value - measured.value) <= getDisplayStep(parameter) / 2) return measured.status;
+  const displayedValue = roundToDecimals(value, PARAMETER_DEFINITIONS[parameter].decimals);
+  return getStatus(parameter, displayedValue, targets[parameter]);
 }
 
 /** A value that the plan moves towards a bound must stay a margin inside it. */

@@ -1,14 +1,11 @@
 import { computeCsi } from '../../chemistry/model/csi';
-import type { NumberRange } from '../../chemistry/parameters';
+import { getIndexValue } from '../../chemistry/model/saturationIndex';
+import { clampToRange, type NumberRange } from '../../chemistry/parameters';
 import { hasCementSurface } from '../../chemistry/targets/presets';
 import { isCleanupRunning, type PlanState } from './planState';
 
 const PH_INSET = 0.1;
 const CSI_INSET = 0.1;
-
-function clampToRange(value: number, { min, max }: NumberRange): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The pH values that a step may aim at: the ideal, and the range without its edges. */
 export function getPhGoalRange({ targets: { ph } }: PlanState): NumberRange {
@@ -19,8 +16,7 @@ export function getPhGoalRange({ targets: { ph } }: PlanState): NumberRange {
 export function getPlannedCsi(state: PlanState): number | undefined {
   const { target, measured } = state.assessment.states.csi;
   if (!target.enabled || measured?.isStale || isCleanupRunning(state)) return undefined;
-  const csi = computeCsi(state.water);
-  return csi.kind === 'value' ? csi.value : undefined;
+  return getIndexValue(computeCsi(state.water));
 }
 
 /** The change that takes `csi` well inside its range. A low index harms only cement. */

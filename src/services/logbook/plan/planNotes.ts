@@ -1,3 +1,4 @@
+import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
 import {
   MEASURED_PARAMETERS,
   type MeasuredParameter,
@@ -7,7 +8,6 @@ import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { getStatus } from '../../chemistry/targets/targetRange';
 import { getDefaultProduct } from '../products/productSelection';
 import type { Guidance, GuidanceKind } from '../water/guidanceKinds';
-import { DILUTED_PARAMETERS } from '../water/pendingRetests';
 import { isSkipped } from './choices';
 import { getMargin, isNeeded, isPlannable } from './needs';
 import { getCsiCorrection, getPlannedCsi } from './phGoal';
@@ -50,7 +50,7 @@ function explainFinalValue(state: PlanState, parameter: MeasuredParameter): Plan
   if (status === 'ok') return undefined;
 
   const direction = status === 'low' ? 'up' : 'down';
-  const isDiluted = status === 'high' && DILUTED_PARAMETERS.includes(parameter);
+  const isDiluted = status === 'high' && isDilutedParameter(parameter);
   const kind = isDiluted ? 'replacement' : 'dose';
   if (isSkipped(choices, { kind, parameter, direction })) return undefined;
   if (isDiluted && (resolveFillWater(pool.fillWater)[parameter] ?? 0) >= max - 2 * margin) {

@@ -61,7 +61,7 @@ function getRetestTimes(
   const ph = states.ph.measured;
   for (const { kind, orderTime, retestAt } of completedSteps) {
     if (kind === 'addition' || !ph || orderTime < ph.at) continue;
-    // Aeration at a high pH was a chore, not a correction.
+    // Aeration at a high pH is routine maintenance, not a correction.
     if (kind === 'replacement' || (states.ph.expected ?? ph).status !== 'high') {
       retestTimes[kind] = retestAt;
     }
@@ -109,7 +109,7 @@ export function createPlanState(input: PlanInput, completedSteps: CompletedStep[
     targets: assessment.targets,
     retestTimes: getRetestTimes(assessment, completedSteps),
     lastAdditionTimes,
-    // A clean-up aims at the minimum CYA, so no share of the dose is held back.
+    // A clean-up aims at the minimum CYA, so the partial first dose does not apply.
     isFirstDose: isCleanupRunning(assessment) ? {} : assessment.isFirstDose,
     hasWaitedForDecay: hasWaitedForDecay(input),
   };

@@ -1,8 +1,8 @@
+import { DILUTED_PARAMETERS } from '../../chemistry/dosing/adjustments';
 import { type Replacement, solveReplacement } from '../../chemistry/dosing/replacement';
 import { replaceWater } from '../../chemistry/model/replaceWater';
-import { isInRange, MEASURED_PARAMETERS, type MeasuredParameter } from '../../chemistry/parameters';
+import { isInRange, type MeasuredParameter } from '../../chemistry/parameters';
 import { resolveFillWater } from '../../chemistry/targets/fillWater';
-import { DILUTED_PARAMETERS } from '../water/pendingRetests';
 import { MAX_SWIMMING_COPPER } from '../water/swimWarnings';
 import { isSkipped } from './choices';
 import { getMargin, getPlannedStatus } from './needs';
@@ -11,15 +11,11 @@ import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState'
 import { getPlannedSaltRise } from './saltSteps';
 import type { ReplacementStep } from './steps';
 
-const CANDIDATES = MEASURED_PARAMETERS.filter((parameter) =>
-  DILUTED_PARAMETERS.includes(parameter),
-);
+/** Goals, as fractions of the way from the maximum to the ideal. A later one must save a round. */
+const GOAL_FRACTIONS = [0.5, 0.3, 0.1];
 
-/** Goals, as shares of the way from the maximum to the ideal. A later one must save a round. */
-const GOAL_SHARES = [0.5, 0.3, 0.1];
-
-/** Almost every product adds salt, so it needs more room. */
-const SALT_GOAL_SHARES = [1, 0.6];
+/** Almost every product adds salt, so it needs more headroom. */
+const SALT_GOAL_FRACTIONS = [1, 0.6];
 
 /** An estimate this little over the maximum is within a kit's error, so it awaits a retest. */
 const MIN_ESTIMATED_EXCESS = 1.03;
@@ -57,7 +53,7 @@ function canDilute(state: PlanState, parameter: MeasuredParameter): boolean {
 
 /** The parameters that replacing water has yet to lower, now or after a retest. */
 export function listDilutionNeeds(state: PlanState): MeasuredParameter[] {
-  return CANDIDATES.filter(
+  return DILUTED_PARAMETERS.filter(
     (parameter) => isClearlyHigh(state, parameter) && canDilute(state, parameter),
   );
 }
@@ -70,10 +66,10 @@ function solveShortestReplacement(
   const plannedRise = getPlannedRise(state, parameter);
   const { ideal, max } = targets[parameter];
   const lowestGoal = Math.max(ideal, resolveFillWater(pool.fillWater)[parameter] ?? 0);
-  const needsSaltRoom = parameter === 'salt' && isClearlyHigh(state, parameter);
+  const needsSaltHeadroom = parameter === 'salt' && isClearlyHigh(state, parameter);
   let shortest: Replacement | undefined;
-  for (const share of needsSaltRoom ? SALT_GOAL_SHARES : GOAL_SHARES) {
-    const goal = max - share * (max - lowestGoal) - plannedRise;
+  for (const fraction of needsSaltHeadroom ? SALT_GOAL_FRACTIONS : GOAL_FRACTIONS) {
+    const goal = max - fraction * (max - lowestGoal) - plannedRise;
     const result = solveReplacement(water, pool, parameter, goal);
     if (result.kind !== 'replacement') continue;
     if (!shortest || result.roundCount < shortest.roundCount) shortest = result;
@@ -116,7 +112,7 @@ export function planReplacement(
 /** Removes a slight excess that the plan itself caused, once every other step has been retested. */
 export function planFinalReplacement(state: PlanState): ReplacementStep | undefined {
   if (!state.isForecast || Object.keys(state.retestTimes).length > 0) return undefined;
-  const parameters = CANDIDATES.filter(
+  const parameters = DILUTED_PARAMETERS.filter(
     (parameter) => getPlannedStatus(state, parameter) === 'high' && canDilute(state, parameter),
   );
   return planReplacement(state, parameters);

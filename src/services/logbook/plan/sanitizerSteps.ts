@@ -1,6 +1,6 @@
 import type { Adjustment } from '../../chemistry/products/product';
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
-import type { Targets } from '../../chemistry/targets/resolveTargets';
+import type { Target } from '../../chemistry/targets/resolveTargets';
 import type { TargetRange } from '../../chemistry/targets/targetRange';
 import { isSkipped } from './choices';
 import { planCorrection, planDose } from './doseStep';
@@ -38,16 +38,18 @@ function planUrgentPhRise(state: PlanState): Step | undefined {
   );
 }
 
+function getEverydayRange(target: Target): TargetRange {
+  return target.source.kind === 'cleanup' ? target.recommended : target;
+}
+
 /**
  * After a replacement, the ideal for the measured CYA would be too high for the diluted one. The
  * goal still clears the minimum for the measured CYA, which the dashboard applies until a retest.
  */
 function getEverydayGoal(state: PlanState, parameter: 'fc' | 'bromine'): number {
-  const getRange = ({ [parameter]: target }: Targets): TargetRange =>
-    target.source.kind === 'cleanup' ? target.recommended : target;
-  const range = getRange(state.targets);
+  const range = getEverydayRange(state.targets[parameter]);
   if (!isAwaitingRetest(state, 'replacement')) return range.ideal;
-  const dilutedRange = getRange(getTargetsAtExpectedCya(state));
+  const dilutedRange = getEverydayRange(getTargetsAtExpectedCya(state)[parameter]);
   const lowestGoal = Math.min(range.min + MIN_RESERVE_PPM, range.ideal, dilutedRange.max);
   return Math.max(dilutedRange.ideal, lowestGoal);
 }

@@ -49,18 +49,18 @@ function findHarmfulSideEffect(
   );
   const excessParameter = raisedParameters.find((other) => readings[other] > targets[other].max);
   if (excessParameter) return excessParameter;
-  // Aeration takes hours, so the sanitizer that follows it still meets the low pH.
+  // Aeration takes hours, so pH is still low when the next sanitizer dose is added.
   const isPhLow = readings.ph < PLANNED_PH_RANGE.min || isAwaitingRetest(state, 'aeration');
   return isAcidicSanitizer && isPhLow ? 'ph' : undefined;
 }
 
-function getUsualReason(product: CatalogProduct, { pool }: PlanState): ProductReason {
+function getDefaultReason(product: CatalogProduct, { pool }: PlanState): ProductReason {
   if (product.settings.preferred) return { kind: 'preferred' };
   const isSpaDichlor = pool.kind === 'spa' && product.builtInId === 'dichlor';
   return { kind: isSpaDichlor ? 'addsStabilizer' : 'default' };
 }
 
-/** The user's choice, else the pool's usual product unless another avoids its side effect. */
+/** The user's choice, else the pool's default product unless another avoids its side effect. */
 export function selectProduct(
   state: PlanState,
   adjustment: Adjustment,
@@ -68,13 +68,13 @@ export function selectProduct(
 ): Pick<DoseStep, 'product' | 'productReason'> | undefined {
   const { catalog, choices, water } = state;
   const chosenId = choices.doses[adjustment.parameter]?.chemicalId;
-  const chosen =
+  const chosenProduct =
     chosenId && listStepProducts(catalog, adjustment).find(({ id }) => id === chosenId);
-  if (chosen) return { product: chosen, productReason: { kind: 'chosen' } };
+  if (chosenProduct) return { product: chosenProduct, productReason: { kind: 'chosen' } };
 
-  const usual = getDefaultProduct(catalog, adjustment, water.readings);
-  if (!usual || usual.isRateUnconfirmed) return undefined;
-  const parameter = findHarmfulSideEffect(state, usual, adjustment, goal);
+  const defaultProduct = getDefaultProduct(catalog, adjustment, water.readings);
+  if (!defaultProduct || defaultProduct.isRateUnconfirmed) return undefined;
+  const parameter = findHarmfulSideEffect(state, defaultProduct, adjustment, goal);
   const alternative =
     parameter &&
     listStepProducts(catalog, adjustment).find(
@@ -83,7 +83,7 @@ export function selectProduct(
   return alternative
     ? {
         product: alternative,
-        productReason: { kind: 'sideEffect', avoidedProduct: usual, parameter },
+        productReason: { kind: 'sideEffect', avoidedProduct: defaultProduct, parameter },
       }
-    : { product: usual, productReason: getUsualReason(usual, state) };
+    : { product: defaultProduct, productReason: getDefaultReason(defaultProduct, state) };
 }

@@ -28,7 +28,7 @@ export function getEarliestAdditionTime(state: PlanState, hazardClass: HazardCla
   return Math.max(state.time, ...endTimes);
 }
 
-/** True when the wait is too long to stand between two steps of one visit. */
+/** True when the wait exceeds the hour that may separate two steps of one visit. */
 export function isPostponed(state: PlanState, hazardClass: HazardClass): boolean {
   return getEarliestAdditionTime(state, hazardClass) > state.time + HOUR_MS;
 }

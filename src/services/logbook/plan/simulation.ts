@@ -64,7 +64,7 @@ function getRetestTimesAfter(state: PlanState, step: Step, time: number): Retest
       return { ...retestTimes, decay: time + DECAY_RETEST_MS };
     case 'replacement': {
       const retestAt = time + REPLACEMENT_RETEST_MS[pool.kind];
-      // A full drain retires every reading and every pending retest.
+      // A full drain invalidates every reading and every pending retest.
       return step.replacedPct === 100
         ? { replacement: retestAt, [getSanitizerParameter(pool.sanitizer)]: retestAt }
         : { ...retestTimes, replacement: retestAt };

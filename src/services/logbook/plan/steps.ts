@@ -7,13 +7,13 @@ export type SideEffectParameter = 'cya' | 'ch' | 'borate' | 'ph';
 
 export type ProductReason =
   | { kind: 'default' | 'preferred' | 'chosen' | 'addsStabilizer' }
-  /** The pool's usual product would take `parameter` out of range. */
+  /** The pool's default product would take `parameter` out of range. */
   | { kind: 'sideEffect'; avoidedProduct: Product; parameter: SideEffectParameter };
 
 interface StepBase extends Adjustment {
   waterBefore: Water;
   waterAfter: Water;
-  /** Set when the parameter is in range and is moved for the sake of another. */
+  /** Set when the parameter is in range and is adjusted to correct another. */
   motive?: 'csi' | 'cya';
 }
 

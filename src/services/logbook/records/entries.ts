@@ -47,7 +47,7 @@ export const additionSchema = entrySchema.extend({
 
 export const maintenanceEventSchema = entrySchema.extend({
   items: z.array(z.object({ itemId: idSchema, name: storedNameSchema })).min(1),
-  /** Share of the water replaced; 100 is a full drain. */
+  /** Percentage of the water replaced; 100 is a full drain. */
   replacedPct: z.number().positive().max(100).optional(),
 });
 

@@ -12,8 +12,8 @@ export const readingInputSchema = z.object({
   sampleSizeMl: sampleSizeSchema.nullable(),
   offScale: z.enum(OFF_SCALE_SIDES).nullable(),
   /**
-   * In storage units: a value that was stored, picked from a list or confirmed in a query. It is
-   * saved instead of `text`, which may be rounded, and is not queried.
+   * In storage units: a value that was stored, picked from a list or confirmed after a warning. It
+   * is saved instead of `text`, which may be rounded, and raises no warning.
    */
   confirmedValue: z.number().nullable(),
 });

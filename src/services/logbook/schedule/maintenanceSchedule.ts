@@ -4,7 +4,7 @@ import { type MaintenanceItem, REPLACE_WATER_ID } from '../maintenanceItems';
 import type { PoolLog } from '../poolLog';
 import type { MaintenanceEvent } from '../records/entries';
 import type { Pool } from '../records/pool';
-import { createTimestamp, getDayIndex } from '../time';
+import { countDaysBetween } from '../time';
 import { getLastDrainTime } from '../water/timeline';
 
 export interface ScheduledItem extends MaintenanceItem {
@@ -40,11 +40,6 @@ function findLastEvent(
   return lastEvents.get(itemId);
 }
 
-/** Local calendar days from `at` to `now`. */
-export function countDaysSince(at: number, now: number): number {
-  return getDayIndex(createTimestamp(now)) - getDayIndex(createTimestamp(at));
-}
-
 /** A spa's water change follows its bather load instead of a fixed interval. */
 export function isSchedulable({ itemId }: MaintenanceItem, pool: Pool): boolean {
   return pool.kind !== 'spa' || itemId !== REPLACE_WATER_ID;
@@ -66,7 +61,7 @@ export function listScheduledItems(
       return {
         ...item,
         intervalDays,
-        daysUntilDue: intervalDays - countDaysSince(lastDoneAt, now),
+        daysUntilDue: intervalDays - countDaysBetween(lastDoneAt, now),
       };
     })
     .sort((left, right) => left.daysUntilDue - right.daysUntilDue);
@@ -84,6 +79,6 @@ export function getWaterChange(pool: Pool, log: PoolLog, now: number): WaterChan
   const intervalDays = computeWaterChangeDays(pool.volumeLitres, pool.reminders.bathersPerDay);
   const drainTime = getLastDrainTime(log, now);
   const isFillLogged = Number.isFinite(drainTime);
-  const ageDays = countDaysSince(isFillLogged ? drainTime : pool.createdAt, now);
+  const ageDays = countDaysBetween(isFillLogged ? drainTime : pool.createdAt, now);
   return { intervalDays, daysUntilDue: intervalDays - ageDays, isFillLogged };
 }

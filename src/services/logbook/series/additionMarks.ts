@@ -1,10 +1,9 @@
+import { ADJUSTABLE_INDEX_INPUTS } from '../../chemistry/model/saturationIndex';
 import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
 import type { ProductCatalog } from '../products/productCatalog';
 import type { Addition } from '../records/entries';
 import { BUCKET_COUNT, type Series } from './series';
 import { splitIntoBuckets } from './thinning';
-
-const INDEX_ADJUSTMENTS: readonly Parameter[] = ['ph', 'ta', 'ch'];
 
 export interface AdditionMark {
   at: number;
@@ -13,7 +12,9 @@ export interface AdditionMark {
 }
 
 function getRelatedProductIds(catalog: ProductCatalog, parameter: Parameter): Set<string> {
-  const parameters = isDerivedParameter(parameter) ? INDEX_ADJUSTMENTS : [parameter];
+  const parameters: readonly Parameter[] = isDerivedParameter(parameter)
+    ? ADJUSTABLE_INDEX_INPUTS
+    : [parameter];
   const products = [...catalog.productsById.values()].filter(({ adjustments }) =>
     adjustments.some((adjustment) => parameters.includes(adjustment.parameter)),
   );

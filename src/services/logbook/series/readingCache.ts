@@ -1,5 +1,5 @@
 import type { Parameter } from '../../chemistry/parameters';
-import { findIndexAfter, type PoolLog, sliceByTime } from '../poolLog';
+import { findIndexAfter, findLatestEntry, type PoolLog, sliceByTime } from '../poolLog';
 import type { Pool } from '../records/pool';
 import { getTestReading, type TestReading } from '../testReadings';
 import { DAY_MS } from '../time';
@@ -24,7 +24,7 @@ export interface ReadingCache {
 }
 
 /** Several times faster than `flat` on Hermes. */
-function concatenate<T>(arrays: T[][]): T[] {
+function concatArrays<T>(arrays: T[][]): T[] {
   return ([] as T[]).concat(...arrays);
 }
 
@@ -65,16 +65,16 @@ export function createReadingCache(pool: Pool, log: PoolLog): ReadingCache {
 
     listReadings(parameter, span) {
       const blocks = listBlockSpans(span).map(getBlock);
-      const readings = concatenate(blocks.map((block) => getBlockReadings(block, parameter)));
+      const readings = concatArrays(blocks.map((block) => getBlockReadings(block, parameter)));
       return sliceByTime(readings, span.startTime, span.endTime);
     },
 
     listSnapshotsInEffect(span) {
       const blocks = listBlockSpans(span).map(getBlock);
-      const snapshots = concatenate(blocks.map((block) => block.snapshots)).filter(
+      const snapshots = concatArrays(blocks.map((block) => block.snapshots)).filter(
         ({ test }) => test.at >= span.startTime && test.at <= span.endTime,
       );
-      const earlierTest = tests[findIndexAfter(tests, span.startTime - 1) - 1];
+      const earlierTest = findLatestEntry(tests, span.startTime - 1);
       return earlierTest ? [getTestSnapshot(pool, log, earlierTest)].concat(snapshots) : snapshots;
     },
   };

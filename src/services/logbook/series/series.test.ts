@@ -48,12 +48,12 @@ describe('readings', () => {
     expect(buildSeries('salt', 'all', { tests: [buildTest({ ph: 7.5 })] })).toBeUndefined();
   });
 
-  test('an index borrows values from a test before the period', () => {
+  test('an index carries values forward from a test before the period', () => {
     const tests = [buildPastTest(200, FULL_TEST), buildPastTest(1, { ph: 8 })];
     expect(listValues(buildSeries('lsi', 'week', { tests }).readings)).toEqual([0.4]);
   });
 
-  test('an index borrows nothing across a full drain', () => {
+  test('an index carries no value across a full drain', () => {
     const tests = [buildPastTest(5, FULL_TEST), buildPastTest(1, { ph: 8 })];
     const maintenanceEvents = [buildMaintenanceEvent({ at: getTime(3), replacedPct: 100 })];
     const { readings } = buildSeries('lsi', 'week', { tests, maintenanceEvents });

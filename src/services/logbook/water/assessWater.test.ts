@@ -30,7 +30,7 @@ describe('indices', () => {
     expect(states.csi.measured).toBeUndefined();
   });
 
-  it('is stale when a borrowed input is', () => {
+  it('is stale when a carried-forward input is', () => {
     const oldTest = buildTest(BALANCED_VALUES, { at: NOW - 500 * HOUR_MS });
     const { states } = assessScenario({ tests: [oldTest, buildTest({ ph: 7.6 })] });
     expect(states.csi.measured).toMatchObject({ isStale: true, at: oldTest.at });

@@ -33,7 +33,7 @@ export interface WaterAssessment {
   fillWater: Readings;
   /** When true, no pH dose may be offered. */
   isPhUnreliable: boolean;
-  /** Whether a dose now would be the first, which adds only a share of the need. */
+  /** Whether a dose now would be the first, which adds only a fraction of the need. */
   isFirstDose: Record<'salt' | 'cya', boolean>;
   guidance: Guidance[];
   verdict: Verdict;

@@ -1,6 +1,10 @@
 import { isAcidOrBase } from '../../chemistry/model/effect';
 import { replaceWater } from '../../chemistry/model/replaceWater';
-import { type MeasuredParameter, PARAMETER_DEFINITIONS } from '../../chemistry/parameters';
+import {
+  clampToRange,
+  type MeasuredParameter,
+  PARAMETER_DEFINITIONS,
+} from '../../chemistry/parameters';
 import { applyDose } from '../../chemistry/products/applyProduct';
 import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { DAY_MS } from '../time';
@@ -81,7 +85,7 @@ function selectBetween(treatments: Treatment[], startTime: number, endTime: numb
 
 /**
  * A test before a dose's retest time shows between none and all of that dose. The settled value is
- * the one predicted from before the dose, limited to what those two extremes allow.
+ * the one predicted from before the dose, clamped to those two extremes.
  */
 function estimateSettledValue(
   history: WaterHistory,
@@ -107,7 +111,7 @@ function estimateSettledValue(
   const interveningTreatments = selectBetween(treatments, baseline.at, at);
   const predictedValue = applyTreatments(history, parameter, baseline.value, interveningTreatments);
   const extremes = [value, applyTreatments(history, parameter, value, unsettledTreatments)];
-  return Math.min(Math.max(predictedValue, Math.min(...extremes)), Math.max(...extremes));
+  return clampToRange(predictedValue, { min: Math.min(...extremes), max: Math.max(...extremes) });
 }
 
 /** `reading` plus the treatments before `endTime` that it does not reflect, unrounded. */

@@ -1,3 +1,6 @@
+import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
+import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
+import { ADJUSTABLE_INDEX_INPUTS } from '../../chemistry/model/saturationIndex';
 import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
 import { MAX_MANAGEABLE_CYA } from '../../chemistry/targets/chlorineLevels';
 import { resolveFillWater } from '../../chemistry/targets/fillWater';
@@ -15,7 +18,6 @@ import {
   type ParameterState,
   type ParameterStates,
 } from './parameterStates';
-import { DILUTED_PARAMETERS } from './pendingRetests';
 import { MAX_SWIMMING_COPPER } from './swimWarnings';
 import { isTotalBelowFree } from './testValues';
 import { getComparableValue } from './timeline';
@@ -45,11 +47,8 @@ const RAISED_PARAMETERS: readonly Parameter[] = [
   'borate',
 ];
 
-/** The inputs of LSI and CSI that a dose can correct. */
-const INDEX_INPUTS = ['ph', 'ta', 'ch'] as const;
-
 /** Below this pH, one pH step precedes the sanitizer. */
-const URGENT_PH = 7;
+const URGENT_PH = SAFE_PH_RANGE.min;
 
 /** One drop of a titration kit, in ppm. */
 const MIN_DETECTABLE_FC = 0.2;
@@ -100,9 +99,7 @@ function getHighGuidance(
     case 'orp':
       return 'noTreatment';
     default:
-      return DILUTED_PARAMETERS.includes(parameter)
-        ? getDilutionGuidance(parameter, context)
-        : 'lower';
+      return isDilutedParameter(parameter) ? getDilutionGuidance(parameter, context) : 'lower';
   }
 }
 
@@ -143,7 +140,9 @@ function getIndexGuidance(
   const { pool, states } = context;
   if (!measured || measured.status === 'ok') return undefined;
   if (measured.status === 'low' && !hasCementSurface(pool)) return 'harmlessLowIndex';
-  const hasInputGuidance = INDEX_INPUTS.some((input) => getReadingGuidance(states[input], context));
+  const hasInputGuidance = ADJUSTABLE_INDEX_INPUTS.some((input) =>
+    getReadingGuidance(states[input], context),
+  );
   if (measured.isStale || hasInputGuidance || expected?.status === 'ok') return 'followsBalance';
   const hasCsi = states.csi.target.enabled && states.csi.measured !== undefined;
   return parameter === 'lsi' && hasCsi ? 'followsCsi' : 'rebalance';

@@ -3,13 +3,12 @@ import { computeLsi } from '../../chemistry/model/lsi';
 import type { SaturationIndex } from '../../chemistry/model/saturationIndex';
 import { createWater, getFallbackReadings, type Water } from '../../chemistry/model/water';
 import type { DerivedParameter, Readings } from '../../chemistry/parameters';
-import type { Targets } from '../../chemistry/targets/resolveTargets';
+import { getSaltTarget, type Targets } from '../../chemistry/targets/resolveTargets';
 import type { Pool } from '../records/pool';
 
 /** The model's water for `values`. Unmeasured salt in a salt pool is assumed to be on target. */
 export function createPoolWater(values: Readings, pool: Pool, targets: Targets): Water {
-  const saltTarget = pool.sanitizer === 'salt' ? targets.salt.ideal : undefined;
-  return createWater(values, getFallbackReadings(pool, saltTarget));
+  return createWater(values, getFallbackReadings(pool, getSaltTarget(pool, targets)));
 }
 
 export function computeIndex(

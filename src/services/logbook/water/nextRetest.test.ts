@@ -3,17 +3,17 @@ import { assessScenario, BALANCED_VALUES, STABILIZER_DOSE } from '../../../../te
 import { DAY_MS } from '../time';
 import { findNextRetest } from './nextRetest';
 
-const DOSED = {
+const DOSED_SCENARIO = {
   tests: [buildTest({ ...BALANCED_VALUES, ph: 8, ta: 160, cya: 20 })],
   additions: [buildAddition(), buildAddition(STABILIZER_DOSE)],
 };
 
 it('groups the parameters of the dose with the earliest retest time', () => {
-  expect(findNextRetest(assessScenario(DOSED)).parameters).toEqual(['ph', 'ta']);
+  expect(findNextRetest(assessScenario(DOSED_SCENARIO)).parameters).toEqual(['ph', 'ta']);
 });
 
 it('groups every retest that is due', () => {
-  const assessment = assessScenario({ ...DOSED, now: NOW + 7 * DAY_MS });
+  const assessment = assessScenario({ ...DOSED_SCENARIO, now: NOW + 7 * DAY_MS });
   expect(findNextRetest(assessment).parameters).toEqual(['ph', 'ta', 'cya']);
 });
 

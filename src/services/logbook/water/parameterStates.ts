@@ -1,6 +1,7 @@
 import { REQUIRED_INDEX_INPUTS, type SaturationIndex } from '../../chemistry/model/saturationIndex';
 import {
   type DerivedParameter,
+  getDisplayStep,
   type MeasuredParameter,
   type Parameter,
   PARAMETER_DEFINITIONS,
@@ -46,7 +47,7 @@ function createExpectedValue(
   if (!measured || estimate === undefined) return undefined;
   const { decimals, unit } = PARAMETER_DEFINITIONS[parameter];
   const change = Math.abs(estimate - measured.value);
-  if (change <= 10 ** -decimals / 2) return undefined;
+  if (change <= getDisplayStep(parameter) / 2) return undefined;
 
   const value = roundToDecimals(estimate, decimals);
   const status = getStatus(parameter, value, target);

@@ -18,7 +18,7 @@ function listPendingParameters(scenario) {
 describe('after acid', () => {
   const additions = [buildAddition()];
 
-  it('pends pH for four hours', () => {
+  it('blocks pH for four hours', () => {
     const { states } = assessScenario({ tests: [HIGH_PH_TEST], additions });
     expect(states.ph.pendingRetest).toMatchObject({
       addedAt: NOW,
@@ -27,7 +27,7 @@ describe('after acid', () => {
     });
   });
 
-  it('pends pH for 30 minutes in a spa', () => {
+  it('blocks pH for 30 minutes in a spa', () => {
     const { states } = assessScenario({ pool: { kind: 'spa' }, additions });
     expect(states.ph.pendingRetest.retestAt).toBe(NOW + 30 * MINUTE_MS);
   });
@@ -41,7 +41,7 @@ describe('after acid', () => {
     ['an early pH test', { ph: 7.9 }, 4 * HOUR_MS - 1, ['ph']],
     ['a test without pH', { fc: 5 }, 5 * HOUR_MS, ['ph']],
     ['a pH test at the retest time', { ph: 7.9 }, 4 * HOUR_MS, []],
-  ])('after %s (%j, %d ms later) pends %j', (_, values, delayMs, expected) => {
+  ])('after %s (%j, %d ms later) blocks %j', (_, values, delayMs, expected) => {
     const tests = [HIGH_PH_TEST, buildTest(values, { at: NOW + delayMs })];
     expect(listPendingParameters({ tests, additions, now: NOW + DAY_MS })).toEqual(expected);
   });
@@ -51,12 +51,12 @@ describe('after acid', () => {
     expect(listPendingParameters({ tests, additions })).toEqual(['ph']);
   });
 
-  it('also pends a high TA', () => {
+  it('also blocks a high TA', () => {
     const tests = [buildTest({ ph: 8, ta: 180 })];
     expect(listPendingParameters({ tests, additions })).toEqual(['ph', 'ta']);
   });
 
-  it('also pends a TA that an earlier addition made high', () => {
+  it('also blocks a TA that an earlier addition made high', () => {
     const borax = buildAddition({
       chemicalId: 'borax-decahydrate',
       strengthPct: 100,
@@ -103,7 +103,7 @@ describe('entry times', () => {
     expect(assessScenario({ additions }).states.cya.pendingRetest.retestAt).toBe(NOW + 6 * DAY_MS);
   });
 
-  it('pends granular CYA for as long as an early test of it is fresh', () => {
+  it('blocks granular CYA for as long as an early test of it is fresh', () => {
     const scenario = {
       tests: [buildTest({ cya: 20 }, { at: NOW + 6 * DAY_MS })],
       additions: [buildAddition(STABILIZER_DOSE)],
@@ -123,7 +123,7 @@ describe('the purpose of a treatment', () => {
     ]);
   });
 
-  it('pends high combined chlorine after chlorine', () => {
+  it('blocks high combined chlorine after chlorine', () => {
     const scenario = {
       tests: [buildTest({ fc: 3, cc: 2 })],
       additions: [buildAddition(CHLORINE_DOSE)],
@@ -131,7 +131,7 @@ describe('the purpose of a treatment', () => {
     expect(listPendingParameters(scenario)).toEqual(['fc', 'cc']);
   });
 
-  it('pends low bromine after a non-chlorine shock', () => {
+  it('blocks low bromine after a non-chlorine shock', () => {
     const scenario = {
       pool: { sanitizer: 'bromine' },
       tests: [buildTest({ bromine: 1 })],
@@ -140,7 +140,7 @@ describe('the purpose of a treatment', () => {
     expect(listPendingParameters(scenario)).toEqual(['bromine']);
   });
 
-  it('pends nothing after a routine refill of tablets', () => {
+  it('blocks nothing after a routine refill of tablets', () => {
     expect(
       listPendingParameters({
         tests: [buildTest(BALANCED_VALUES)],
@@ -174,7 +174,7 @@ describe('the purpose of a treatment', () => {
     expect(listPendingParameters(scenario)).toEqual(['ph', 'ta']);
   });
 
-  it('pends pH and the out-of-range minerals, but not sanitizer, after a replacement', () => {
+  it('blocks pH and the out-of-range minerals, but not sanitizer, after a replacement', () => {
     const scenario = {
       tests: [buildTest({ ...BALANCED_VALUES, fc: 0, ch: 200, cya: 150 })],
       maintenanceEvents: [buildMaintenanceEvent({ replacedPct: 33 })],
@@ -185,7 +185,7 @@ describe('the purpose of a treatment', () => {
   it.each([
     [7, ['ph']],
     [8.2, []],
-  ])('aeration at pH %d pends %j', (ph, expected) => {
+  ])('aeration at pH %d blocks %j', (ph, expected) => {
     const scenario = {
       tests: [buildTest({ ...BALANCED_VALUES, ph })],
       maintenanceEvents: [buildMaintenanceEvent({ items: [{ itemId: 'aerate', name: 'Aerate' }] })],

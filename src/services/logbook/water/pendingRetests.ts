@@ -1,3 +1,4 @@
+import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
 import type { Direction, MeasuredParameter, Parameter } from '../../chemistry/parameters';
 import type { HazardClass } from '../../chemistry/products/product';
 import { getStatus } from '../../chemistry/targets/targetRange';
@@ -15,17 +16,6 @@ export interface PendingRetest {
   isDue: boolean;
 }
 
-/** No built-in product lowers these: only replacing water does. */
-export const DILUTED_PARAMETERS: readonly Parameter[] = [
-  'ch',
-  'cya',
-  'salt',
-  'borate',
-  'tds',
-  'copper',
-  'nitrate',
-];
-
 /** What any product of a class corrects, whatever its label says. */
 const CLASS_DIRECTIONS: Partial<Record<HazardClass, Partial<Record<Parameter, Direction>>>> = {
   acid: { ph: 'down', ta: 'down' },
@@ -38,7 +28,7 @@ export function getCorrectionDirection(
   parameter: MeasuredParameter,
 ): Direction | undefined {
   if (treatment.kind === 'replacement') {
-    return parameter === 'cc' || DILUTED_PARAMETERS.includes(parameter) ? 'down' : undefined;
+    return parameter === 'cc' || isDilutedParameter(parameter) ? 'down' : undefined;
   }
   const { adjustments, hazardClass } = treatment.product;
   const adjustment = adjustments.find((candidate) => candidate.parameter === parameter);
@@ -80,13 +70,13 @@ function listOutdatingEntries(
   const reading = readings[parameter];
   if (!reading || isStale(parameter, reading.at, now)) return [];
   const status = getStatus(parameter, estimate ?? reading.value, targets[parameter]);
-  const isMineral = parameter === 'ta' || DILUTED_PARAMETERS.includes(parameter);
+  const isMineral = parameter === 'ta' || isDilutedParameter(parameter);
   if (parameter !== 'ph' && (!isMineral || status === 'ok')) return [];
 
   const replacements = treatments.filter(
     ({ kind, orderTime }) => kind === 'replacement' && orderTime >= reading.at,
   );
-  // Aeration at a high pH was a chore, not a correction.
+  // Aeration at a high pH is routine maintenance, not a correction.
   return parameter === 'ph' && status !== 'high'
     ? [...replacements, ...listAerations(log, pool.kind, reading.at)]
     : replacements;
@@ -94,7 +84,7 @@ function listOutdatingEntries(
 
 /**
  * The log does not record a treatment's purpose. It is taken to be the product's main parameter,
- * and any other out-of-range parameter that it corrects: acid for pH also pends a high TA. Only a
+ * and any other out-of-range parameter that it corrects: acid for pH also blocks a high TA. Only a
  * test of `parameter` from the retest time onward releases it.
  */
 export function findPendingRetest(

@@ -34,7 +34,7 @@ it('computes an index only for tests that measured one of its inputs', () => {
   expect(listValues('lsi')).toEqual([-0.9, -0.4, undefined, undefined]);
 });
 
-it('borrows values from before the start time', () => {
+it('carries values forward from before the start time', () => {
   expect(listValues('lsi', NOW - 2 * DAY_MS)[0]).toBe(-0.4);
 });
 

@@ -1,3 +1,4 @@
+import { getIndexValue } from '../../chemistry/model/saturationIndex';
 import { isDerivedParameter, type Parameter, type Readings } from '../../chemistry/parameters';
 import { resolveTargets, type Targets } from '../../chemistry/targets/resolveTargets';
 import { findIndexAfter, type PoolLog, sliceByTime } from '../poolLog';
@@ -59,14 +60,17 @@ export function listTestSnapshots(
   startTime: number,
   endTime: number,
 ): TestSnapshot[] {
-  let previous: TestSnapshot | undefined;
-  return sliceByTime(log.tests, startTime, endTime).map((test) => {
-    previous =
-      previous && previous.test.at > getLastDrainTime(log, test.at)
+  const snapshots: TestSnapshot[] = [];
+  for (const test of sliceByTime(log.tests, startTime, endTime)) {
+    const previous = snapshots.at(-1);
+    const isSameFill = previous && previous.test.at > getLastDrainTime(log, test.at);
+    snapshots.push(
+      isSameFill
         ? createSnapshot(pool, test, previous.carriedValues)
-        : getTestSnapshot(pool, log, test);
-    return previous;
-  });
+        : getTestSnapshot(pool, log, test),
+    );
+  }
+  return snapshots;
 }
 
 /**
@@ -80,6 +84,5 @@ export function getSnapshotValue(
 ): number | undefined {
   if (!isDerivedParameter(parameter)) return values[parameter];
   if ((values.ph ?? values.ta ?? values.ch) === undefined) return undefined;
-  const index = computeIndex(parameter, carriedValues, pool, targets);
-  return index.kind === 'value' ? index.value : undefined;
+  return getIndexValue(computeIndex(parameter, carriedValues, pool, targets));
 }

@@ -45,7 +45,7 @@ describe('getReadingsAsOf', () => {
     const buildReplacement = (replacedPct) =>
       buildMaintenanceEvent({ replacedPct, at: NOW - DAY_MS });
 
-    it('retires the values before a full drain', () => {
+    it('invalidates the values before a full drain', () => {
       expect(getValues({ tests, maintenanceEvents: [buildReplacement(100)] })).toEqual({ ph: 7.6 });
     });
 

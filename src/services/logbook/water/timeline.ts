@@ -5,9 +5,10 @@ import {
   PARAMETER_DEFINITIONS,
   type Readings,
 } from '../../chemistry/parameters';
-import { findIndexAfter, type PoolLog } from '../poolLog';
+import type { OffScaleSide } from '../../chemistry/testKits';
+import { findIndexAfter, findLatestEntry, type PoolLog } from '../poolLog';
 import type { Entry, MaintenanceEvent, WaterTest } from '../records/entries';
-import { DAY_MS, MINUTE_MS, type Timestamp } from '../time';
+import { DAY_MS, floorToMinute, MINUTE_MS, type Timestamp } from '../time';
 import { findLatestTests } from './latestTests';
 import { deriveTestValues } from './testValues';
 
@@ -16,7 +17,7 @@ export interface DatedReading extends Timestamp {
   value: number;
   test: WaterTest;
   /** Set when the value is the end of the kit's scale. */
-  offScale?: 'below' | 'above';
+  offScale?: OffScaleSide;
 }
 
 export type DatedReadings = Partial<Record<MeasuredParameter, DatedReading>>;
@@ -39,14 +40,13 @@ function listFullDrains({ maintenanceEvents }: PoolLog): MaintenanceEvent[] {
  * has no seconds, so an entry that was saved later is ordered at the end of its minute.
  */
 export function getOrderTime({ at, updatedAt }: Pick<Entry, 'at' | 'updatedAt'>): number {
-  const minuteEnd = at - (at % MINUTE_MS) + MINUTE_MS - 1;
+  const minuteEnd = floorToMinute(at) + MINUTE_MS - 1;
   return Math.max(at, Math.min(updatedAt, minuteEnd));
 }
 
 /** The order time of the last full drain up to `time`, or -Infinity if there is none. */
 export function getLastDrainTime(log: PoolLog, time: number): number {
-  const drains = listFullDrains(log);
-  const drain = drains[findIndexAfter(drains, time) - 1];
+  const drain = findLatestEntry(listFullDrains(log), time);
   return drain ? getOrderTime(drain) : -Infinity;
 }
 
@@ -64,7 +64,7 @@ export function collectReadings(log: PoolLog, testCount: number, drainTime: numb
   return readings;
 }
 
-/** The latest value of each parameter up to `time`. A full drain retires the values before it. */
+/** The latest value of each parameter up to `time`. A full drain invalidates earlier values. */
 export function getReadingsAsOf(log: PoolLog, time: number): DatedReadings {
   return collectReadings(log, findIndexAfter(log.tests, time), getLastDrainTime(log, time));
 }
@@ -78,7 +78,7 @@ export function getReadingValues(readings: DatedReadings): Readings {
   return values;
 }
 
-/** An OTO kit measures only total chlorine, which then stands in for FC. */
+/** An OTO kit measures only total chlorine, which then substitutes for FC. */
 export function isTotalChlorineNewer({ fc, tc }: DatedReadings): boolean {
   return (tc?.at ?? -Infinity) > (fc?.at ?? -Infinity);
 }

@@ -80,7 +80,7 @@ function listAdditions(catalog: ProductCatalog, log: PoolLog, time: number): Tre
 
 function listReplacements({ pool }: ProductCatalog, log: PoolLog, time: number): Treatment[] {
   return sliceWindow(log.maintenanceEvents, time).flatMap((entry): Treatment[] => {
-    // A full drain that has happened retires the readings instead of diluting them.
+    // A full drain that has happened invalidates the readings instead of diluting them.
     if (!entry.replacedPct || (entry.replacedPct === 100 && entry.at <= time)) return [];
     const times = getTreatmentTimes(entry, REPLACEMENT_RETEST_MS[pool.kind], time);
     return [{ kind: 'replacement', entry, fraction: entry.replacedPct / 100, ...times }];

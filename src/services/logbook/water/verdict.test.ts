@@ -3,7 +3,7 @@ import { assessScenario, BALANCED_VALUES } from '../../../../test/waterScenario'
 import { DAY_MS, HOUR_MS } from '../time';
 
 const DAILY_TEST = buildTest({ fc: 6, ph: 7.5 });
-const DOSED = {
+const DOSED_SCENARIO = {
   tests: [buildTest({ ...BALANCED_VALUES, ph: 8, ta: 120 })],
   additions: [buildAddition()],
 };
@@ -34,12 +34,12 @@ it.each([
   ],
   [
     'a fresh dose',
-    DOSED,
+    DOSED_SCENARIO,
     { kind: 'waitingForRetest', retestAt: NOW + 4 * HOUR_MS, parameters: ['ph'] },
   ],
   [
     'a dose past its retest time',
-    { ...DOSED, now: NOW + 4 * HOUR_MS },
+    { ...DOSED_SCENARIO, now: NOW + 4 * HOUR_MS },
     { kind: 'retest', reason: 'afterDose', parameters: ['ph'] },
   ],
   [

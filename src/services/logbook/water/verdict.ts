@@ -6,7 +6,7 @@ import { getCurrentValue, type ParameterStates } from './parameterStates';
 import type { WaterHistory } from './waterHistory';
 
 type RetestReason =
-  /** A full drain retired every reading. */
+  /** A full drain invalidated every reading. */
   | 'refilled'
   | 'oldTest'
   /** The retest time of a dose has passed. */

@@ -1,6 +1,6 @@
 import type { MeasuredParameter } from '../../chemistry/parameters';
 import { resolveTargets, type Targets } from '../../chemistry/targets/resolveTargets';
-import { findIndexAfter, type PoolLog } from '../poolLog';
+import { findLatestEntry, type PoolLog } from '../poolLog';
 import { createProductCatalog } from '../products/productCatalog';
 import type { CustomChemical } from '../records/customChemical';
 import type { WaterTest } from '../records/entries';
@@ -37,7 +37,7 @@ export function createWaterHistory({ pool, log, customChemicals, now }: WaterInp
     pool: { ...pool, fillWater },
     log,
     now,
-    latestTest: log.tests[findIndexAfter(log.tests, endTime) - 1],
+    latestTest: findLatestEntry(log.tests, endTime),
     readings,
     targets: resolveTargets(pool, readings.cya?.value),
     treatments: listRecentTreatments(catalog, log, endTime),
