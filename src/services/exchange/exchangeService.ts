@@ -1,17 +1,11 @@
 import { serializeSnapshot } from '../backup/snapshot/serializeSnapshot';
-import { EMPTY_POOL_LOG } from '../logbook/poolLog';
-import {
-  ENTRY_COLLECTIONS,
-  getRecordIds,
-  type RecordIds,
-  type RecordSet,
-} from '../logbook/records/recordSet';
+import { getRecordIds, type RecordSet } from '../logbook/records/recordSet';
 import { createTimestamp } from '../logbook/time';
 import { createFileName } from '../platform/fileName';
 import type { ShareResult } from '../platform/files';
 import type { Platform } from '../platform/platform';
 import { type TaskOptions, yieldToEventLoop } from '../scheduling/timeSlicing';
-import type { StoreState } from '../storage/state';
+import { collectRecords } from '../storage/state';
 import type { StorageContext } from '../storage/storageContext';
 import type { CsvStyle } from './export/csvColumns';
 import { selectPoolData } from './export/selectPoolData';
@@ -23,6 +17,7 @@ import {
   previewImport,
 } from './import/previewImport';
 import { getImportRefusal, type ImportSource, readImportFile } from './import/readImportFile';
+import { selectUndoableRecords } from './import/selectUndoableRecords';
 import { createPhaseOptions } from './taskPhase';
 
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
@@ -55,20 +50,8 @@ export interface ExchangeService {
     options: TaskOptions,
   ) => Promise<ImportDraft>;
   getImportRefusal: typeof getImportRefusal;
-  /** Removes a preview's `records` again, in one transaction. */
+  /** Removes a preview's `records` in one transaction, except those that a later entry uses. */
   undoImport: (records: RecordSet) => Promise<void>;
-}
-
-/** Includes the entries logged since in an imported pool, which cannot outlive that pool. */
-function listImportedIds(records: RecordSet, { logs }: StoreState): RecordIds {
-  const ids = getRecordIds(records);
-  for (const collection of ENTRY_COLLECTIONS) {
-    const poolEntryIds = records.pools.flatMap((pool) =>
-      (logs[pool.id] ?? EMPTY_POOL_LOG)[collection].map(({ id }) => id),
-    );
-    ids[collection] = poolEntryIds.concat(ids[collection] ?? []);
-  }
-  return ids;
 }
 
 export function createExchangeService(
@@ -120,6 +103,8 @@ export function createExchangeService(
     previewDraft,
     getImportRefusal,
     undoImport: (records) =>
-      store.commitChanges((state) => ({ remove: listImportedIds(records, state) })),
+      store.commitChanges((state) => ({
+        remove: getRecordIds(selectUndoableRecords(records, collectRecords(state))),
+      })),
   };
 }

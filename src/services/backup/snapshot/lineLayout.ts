@@ -12,6 +12,7 @@ import { mapInSlices } from '../../scheduling/timeSlicing';
 import { headerSchema, MAX_SNAPSHOT_RECORD_COUNT, sumCounts } from './snapshotFormat';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
+const RECORD_SEPARATOR = ',\n';
 
 /** ASCII survives a change of text encoding, and its length equals its size in bytes. */
 function stringifyAsAscii(value: unknown): string {
@@ -36,10 +37,27 @@ export async function stringifyDocument(
       signal,
     });
     sections.push(getOpeningLine(collection));
-    if (lines.length > 0) sections.push(lines.join(',\n'));
+    if (lines.length > 0) sections.push(lines.join(RECORD_SEPARATOR));
     sections.push(']');
   }
   return [...sections, '}\n'].join('\n');
+}
+
+/** The size of the lines that stringifyDocument writes for `records`. */
+export async function measureRecordBytes(
+  records: RecordSet,
+  signal?: AbortSignal,
+): Promise<number> {
+  let sizeBytes = 0;
+
+  function addRecord(record: unknown): void {
+    sizeBytes += stringifyAsAscii(record).length + RECORD_SEPARATOR.length;
+  }
+
+  for (const collection of COLLECTIONS) {
+    await mapInSlices<unknown, void>(records[collection], addRecord, { signal });
+  }
+  return sizeBytes;
 }
 
 /** Throws a SyntaxError if `text` is not laid out as stringifyDocument writes it. */

@@ -9,7 +9,7 @@ export const FORMAT_TAG = 'limpid-backup';
 export const FORMAT_VERSION = 1;
 
 /** The writer and the parser apply the same limits, so every written file can be restored. */
-const MAX_SNAPSHOT_BYTES = 100_000_000;
+export const MAX_SNAPSHOT_BYTES = 100_000_000;
 export const MAX_SNAPSHOT_RECORD_COUNT = 400_000;
 
 export const headerSchema = z.object({

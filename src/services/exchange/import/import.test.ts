@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   buildAddition,
+  buildFormatter,
   buildMaintenanceEvent,
   buildPool,
   buildTest,
@@ -15,6 +16,7 @@ import { MEASURED_PARAMETERS } from '../../chemistry/parameters';
 import { AMOUNT_UNITS } from '../../chemistry/units';
 import { HOUR_MS } from '../../logbook/time';
 import { escapeCellText, unescapeCellText } from '../spreadsheetText';
+import { previewImport } from './previewImport';
 import { getImportRefusal, readImportFile } from './readImportFile';
 
 const SPA = buildPool({ id: 'spa', name: 'Spa', sortOrder: 1 });
@@ -141,12 +143,41 @@ describe('one pool’s JSON', () => {
     });
   });
 
-  test('is taken back by one undo, with what was logged in its pool since', async () => {
+  async function importAndUndo(laterRecords = {}) {
     const { importFile, exchange, actions, platform } = await setUpExchange(phoneData);
     const { records } = await importFile(json);
-    await actions.saveRecords({ tests: [buildTest({ ph: 8 })] });
+    await actions.saveRecords(laterRecords);
     await exchange.undoImport(records);
-    expect(await readStoredData(platform)).toEqual(phoneData);
+    return readStoredData(platform);
+  }
+
+  test('is removed by one undo', async () => {
+    expect(await importAndUndo()).toEqual(phoneData);
+  });
+
+  test.each([
+    ['tests', buildTest({ ph: 8 })],
+    ['additions', buildAddition()],
+    ['maintenanceEvents', buildMaintenanceEvent()],
+  ])('leaves its pool after an undo, with the %s logged since', async (collection, entry) => {
+    const { records } = await importAndUndo({ [collection]: [entry] });
+    expect(records).toEqual({
+      ...phoneData.records,
+      pools: [...phoneData.records.pools, buildPool({ sortOrder: 1 })],
+      [collection]: [...phoneData.records[collection], entry],
+    });
+  });
+
+  test('leaves a chemical after an undo, if a later addition uses it', async () => {
+    const additions = [buildAddition({ poolId: 'spa', chemicalId: '-mine' })];
+    expect((await importAndUndo({ additions })).records.chemicals).toEqual(FULL_LOG.chemicals);
+  });
+
+  test('leaves a maintenance item after an undo, if a later event uses it', async () => {
+    const items = [{ itemId: 'gate', name: 'Gate' }];
+    const maintenanceEvents = [buildMaintenanceEvent({ poolId: 'spa', items })];
+    const { records } = await importAndUndo({ maintenanceEvents });
+    expect(records.maintenanceItems).toEqual(FULL_LOG.maintenanceItems);
   });
 
   test('keeps an entry that was edited since the export', async () => {
@@ -234,6 +265,35 @@ describe('refusals', () => {
       kind: 'tooLarge',
     });
     expect(file.readBytes).not.toHaveBeenCalled();
+  });
+});
+
+describe('the backup limits', () => {
+  /** Previews a file of one test against a log of one pool and `testCount` tests. */
+  async function previewOneTest(testCount: number, note = '') {
+    const tests = new Array(testCount).fill(buildTest({ ph: 7.5 }, { note }));
+    const context = {
+      storedRecords: buildUserData({ tests }).records,
+      currentPoolId: 'pool-1',
+      now: NOW,
+      format: buildFormatter(),
+    };
+    const file = createPickedFile('log', 'Date,pH\n2026-06-14,7.4');
+    return previewImport(await readImportFile(file, {}), {}, context, {});
+  }
+
+  test('allow an import that brings the log to 380,000 records', async () => {
+    expect((await previewOneTest(379_998)).records.tests).toHaveLength(1);
+  });
+
+  test('refuse an import that brings the log to 380,001 records', async () => {
+    expect(await previewOneTest(379_999).catch(getImportRefusal)).toEqual({ kind: 'backupLimit' });
+  });
+
+  test('refuse an import that brings the backup over 95 MB', async () => {
+    // A backup escapes each NUL as six bytes, so these notes take 96 MB.
+    const preview = previewOneTest(1_600, '\0'.repeat(10_000));
+    expect(await preview.catch(getImportRefusal)).toEqual({ kind: 'backupLimit' });
   });
 });
 

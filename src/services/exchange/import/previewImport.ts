@@ -13,6 +13,8 @@ import {
   type PoolAssignment,
   type SourcePool,
 } from './assignPools';
+import { assertBackupCapacity } from './backupCapacity';
+import { omitById } from './omitById';
 import type { ImportSource } from './readImportFile';
 import { selectNewEntries } from './selectNewEntries';
 
@@ -79,11 +81,6 @@ function listNewPools(
     .map((pool, index) => ({ ...pool, sortOrder: firstSortOrder + index }));
 }
 
-function omitStored<T extends { id: string }>(records: readonly T[], stored: readonly T[]): T[] {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  return records.filter(({ id }) => !storedIds.has(id));
-}
-
 async function previewRecords(
   incoming: Omit<RecordSet, 'pools'>,
   sourcePools: SourcePool[],
@@ -106,15 +103,14 @@ async function previewRecords(
   const records = {
     ...entries,
     pools: listNewPools(poolAssignments, stored.pools),
-    chemicals: question ? [] : omitStored(incoming.chemicals, stored.chemicals),
-    maintenanceItems: question
-      ? []
-      : omitStored(incoming.maintenanceItems, stored.maintenanceItems),
+    chemicals: question ? [] : omitById(incoming.chemicals, stored.chemicals),
+    maintenanceItems: question ? [] : omitById(incoming.maintenanceItems, stored.maintenanceItems),
   };
+  await assertBackupCapacity(stored, records, options.signal);
   return { question, poolAssignments, records, duplicateCount, period: getPeriod(entries) };
 }
 
-/** Works out what importing `source` would add. It stores nothing. */
+/** Computes what importing `source` would add, or rejects with an ImportError. It stores nothing. */
 export async function previewImport(
   source: ImportSource,
   choices: ImportChoices,

@@ -44,6 +44,8 @@ export const importing = {
     damaged: 'This Limpid file is incomplete or was edited. Export it again.',
     tooLarge:
       'This file is too large. The limits are {{megabytes}} MB, {{rows}} rows and {{columns}} columns. Split it and import each part.',
+    backupLimit:
+      'With this file, your log would be too large to back up. Import a shorter period, or first delete a pool that you no longer need.',
     unclosedQuote:
       'Row {{row}} has a stray quotation mark (") or a cell that is far too long, so the rows after it cannot be read. Correct it and try again.',
   },

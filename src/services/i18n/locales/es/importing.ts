@@ -46,6 +46,8 @@ export const importing: typeof english = {
     damaged: 'Este archivo de Limpid está incompleto o se modificó. Vuelve a exportarlo.',
     tooLarge:
       'Este archivo es demasiado grande. Los límites son {{megabytes}} MB, {{rows}} filas y {{columns}} columnas. Divídelo e importa cada parte.',
+    backupLimit:
+      'Con este archivo, tu historial sería demasiado grande para una copia de seguridad. Importa un periodo más corto o elimina antes una piscina que ya no necesites.',
     unclosedQuote:
       'La fila {{row}} tiene unas comillas sueltas (") o una celda demasiado larga, y no se pueden leer las filas siguientes. Corrígela y inténtalo de nuevo.',
   },

@@ -49,6 +49,8 @@ export const importing: typeof english = {
     damaged: 'Ce fichier Limpid est incomplet ou a été modifié. Exportez-le à nouveau.',
     tooLarge:
       'Ce fichier est trop volumineux. Les limites sont de {{megabytes}} Mo, {{rows}} lignes et {{columns}} colonnes. Scindez-le et importez chaque partie.',
+    backupLimit:
+      'Avec ce fichier, votre historique serait trop volumineux pour être sauvegardé. Importez une période plus courte, ou supprimez d’abord un bassin dont vous n’avez plus besoin.',
     unclosedQuote:
       'La ligne {{row}} contient un guillemet isolé (") ou une cellule bien trop longue, ce qui empêche de lire les suivantes. Corrigez-la et réessayez.',
   },
