@@ -5,7 +5,6 @@ import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
 import SqliteDatabase from 'better-sqlite3';
 
 import { createServices } from '../../src/services/createServices';
-import { schema } from '../../src/services/storage/schema';
 import { buildLogbook } from '../backup';
 import {
   buildAddition,
@@ -73,45 +72,50 @@ test.each(Object.entries(WRITES))(
   },
 );
 
+/** The SQL statements that `write` executes, without its queries. */
+async function recordStatements(write: () => Promise<unknown>) {
+  const statementPrototype = Object.getPrototypeOf(new SqliteDatabase().prepare('BEGIN'));
+  const spy = jest.spyOn(statementPrototype, 'run');
+  await write();
+  const { calls, contexts } = spy.mock;
+  const statements = calls.map((parameters, index) => ({
+    sql: contexts[index].source,
+    parameters,
+  }));
+  spy.mockRestore();
+  return statements;
+}
+
 /** Records a cycle of writes that ends on INITIAL_DATA, and the stored data between them. */
 async function recordWrites() {
   const platform = await createTestPlatform(INITIAL_DATA);
-  const adapter = await platform.database.openAdapter();
-  const batchSpy = jest.spyOn(adapter, 'batch');
-  const services = await createServices({
-    ...platform,
-    database: { openAdapter: async () => adapter },
-  });
+  const services = await createServices(platform);
   // Creates the row, so that every pass through the cycle updates it.
   await services.actions.updateDeviceState(() => ({}));
 
-  const batchesByWrite = [];
+  const statementsByWrite = [];
   const states = [INITIAL_DATA];
   for (const write of [
     ...Object.values(WRITES),
     ({ backup }) => backup.restoreData(INITIAL_DATA),
   ]) {
-    batchSpy.mockClear();
-    await write(services);
-    batchesByWrite.push(batchSpy.mock.calls.map(([operations]) => operations));
+    statementsByWrite.push(await recordStatements(() => write(services)));
     states.push(await readStoredData(platform));
   }
   const databasePath = platform.database.filePath;
   const recordingPath = `${databasePath}.json`;
-  writeFileSync(recordingPath, JSON.stringify({ schema, batchesByWrite }));
+  writeFileSync(recordingPath, JSON.stringify(statementsByWrite));
   return { databasePath, recordingPath, states };
 }
 
 /** Sends SIGKILL `delayMs` after the first write starts. Returns the interrupted write's index. */
 async function killWriter(databasePath: string, recordingPath: string, delayMs: number) {
-  const child = spawn(
-    process.execPath,
-    [require.resolve('./replayWrites'), databasePath, recordingPath],
-    {
-      env: { ...process.env, NODE_ENV: 'production' },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+  const childArguments = [require.resolve('./replayWrites'), databasePath, recordingPath];
+  // An inherited environment can make Node load options and certificates at every start.
+  const child = spawn(process.execPath, childArguments, {
+    env: {},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stdout.once('data', () => setTimeout(() => child.kill('SIGKILL'), delayMs));

@@ -1,24 +1,17 @@
-// Child process of atomicWrites.test.ts. It replays the app's recorded adapter batches in a loop
-// until it is killed, and prints each write's index before starting it. Loading only the adapter
-// keeps its start-up short.
+// Child process of atomicWrites.test.ts. It replays the SQL statements of the app's writes, BEGIN
+// and COMMIT included, until it is killed, and prints each write's index before starting it.
+// Loading only SQLite keeps its start-up short.
 const { readFileSync, writeSync } = require('node:fs');
-const { promisify } = require('node:util');
 
-const SQLiteAdapter = require('@nozbe/watermelondb/adapters/sqlite').default;
+const SqliteDatabase = require('better-sqlite3');
 
-async function replayWrites(dbName, recordingPath) {
-  const { schema, batchesByWrite } = JSON.parse(readFileSync(recordingPath, 'utf8'));
-  const adapter = new SQLiteAdapter({ dbName, schema });
-  await adapter.initializingPromise;
-  const runBatch = promisify((batch, callback) =>
-    adapter.batch(batch, ({ error }) => callback(error)),
-  );
-  for (;;) {
-    for (const [index, batches] of batchesByWrite.entries()) {
-      writeSync(1, String(index));
-      for (const batch of batches) await runBatch(batch);
-    }
+const [databasePath, recordingPath] = process.argv.slice(2);
+const statementsByWrite = JSON.parse(readFileSync(recordingPath, 'utf8'));
+const connection = new SqliteDatabase(databasePath);
+
+while (true) {
+  for (const [writeIndex, statements] of statementsByWrite.entries()) {
+    writeSync(1, String(writeIndex));
+    for (const { sql, parameters } of statements) connection.prepare(sql).run(...parameters);
   }
 }
-
-replayWrites(...process.argv.slice(2));
