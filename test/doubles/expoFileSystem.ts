@@ -74,16 +74,20 @@ export class File extends FileSystemEntry {
   }
 
   /** Asynchronous, as from Expo SDK 58, so a missing await fails the test. */
-  async write(content: string | Uint8Array, { append = false } = {}) {
+  async write(content: string) {
     await Promise.resolve();
     if (!this.exists) this.create();
-    if (isContentUri(this.uri) && fileSystem.provider.dropsWrites) return;
-    const previous = this.getContent();
-    const requested = Buffer.from(content);
-    const written = fileSystem.isDiskFull ? requested.subarray(0, requested.length / 2) : requested;
-    const tail = isContentUri(this.uri) ? previous.subarray(written.length) : Buffer.alloc(0);
-    fileSystem.files.set(this.uri, Buffer.concat(append ? [previous, written] : [written, tail]));
-    if (fileSystem.isDiskFull) throw new Error('ENOSPC: no space left on device');
+    if (!isContentUri(this.uri)) fileSystem.files.set(this.uri, Buffer.alloc(0));
+    this.writeAtOffset(Buffer.from(content), 0);
+  }
+
+  open() {
+    let offset = 0;
+    const writeBytes = (bytes: Uint8Array) => {
+      this.writeAtOffset(bytes, offset);
+      offset += bytes.length;
+    };
+    return { writeBytes, close() {} };
   }
 
   async text() {
@@ -98,18 +102,30 @@ export class File extends FileSystemEntry {
     return new Uint8Array(this.getContent());
   }
 
-  async move(destination: File | Directory, { overwrite = false } = {}) {
+  async move(destination: File) {
     await Promise.resolve();
-    const target = destination instanceof File ? destination : new File(destination, this.name);
-    if (!overwrite || !target.exists) target.create();
-    fileSystem.files.set(target.uri, this.getContent());
+    destination.create();
+    fileSystem.files.set(destination.uri, this.getContent());
     this.delete();
-    this.uri = target.uri;
+    this.uri = destination.uri;
   }
 
   delete() {
     if (!this.exists) throw new Error(`Unable to delete ${this.uri}`);
     fileSystem.files.delete(this.uri);
+  }
+
+  private writeAtOffset(bytes: Uint8Array, offset: number) {
+    if (isContentUri(this.uri) && fileSystem.provider.dropsWrites) return;
+    const previous = this.getContent();
+    const written = fileSystem.isDiskFull ? bytes.subarray(0, bytes.length / 2) : bytes;
+    const parts = [
+      previous.subarray(0, offset),
+      written,
+      previous.subarray(offset + written.length),
+    ];
+    fileSystem.files.set(this.uri, Buffer.concat(parts));
+    if (fileSystem.isDiskFull) throw new Error('ENOSPC: no space left on device');
   }
 
   private getContent() {

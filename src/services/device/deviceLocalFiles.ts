@@ -3,11 +3,28 @@ import { type Directory, File } from 'expo-file-system';
 import type { LocalFiles } from '../platform/backup';
 import { waitMilliseconds } from './polling';
 
-/** File.write blocks the JS thread, so a long text is appended in chunks. */
+/** A write blocks the JS thread, so a long text is written in chunks. */
 const CHUNK_LENGTH = 1_000_000;
 const PARTIAL_SUFFIX = '.partial';
 
-/** Content must be ASCII: a chunk boundary could otherwise split a surrogate pair. */
+/**
+ * `content` must be ASCII: a chunk boundary could otherwise split a surrogate pair. File.write's
+ * `append` option is avoided: on iOS, a full disk makes it raise an Objective-C exception.
+ */
+async function writeInChunks(file: File, content: string): Promise<void> {
+  const handle = file.open();
+  try {
+    for (let offset = 0; offset < content.length; offset += CHUNK_LENGTH) {
+      await waitMilliseconds(0);
+      await handle.writeBytes(
+        new TextEncoder().encode(content.slice(offset, offset + CHUNK_LENGTH)),
+      );
+    }
+  } finally {
+    handle.close();
+  }
+}
+
 export function createDeviceLocalFiles(directory: Directory): LocalFiles {
   let isPrepared = false;
 
@@ -34,10 +51,7 @@ export function createDeviceLocalFiles(directory: Directory): LocalFiles {
       const file = new File(directory, name + PARTIAL_SUFFIX);
       file.create();
       try {
-        for (let offset = 0; offset < content.length; offset += CHUNK_LENGTH) {
-          await waitMilliseconds(0);
-          await file.write(content.slice(offset, offset + CHUNK_LENGTH), { append: offset > 0 });
-        }
+        await writeInChunks(file, content);
         await file.move(new File(directory, name));
       } catch (error) {
         file.delete();
