@@ -14,7 +14,7 @@ import { type ArbitraryOptions, createArbitrary } from './fromSchema';
 
 const MAX_RECORD_COUNT = 12;
 
-/** Deals the entries out to the pools, and puts every collection in the order of the store. */
+/** Assigns the entries to the pools round-robin, and sorts every collection as the store does. */
 function linkRecords(records: RecordSet): RecordSet {
   const pools = [...records.pools].sort(comparePools);
   const assignPools = (entries) =>
@@ -38,9 +38,10 @@ function linkRecords(records: RecordSet): RecordSet {
 export function createUserDataArbitrary(options: ArbitraryOptions = {}): fc.Arbitrary<UserData> {
   const collections = COLLECTIONS.map((collection) => {
     const isPools = collection === 'pools';
+    const minLength = isPools ? 1 : 0;
     const records = fc.uniqueArray(createArbitrary(RECORD_SCHEMAS[collection], options), {
       selector: (record) => record.id,
-      minLength: options.isComplete ? MAX_POOL_COUNT : Number(isPools),
+      minLength: options.isComplete ? MAX_POOL_COUNT : minLength,
       maxLength: isPools ? MAX_POOL_COUNT : MAX_RECORD_COUNT,
     });
     return [collection, records];

@@ -26,9 +26,9 @@ export function createSqliteDatabase() {
       await adapter.initializingPromise;
       const runBatch = adapter.batch.bind(adapter);
       adapter.batch = (operations, callback) => {
-        if (database.writeError) callback({ error: database.writeError });
-        else if (database.writeDelayMs)
-          setTimeout(runBatch, database.writeDelayMs, operations, callback);
+        const { writeError, writeDelayMs } = database;
+        if (writeError) callback({ error: writeError });
+        else if (writeDelayMs) setTimeout(runBatch, writeDelayMs, operations, callback);
         else runBatch(operations, callback);
       };
       return adapter;

@@ -31,7 +31,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
   const footer = (
     <Button
       variant="action"
-      label={actions.needsDirectory ? t('backup.chooseFolder') : t('backup.backUpNow')}
+      label={actions.needsDirectory ? t('backup.chooseDirectory') : t('backup.backUpNow')}
       isDisabled={unavailableReason !== null}
       isBusy={actions.runningTask === 'backup'}
       onPress={actions.createBackup}
@@ -70,7 +70,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
         {directoryUri !== null && (
           <ListRow
             icon={Folder}
-            title={t('backup.changeFolder')}
+            title={t('backup.changeDirectory')}
             description={t(`backup.location.${backup.getLocation(directoryUri)}`)}
             onPress={actions.changeDirectory}
           />

@@ -1,4 +1,5 @@
 import type { Platform } from '../platform/platform';
+import { createTaskQueue, type EnqueueTask } from '../scheduling/taskQueue';
 import type { StorageContext } from '../storage/storageContext';
 import { createSummaryReader, type DataSummary } from './dataSummary';
 
@@ -6,20 +7,15 @@ import { createSummaryReader, type DataSummary } from './dataSummary';
 export interface BackupContext extends StorageContext {
   platform: Platform;
   readSummary: () => Promise<DataSummary>;
-  /** Runs `task` after all earlier ones, so that backups and restores never interleave. */
-  enqueueTask: <Value>(task: () => Promise<Value>) => Promise<Value>;
+  /** Backups and restores share one queue, so they never interleave. */
+  enqueueTask: EnqueueTask;
 }
 
 export function createBackupContext(storage: StorageContext, platform: Platform): BackupContext {
-  let lastTask: Promise<unknown> = Promise.resolve();
   return {
     ...storage,
     platform,
     readSummary: createSummaryReader(storage),
-    enqueueTask(task) {
-      const result = lastTask.then(task, task);
-      lastTask = result;
-      return result;
-    },
+    enqueueTask: createTaskQueue(),
   };
 }

@@ -56,14 +56,14 @@ describe('a manual backup', () => {
     expect(cloud.contents.size).toBe(0);
   });
 
-  test('needs confirmation after most entries were deleted', async () => {
+  test.each([
+    [{}, { status: 'failed', reason: 'fewerEntries' }],
+    [{ allowsFewerEntries: true }, { status: 'done' }],
+  ])('with %j after most entries were deleted is %j', async (options, expected) => {
     const { backup, deleteTests } = await installApp();
     await backup.createBackup();
     await deleteTests(16);
-    expect(await backup.createBackup()).toEqual({ status: 'failed', reason: 'fewerEntries' });
-    expect(await backup.createBackup({ allowsFewerEntries: true })).toMatchObject({
-      status: 'done',
-    });
+    expect(await backup.createBackup(options)).toEqual(expected);
   });
 
   test('is not recorded when it is only shared', async () => {
@@ -139,7 +139,7 @@ describe('an automatic backup', () => {
     expect(cloud.contents.size).toBe(1);
   });
 
-  test.each([1, -400])('picks up a change after a restart, %i days later', async (dayCount) => {
+  test.each([1, -400])('detects a change after a restart, %i days later', async (dayCount) => {
     const { cloud, platform, addTest } = await installWithBackup();
     await addTest();
     platform.clock.time += dayCount * DAY_MS;
@@ -157,12 +157,20 @@ describe('an automatic backup', () => {
     expect(await backup.runAutomaticTasks()).toBe(expected);
   });
 
-  test('pauses after most entries were deleted, until they are restored', async () => {
+  test('is refused after most entries were deleted', async () => {
+    const { backup, platform, deleteTests } = await installWithBackup();
+    await deleteTests(30);
+    platform.clock.time += DAY_MS;
+    expect(await backup.runAutomaticTasks()).toBe('fewerEntries');
+  });
+
+  test('clears that failure once the entries are restored', async () => {
     const { backup, actions, platform, deleteTests, getBackupState } = await installWithBackup();
     const data = await actions.readUserData();
     await deleteTests(30);
     platform.clock.time += DAY_MS;
-    expect(await backup.runAutomaticTasks()).toBe('fewerEntries');
+    await backup.runAutomaticTasks();
+    expect(getBackupState().lastFailure).toBe('fewerEntries');
     await backup.restoreData(data);
     await backup.runAutomaticTasks();
     expect(getBackupState().lastFailure).toBeNull();
@@ -186,7 +194,7 @@ describe('local copies', () => {
     expect((await backup.listLocalCopies()).value).toMatchObject([{ createdAt: NOW }]);
   });
 
-  test('roll over to the newest of each of five days, and the largest', async () => {
+  test('are pruned to the newest of each of five days, and the largest', async () => {
     const { backup, platform, addTest, deleteTests } = await installApp();
     await backup.runAutomaticTasks();
     await deleteTests(30);

@@ -23,7 +23,7 @@ export interface BackupService extends RestoreService, Pick<BackupStore, 'getLoc
   pickDirectory: () => Promise<BackupResult>;
   getUnavailableReason: () => Promise<UnavailableReason | null>;
   createBackup: (options?: BackupOptions) => Promise<BackupResult>;
-  /** Sends a backup file through the share sheet. Its fate is unknown, so it is not recorded. */
+  /** Sends a backup file through the share sheet. Delivery is unknown, so it is not recorded. */
   shareBackup: () => Promise<BackupResult<ShareResult>>;
   setAutomatic: (isAutomatic: boolean) => Promise<void>;
   runAutomaticTasks: () => Promise<BackupFailure | null>;

@@ -8,7 +8,7 @@ import type { DataSummary } from './dataSummary';
 import { selectExpiredBackups } from './retention';
 import { serializeSnapshot } from './snapshot/serializeSnapshot';
 
-/** Deleting a few entries from a short log is not worth a question. */
+/** Deleting a few entries from a short log needs no confirmation. */
 const MIN_SUSPICIOUS_ENTRY_LOSS = 10;
 /** Keeps the device state small. Older backups are monthly ones, which are never pruned. */
 const MAX_RECORDED_BACKUP_COUNT = 15;
@@ -42,7 +42,7 @@ export async function createBackupFile(
   };
 }
 
-/** Records `backup`, then prunes. A file that cannot be deleted is left where it is. */
+/** Records `backup`, then prunes. A failed deletion is ignored. */
 async function recordBackup(context: BackupContext, backup: WrittenBackup): Promise<void> {
   // The system can copy the device state to a new install, which must not prune the old files.
   const ownBackups = [backup, ...getBackupState(context).writtenBackups].filter(

@@ -18,8 +18,11 @@ function selectFirstPerPeriod<T extends RetainedFile>(
   return files.filter((file, index) => periods.indexOf(getPeriod(file.createdAt)) === index);
 }
 
-/** The file with the most entries is always kept, so that a mass deletion cannot roll it away. */
-function selectOthers<T extends RetainedFile>(files: readonly T[], keptFiles: readonly T[]): T[] {
+/** The file with the most entries is always kept, so that a mass deletion cannot expire it. */
+function selectExpiredFiles<T extends RetainedFile>(
+  files: readonly T[],
+  keptFiles: readonly T[],
+): T[] {
   const maxEntryCount = Math.max(...files.map((file) => file.entryCount));
   const largestFile = files.find((file) => file.entryCount === maxEntryCount);
   return files.filter((file) => file !== largestFile && !keptFiles.includes(file));
@@ -28,11 +31,11 @@ function selectOthers<T extends RetainedFile>(files: readonly T[], keptFiles: re
 /** Keeps the newest NEWEST_BACKUP_COUNT, the newest of each UTC month, and the largest. */
 export function selectExpiredBackups<T extends RetainedFile>(backups: readonly T[]): T[] {
   const monthly = selectFirstPerPeriod(backups, (time) => new Date(time).toISOString().slice(0, 7));
-  return selectOthers(backups, [...backups.slice(0, NEWEST_BACKUP_COUNT), ...monthly]);
+  return selectExpiredFiles(backups, [...backups.slice(0, NEWEST_BACKUP_COUNT), ...monthly]);
 }
 
 /** Keeps the newest of each of the last LOCAL_COPY_DAY_COUNT UTC days with one, and the largest. */
 export function selectExpiredCopies<T extends RetainedFile>(copies: readonly T[]): T[] {
   const daily = selectFirstPerPeriod(copies, (time) => Math.floor(time / DAY_MS));
-  return selectOthers(copies, daily.slice(0, LOCAL_COPY_DAY_COUNT));
+  return selectExpiredFiles(copies, daily.slice(0, LOCAL_COPY_DAY_COUNT));
 }

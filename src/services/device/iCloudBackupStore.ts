@@ -19,6 +19,15 @@ function isContainerError(error: unknown): boolean {
   return hasErrorCode(error, CloudStorageErrorCode.DIRECTORY_NOT_FOUND);
 }
 
+async function isContainerReachable(): Promise<boolean> {
+  try {
+    await CloudStorage.exists('/', SCOPE);
+    return true;
+  } catch (error) {
+    return !isContainerError(error);
+  }
+}
+
 /** Resolves to null on the errors that iCloud also gives while it is still synchronizing. */
 function attemptCall<T>(call: Promise<T>): Promise<T | null> {
   const result = call.catch((error: unknown) => {
@@ -63,11 +72,7 @@ export function createICloudBackupStore(): BackupStore {
   return {
     async isAvailable() {
       if (!(await CloudStorage.isCloudAvailable())) return 'noAccount';
-      const isUnreachable = await CloudStorage.exists('/', SCOPE).then(
-        () => false,
-        isContainerError,
-      );
-      if (isUnreachable) return 'noContainer';
+      if (!(await isContainerReachable())) return 'noContainer';
       return (await isOffline()) ? 'offline' : true;
     },
 

@@ -27,7 +27,11 @@ export async function pollForValue<T>(
   attempt: () => Promise<T | null>,
   { maxAttemptCount, signal }: PollOptions,
 ): Promise<T | null> {
-  for (let count = 0; count < maxAttemptCount && !signal?.aborted; count += 1) {
+  for (
+    let attemptCount = 0;
+    attemptCount < maxAttemptCount && !signal?.aborted;
+    attemptCount += 1
+  ) {
     const value = await attempt();
     if (value !== null) return value;
     await waitMilliseconds(POLL_INTERVAL_MS);

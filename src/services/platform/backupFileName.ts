@@ -23,7 +23,9 @@ export function createBackupFileName(
 }
 
 export function parseBackupFileName(name: string): BackupInfo | null {
-  const createdAt = Date.parse(name.replace(NAME_PATTERN, '$1-$2-$3T$4:$5:$6Z'));
-  const entryCount = Number(NAME_PATTERN.exec(name)?.at(-1));
-  return Number.isNaN(createdAt + entryCount) ? null : { name, createdAt, entryCount };
+  const match = NAME_PATTERN.exec(name);
+  if (!match) return null;
+  const [, year, month, day, hour, minute, second, entryCount] = match;
+  const createdAt = Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
+  return Number.isNaN(createdAt) ? null : { name, createdAt, entryCount: Number(entryCount) };
 }

@@ -1,6 +1,7 @@
 import type { Formatter } from '../i18n/formatter';
 import type { Notifier } from '../platform/notifier';
 import type { Platform } from '../platform/platform';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import type { StorageContext } from '../storage/storageContext';
 import { listNotifications } from './notifications';
 
@@ -14,7 +15,8 @@ export function createReminderService(
   { notifier, clock }: Platform,
 ): ReminderService {
   let scheduledJson: string | undefined;
-  let lastSync = Promise.resolve();
+  // Overlapping replacements would schedule duplicates.
+  const enqueueTask = createTaskQueue();
 
   async function applySchedule(format: Formatter): Promise<void> {
     // A maintenance interval can start from an event older than the recent entries.
@@ -36,11 +38,6 @@ export function createReminderService(
     requestPermission: notifier.requestPermission,
     openSettings: notifier.openSettings,
     subscribeToTaps: notifier.subscribeToTaps,
-    syncNotifications(format) {
-      // Overlapping replacements would schedule duplicates.
-      const runSync = (): Promise<void> => applySchedule(format);
-      lastSync = lastSync.then(runSync, runSync);
-      return lastSync;
-    },
+    syncNotifications: (format) => enqueueTask(() => applySchedule(format)),
   };
 }

@@ -67,8 +67,9 @@ async function hashRecords(records: RawRecords, signal?: AbortSignal): Promise<n
     hash = mixWord(hash, hashValue(record, keyHashes));
   }
 
-  for (const collection of COLLECTIONS)
+  for (const collection of COLLECTIONS) {
     await mapInSlices(records[collection], addRecord, { signal });
+  }
   recordHashCache.set(records, hash);
   return hash;
 }

@@ -8,7 +8,7 @@ import { listLocalCopies } from '../localCopies';
 import { assertMigratable, readMarker, writeMarker } from './databaseMarker';
 import { StartupError } from './startupError';
 
-/** Rejects rather than let WatermelonDB erase the database, or a lost one pass for a first launch. */
+/** Rejects with a StartupError if WatermelonDB would erase the database, or if its data is lost. */
 export async function openCheckedStore(platform: Platform): Promise<Store> {
   const { localFiles } = platform.backup;
   const marker = await readMarker(localFiles);

@@ -64,30 +64,41 @@ describe.each(Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1))(
   },
 );
 
+describe.each([
+  ['a newer schema', 'newerVersion', (platform) => setSchemaVersion(platform, SCHEMA_VERSION + 1)],
+  ['a corrupt header', 'unreadable', (platform) => corruptDatabase(platform)],
+  ['corrupt pages', 'unreadable', (platform) => corruptDatabase(platform, 4_096)],
+])('a database with %s', (_, expectedFailure, injectFault) => {
+  let platform;
+
+  async function launchAndRecover() {
+    await getLaunchFailure(platform);
+    const recovery = createRecovery(platform);
+    await recovery.startNewDatabase(await recovery.findLatestCopy());
+  }
+
+  beforeEach(async () => {
+    platform = await createPlatformWithCopy();
+    injectFault(platform);
+  });
+
+  test(`fails the launch as ${expectedFailure}`, async () => {
+    expect(await getLaunchFailure(platform)).toBe(expectedFailure);
+  });
+
+  test('is recovered from the latest copy', async () => {
+    await launchAndRecover();
+    expect(await readStoredData(platform)).toEqual(DATA);
+  });
+
+  test('is not modified by the launch or by recovery', async () => {
+    const bytes = readFileSync(platform.database.filePath);
+    await launchAndRecover();
+    expect(readFileSync(platform.database.filePath).equals(bytes)).toBe(true);
+  });
+});
+
 describe('a launch', () => {
-  test.each([
-    [
-      'a newer schema',
-      'newerVersion',
-      (platform) => setSchemaVersion(platform, SCHEMA_VERSION + 1),
-    ],
-    ['a corrupt header', 'unreadable', (platform) => corruptDatabase(platform)],
-    ['corrupt pages', 'unreadable', (platform) => corruptDatabase(platform, 4_096)],
-  ])(
-    'fails on %s as %s, and no step of recovery touches the file',
-    async (_, expected, injectFault) => {
-      const platform = await createPlatformWithCopy();
-      injectFault(platform);
-      const bytes = readFileSync(platform.database.filePath);
-      expect(await getLaunchFailure(platform)).toBe(expected);
-
-      const recovery = createRecovery(platform);
-      await recovery.startNewDatabase(await recovery.findLatestCopy());
-      expect(await readStoredData(platform)).toEqual(DATA);
-      expect(readFileSync(platform.database.filePath).equals(bytes)).toBe(true);
-    },
-  );
-
   test('builds no adapter for a schema version without a migration path', async () => {
     const platform = await createTestPlatform();
     platform.backup.localFiles.contents.set('database-0-schema-0', '');

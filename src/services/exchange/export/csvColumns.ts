@@ -37,7 +37,7 @@ interface CsvColumn {
   formatCell: (row: CsvRow) => string;
 }
 
-type NumberWriter = (value: number | undefined) => string;
+type NumberFormatter = (value: number | undefined) => string;
 
 /** Enough for any typed reading, and it shortens the long fraction of a converted one. */
 const READING_DIGITS = 7;
@@ -51,12 +51,14 @@ function formatLocalTime(entry: Entry): string {
 function createReadingColumn(
   parameter: MeasuredParameter,
   { t, units, formatParameterUnit }: Formatter,
-  writeNumber: NumberWriter,
+  formatNumber: NumberFormatter,
 ): CsvColumn {
   const name = t(`parameters.name.${parameter}`);
   const unit = formatParameterUnit(parameter);
-  const writeValue = memoize((value: number) =>
-    writeNumber(Number(convertToDisplayValue(parameter, value, units).toPrecision(READING_DIGITS))),
+  const formatValue = memoize((value: number) =>
+    formatNumber(
+      Number(convertToDisplayValue(parameter, value, units).toPrecision(READING_DIGITS)),
+    ),
   );
   return {
     title: unit === '' ? name : `${name} (${unit})`,
@@ -64,7 +66,7 @@ function createReadingColumn(
       const value = snapshot?.test.values[parameter];
       if (value === undefined) return '';
       const side = snapshot?.test.offScale?.[parameter];
-      return side ? OFF_SCALE_SIGNS[side] + writeValue(value) : writeValue(value);
+      return side ? OFF_SCALE_SIGNS[side] + formatValue(value) : formatValue(value);
     },
   };
 }
@@ -72,19 +74,19 @@ function createReadingColumn(
 function createIndexColumn(
   parameter: DerivedParameter,
   { t }: Formatter,
-  writeNumber: NumberWriter,
+  formatNumber: NumberFormatter,
 ): CsvColumn {
   const { decimals } = PARAMETER_DEFINITIONS[parameter];
   return {
     title: t(`parameters.abbreviation.${parameter}`),
     formatCell({ pool, snapshot }) {
       const value = snapshot && getSnapshotValue(pool, snapshot, parameter);
-      return value === undefined ? '' : writeNumber(Number(value.toFixed(decimals)));
+      return value === undefined ? '' : formatNumber(Number(value.toFixed(decimals)));
     },
   };
 }
 
-function listWorkColumns(format: Formatter, writeNumber: NumberWriter): CsvColumn[] {
+function listWorkColumns(format: Formatter, formatNumber: NumberFormatter): CsvColumn[] {
   const { t, formatUnit } = format;
   // '' for a custom chemical, whose name is stored with each addition.
   const getBuiltInName = memoize((chemicalId: string) =>
@@ -100,21 +102,24 @@ function listWorkColumns(format: Formatter, writeNumber: NumberWriter): CsvColum
     },
     {
       title: t('exporting.column.strength'),
-      formatCell: (row) => writeNumber(row.addition?.strengthPct),
+      formatCell: (row) => formatNumber(row.addition?.strengthPct),
     },
-    { title: t('exporting.column.amount'), formatCell: (row) => writeNumber(row.addition?.amount) },
+    {
+      title: t('exporting.column.amount'),
+      formatCell: (row) => formatNumber(row.addition?.amount),
+    },
     {
       title: t('exporting.column.unit'),
       formatCell: ({ addition }) => (addition ? formatUnit(addition.unit) : ''),
     },
-    { title: t('exporting.column.cost'), formatCell: (row) => writeNumber(row.addition?.cost) },
+    { title: t('exporting.column.cost'), formatCell: (row) => formatNumber(row.addition?.cost) },
     {
       title: t('exporting.column.maintenance'),
       formatCell: ({ event }) => (event ? escapeCellText(formatItems(event)) : ''),
     },
     {
       title: t('exporting.column.replacedPct'),
-      formatCell: (row) => writeNumber(row.event?.replacedPct),
+      formatCell: (row) => formatNumber(row.event?.replacedPct),
     },
   ];
 }
@@ -131,7 +136,7 @@ export function listCsvColumns(
   { format, decimalMark }: CsvStyle,
 ): CsvColumn[] {
   const { t } = format;
-  const writeNumber: NumberWriter = memoize((value) =>
+  const formatNumber: NumberFormatter = memoize((value) =>
     value === undefined
       ? ''
       : format.formatNumberInput(value).replace(format.decimalMark, decimalMark),
@@ -144,13 +149,13 @@ export function listCsvColumns(
     { title: t('exporting.column.date'), formatCell: ({ entry }) => formatLocalTime(entry) },
     { title: t('exporting.column.pool'), formatCell: ({ pool }) => formatPool(pool) },
     { title: t('exporting.column.entryType'), formatCell: (row) => formatType(row.collection) },
-    ...parameters.map((parameter) => createReadingColumn(parameter, format, writeNumber)),
-    ...DERIVED_PARAMETERS.map((parameter) => createIndexColumn(parameter, format, writeNumber)),
-    ...listWorkColumns(format, writeNumber),
+    ...parameters.map((parameter) => createReadingColumn(parameter, format, formatNumber)),
+    ...DERIVED_PARAMETERS.map((parameter) => createIndexColumn(parameter, format, formatNumber)),
+    ...listWorkColumns(format, formatNumber),
     { title: t('exporting.column.note'), formatCell: ({ entry }) => escapeCellText(entry.note) },
     {
       title: t('exporting.column.utcOffset'),
-      formatCell: ({ entry }) => writeNumber(entry.utcOffsetMinutes / 60),
+      formatCell: ({ entry }) => formatNumber(entry.utcOffsetMinutes / 60),
     },
     { title: t('exporting.column.itemId'), formatCell: formatItemIds },
   ];

@@ -19,11 +19,13 @@ async function exportRows(data, overrides = {}) {
   return Papa.parse<Record<string, string>>(content, { header: true, skipEmptyLines: true }).data;
 }
 
-test('writes a test in the user’s units, at its local time, with its index', async () => {
+test.each([
+  ['at its local time', { Date: '2026-07-15 05:00:00', 'UTC offset (h)': '-7' }],
+  ['in the user’s units', { 'Temperature (°F)': '80' }],
+  ['with its saturation index', { LSI: '-0.1' }],
+])('writes a test %s', async (_, expectedCells) => {
   const data = buildUserData({ tests: [buildTest(FULL_TEST, { utcOffsetMinutes: -420 })] });
-  expect(await exportRows(data)).toMatchObject([
-    { Date: '2026-07-15 05:00:00', 'UTC offset (h)': '-7', 'Temperature (°F)': '80', LSI: '-0.1' },
-  ]);
+  expect(await exportRows(data)).toMatchObject([expectedCells]);
 });
 
 test('writes French for Excel: a byte order mark, semicolons and decimal commas', async () => {

@@ -26,8 +26,9 @@ interface Batch {
 function listBatches(pool: Pool, log: PoolLog): Batch[] {
   const times = new Set<number>();
   for (const entries of ENTRY_COLLECTIONS.map((collection) => log[collection])) {
-    for (let index = 0; index < entries.length; index += BATCH_SIZE)
+    for (let index = 0; index < entries.length; index += BATCH_SIZE) {
       times.add(entries[index]?.at ?? 0);
+    }
   }
   return [...times]
     .sort((left, right) => left - right)

@@ -80,7 +80,7 @@ describe('the app’s own files', () => {
       language: 'fr',
       unitOverrides: { alkalinity: 'frenchDegree', hardness: 'frenchDegree', salt: 'gPerL' },
     },
-  ] as const)('a CSV written with %j comes back whole', async (settings) => {
+  ] as const)('a CSV written with %j round-trips every entry', async (settings) => {
     const { content } = await (await setUpExchange(buildUserData(FULL_LOG, settings))).exportFile();
     const { importFile, platform } = await setUpExchange(buildUserData());
     await importFile(content);
@@ -101,7 +101,7 @@ describe('the app’s own files', () => {
     },
   );
 
-  test('a CSV keeps apart two pools of one name', async () => {
+  test('a CSV distinguishes two pools with the same name', async () => {
     const pools = [buildPool({ name: 'Spa' }), SPA];
     const tests = pools.map(({ id }) => buildTest({ ph: 7.5 }, { poolId: id }));
     const { content } = await (

@@ -117,8 +117,10 @@ export function parseDate(text: string): ParsedDate | undefined {
 
 export function splitDateTime(cell: string): { dateText: string; timeText: string } {
   const timeFirstMatch = TIME_FIRST_PATTERN.exec(cell);
-  if (timeFirstMatch)
-    return { dateText: timeFirstMatch[2] ?? '', timeText: timeFirstMatch[1] ?? '' };
+  if (timeFirstMatch) {
+    const [, timeText = '', dateText = ''] = timeFirstMatch;
+    return { dateText, timeText };
+  }
   const index = cell.search(TIME_START_PATTERN);
   if (index < 0) return { dateText: cell, timeText: '' };
   return { dateText: cell.slice(0, index), timeText: cell.slice(index + 1) };

@@ -13,7 +13,7 @@ const FLOAT32_DIGITS = 7;
 export interface ReadingFormat {
   parameter: MeasuredParameter;
   unit: SourceUnit;
-  /** Where the file states no unit: the unit of a cell that makes no sense in `unit`. */
+  /** Where the file states no unit: the unit of a cell that is out of range in `unit`. */
   fallbackUnit?: SourceUnit;
 }
 

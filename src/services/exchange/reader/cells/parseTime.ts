@@ -32,6 +32,7 @@ function parseZone(text: string): Pick<TimeOfDay, 'offset'> | undefined {
   const [, sign, hours, minutes = '0'] = OFFSET_PATTERN.exec(text) ?? [];
   const magnitude = Number(hours) * 60 + Number(minutes);
   if (sign === undefined || magnitude > MAX_OFFSET_MINUTES) return undefined;
+  // Subtracting from 0 avoids the -0 that negation gives for "-00:00".
   return { offset: sign === '+' ? magnitude : 0 - magnitude };
 }
 
@@ -47,11 +48,13 @@ export function parseTime(text: string): TimeOfDay | undefined {
   if (fractionDigits !== undefined) return convertDayFraction(fractionDigits);
 
   const match = TIME_PATTERN.exec(text);
-  const zone = match && parseZone(match[5] ?? '');
-  if (!match || !zone) return undefined;
-  const hours = convertTo24Hours(Number(match[1]), match[4]);
-  const minutes = Number(match[2] ?? 0);
-  const seconds = Number(match[3] ?? 0);
+  if (!match) return undefined;
+  const [, hourText, minuteText = '0', secondText = '0', meridiem, zoneText = ''] = match;
+  const zone = parseZone(zoneText);
+  if (!zone) return undefined;
+  const hours = convertTo24Hours(Number(hourText), meridiem);
+  const minutes = Number(minuteText);
+  const seconds = Number(secondText);
   if (hours > 23 || minutes > 59 || seconds > 59) return undefined;
   const msSinceMidnight = hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS;
   return { msSinceMidnight, offset: zone.offset };

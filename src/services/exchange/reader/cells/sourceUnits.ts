@@ -95,8 +95,8 @@ export function resolveUnit(
   // Logs with a unit column often fill it with "ppm" on pH rows too.
   if (parameter === 'ph' && unit === 'ppm') return 'none';
   // French logs write °F for French degrees of hardness.
-  const meantUnit = unit === 'fahrenheit' && parameter !== 'temperature' ? 'frenchDegree' : unit;
-  return listSourceUnits(parameter).find((candidate) => candidate === meantUnit);
+  const resolvedUnit = unit === 'fahrenheit' && parameter !== 'temperature' ? 'frenchDegree' : unit;
+  return listSourceUnits(parameter).find((candidate) => candidate === resolvedUnit);
 }
 
 /** `unit` must be one of listSourceUnits(parameter). */

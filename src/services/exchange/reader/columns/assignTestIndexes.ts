@@ -15,9 +15,9 @@ function findPeriodIndex({ title }: Column): number {
 function listIndexesByPeriod(columns: readonly Column[]): number[] | undefined {
   const indexes = columns.map((column) => Math.max(0, findPeriodIndex(column)));
   const hasSeveralPeriods = columns.some(
-    ({ role }, position) =>
+    ({ role }, index) =>
       isParameterRole(role) &&
-      indexes[position] !== indexes[columns.findIndex((other) => other.role === role)],
+      indexes[index] !== indexes[columns.findIndex((other) => other.role === role)],
   );
   return hasSeveralPeriods ? indexes : undefined;
 }
@@ -32,11 +32,11 @@ function listIndexesByRepetition(columns: readonly Column[]): number[] | undefin
   return columns.map((column) => listByTitle(column.title).indexOf(column));
 }
 
-/** Sets each column's `testIndex`, and gives the later tests their outranked time columns back. */
+/** Sets each column's `testIndex`, and restores the outranked time columns of the later tests. */
 export function assignTestIndexes(columns: CandidateColumn[]): CandidateColumn[] {
   const testIndexes = listIndexesByPeriod(columns) ?? listIndexesByRepetition(columns);
-  return columns.map((column, position) => {
-    const testIndex = testIndexes?.[position] ?? 0;
+  return columns.map((column, index) => {
+    const testIndex = testIndexes?.[index] ?? 0;
     const isLaterTime =
       testIndex > 0 && column.headerRole === 'time' && column.rank === MATCH_RANKS.none;
     return { ...column, testIndex, role: isLaterTime ? 'time' : column.role };

@@ -37,19 +37,19 @@ function compareFit(parameter: MeasuredParameter, left: number[], right: number[
   return countLikely(left) - countLikely(right) || left.length - right.length;
 }
 
-/** The unit of a column whose header names none, judged by its values. */
+/** The unit of a column whose header names none, inferred from its values. */
 export function inferUnit(parameter: MeasuredParameter, { title, samples }: Column): InferredUnit {
   const quantities = samples.flatMap((sample) => parseQuantity(sample) ?? []);
-  const bareQuantities = quantities.filter(({ unit }) => unit === undefined);
+  const unitlessQuantities = quantities.filter(({ unit }) => unit === undefined);
   const units = getUnstatedUnits(parameter, title);
-  if (!units || bareQuantities.length === 0) {
+  if (!units || unitlessQuantities.length === 0) {
     const cellUnit = quantities.map(({ unit }) => unit && resolveUnit(parameter, unit))[0];
     return { unit: cellUnit ?? PARAMETER_DEFINITIONS[parameter].unit };
   }
 
   const [first, second] = units;
   const listValues = (unit: SourceUnit): number[] =>
-    bareQuantities.flatMap((quantity) => getStoredValue(parameter, quantity, unit) ?? []);
+    unitlessQuantities.flatMap((quantity) => getStoredValue(parameter, quantity, unit) ?? []);
   const [firstValues, secondValues] = [listValues(first), listValues(second)];
   const comparison = compareFit(parameter, firstValues, secondValues);
   if (comparison < 0) return { unit: second, fallbackUnit: first };

@@ -7,7 +7,7 @@ import { type HeaderMatch, matchHeader } from './matchHeader';
 
 const MAX_SAMPLE_COUNT = 100;
 
-/** A column with what its header says, before its contents and rivals are considered. */
+/** A column with its header match, before its cells and the other columns are considered. */
 export type CandidateColumn = Column & HeaderMatch;
 
 function createColumn(

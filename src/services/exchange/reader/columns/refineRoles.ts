@@ -17,7 +17,7 @@ import { MATCH_RANKS, matchHeader, NO_MATCH } from './matchHeader';
 
 const INSPECTED_SAMPLE_COUNT = 12;
 
-function hasMostly({ samples }: Column, isMatch: (cell: string) => boolean): boolean {
+function matchesMostSamples({ samples }: Column, isMatch: (cell: string) => boolean): boolean {
   const cells = samples.slice(0, INSPECTED_SAMPLE_COUNT);
   return cells.length > 0 && cells.filter(isMatch).length >= cells.length / 2;
 }
@@ -58,18 +58,21 @@ function assignRole(
 function refineByContents(column: CandidateColumn): CandidateColumn {
   const { role, rank } = column;
   const isReading = isParameterRole(role);
-  if ((isReading || role === 'ignored') && hasMostly(column, (cell) => Boolean(parseUnit(cell)))) {
+  if (
+    (isReading || role === 'ignored') &&
+    matchesMostSamples(column, (cell) => Boolean(parseUnit(cell)))
+  ) {
     return { ...column, role: 'unit' };
   }
-  if (isReading && rank === MATCH_RANKS.partial && !hasMostly(column, isQuantity)) {
+  if (isReading && rank === MATCH_RANKS.partial && !matchesMostSamples(column, isQuantity)) {
     return { ...column, ...NO_MATCH };
   }
-  if (role !== 'date' || hasMostly(column, isDate)) return column;
+  if (role !== 'date' || matchesMostSamples(column, isDate)) return column;
   // "Day" may hold weekday names.
   if (!column.samples.some((cell) => /\d/.test(cell))) return { ...column, ...NO_MATCH };
   return {
     ...column,
-    role: hasMostly(column, isClockTime) ? 'time' : role,
+    role: matchesMostSamples(column, isClockTime) ? 'time' : role,
     rank: MATCH_RANKS.none,
   };
 }
@@ -86,10 +89,10 @@ function ignoreForeignAdditions(columns: CandidateColumn[]): CandidateColumn[] {
 function detectDateColumn(columns: CandidateColumn[]): CandidateColumn[] {
   if (columns.some(({ role, rank }) => role === 'date' && rank > MATCH_RANKS.none)) return columns;
   // A short number such as 7.5 is a valid date without a year, but far more likely a reading.
-  const isEvidentDate = (cell: string): boolean =>
+  const isUnambiguousDate = (cell: string): boolean =>
     isDate(cell) && (!isQuantity(cell) || /^\d{10}/.test(cell));
   const dateColumn = columns.find(
-    (column) => !isDataColumn(column) && hasMostly(column, isEvidentDate),
+    (column) => !isDataColumn(column) && matchesMostSamples(column, isUnambiguousDate),
   );
   return assignRole(columns, dateColumn, 'date');
 }
@@ -107,20 +110,21 @@ function ignoreRedundantDateParts(columns: CandidateColumn[]): CandidateColumn[]
 /** The column that names the most parameters, beside one of numeric values. */
 function findParameterColumn(columns: CandidateColumn[]): CandidateColumn | undefined {
   const hasValues = columns.some(
-    (column) => column.role === 'value' && hasMostly(column, isQuantity),
+    (column) => column.role === 'value' && matchesMostSamples(column, isQuantity),
   );
   // Photometers may log the temperature beside each reading. Any other means a test per row.
   const hasTestPerRow = columns.some(({ role }) => isParameterRole(role) && role !== 'temperature');
   if (!hasValues || hasTestPerRow) return undefined;
   const candidates = columns.filter(({ role }) => role === 'value' || role === 'ignored');
   const nameCounts = candidates.map(countParameterNames);
-  return candidates[nameCounts.indexOf(Math.max(1, ...nameCounts))];
+  const maxNameCount = Math.max(...nameCounts);
+  return maxNameCount > 0 ? candidates[nameCounts.indexOf(maxNameCount)] : undefined;
 }
 
 function detectReadingPerRow(columns: CandidateColumn[]): CandidateColumn[] {
   const parameterColumn = findParameterColumn(columns);
   const isUnusedValueColumn = (column: Column): boolean =>
-    column.role === 'value' && !(parameterColumn && hasMostly(column, isQuantity));
+    column.role === 'value' && !(parameterColumn && matchesMostSamples(column, isQuantity));
   return assignRole(columns, parameterColumn, 'parameter').map((column) =>
     isUnusedValueColumn(column) ? { ...column, ...NO_MATCH } : column,
   );

@@ -35,7 +35,7 @@ function createDatePartJoiner(columns: readonly Column[]): (row: Row, dayText: s
   return (row, dayText) => {
     if (partColumns.length === 0) return dayText;
     parts = partColumns.map(
-      ({ index }, position) => getCell(row, index) || (parts[position] ?? ''),
+      ({ index }, partIndex) => getCell(row, index) || (parts[partIndex] ?? ''),
     );
     return dayText === '' ? '' : [dayText, ...parts].join('/');
   };

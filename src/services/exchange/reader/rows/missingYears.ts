@@ -14,16 +14,16 @@ export function findTitleYear(preamble: string): number | undefined {
 
 /** 1 if most steps between `days` go forward, and -1 if most go backward. */
 function getDirection(days: readonly number[]): number {
-  const balance = days.reduce(
+  const signSum = days.reduce(
     (sum, day, index) => sum + Math.sign(day - (days[index - 1] ?? day)),
     0,
   );
-  return balance < 0 ? -1 : 1;
+  return signSum < 0 ? -1 : 1;
 }
 
 /**
  * Returns a function that moves each of `days`, called in the file's order, from its placeholder
- * year to its real one. The first is in `firstYear`, and the year turns where the dates wrap.
+ * year to its real one. The first is in `firstYear`, and the year changes where the dates wrap.
  */
 export function createYearAssigner(
   days: readonly number[],

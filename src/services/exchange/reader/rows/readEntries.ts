@@ -46,10 +46,12 @@ function createNoteReader({ table, columns, reportSkip }: EntrySource): (row: Ro
   const noteColumns = columns.filter(({ role, rowLabel }) => role === 'note' && !rowLabel);
   const lastIndex = table.titleParts.length - 1;
 
-  /** A hand-typed note in the last column may run on past unquoted commas. */
+  /** Unquoted commas split a note in the last column into further cells. */
   function getNoteText(row: Row, index: number): string {
-    const isRunOn = index === lastIndex && row.cells.length > table.titleParts.length;
-    return isRunOn ? row.cells.slice(index).filter(Boolean).join(', ') : getCell(row, index);
+    const hasOverflowCells = index === lastIndex && row.cells.length > table.titleParts.length;
+    return hasOverflowCells
+      ? row.cells.slice(index).filter(Boolean).join(', ')
+      : getCell(row, index);
   }
 
   return (row) => {

@@ -1,4 +1,4 @@
-// Additions and maintenance: from the app's own columns, and from yes/no columns named after chores.
+// Additions and maintenance: from the app's own columns, and from a yes/no column per item.
 import { isBuiltInMaintenanceItemId } from '../../../logbook/builtInMaintenanceItems';
 import {
   type Addition,
@@ -48,7 +48,7 @@ function parseOptionalNumber(cell: string): number | undefined {
 
 export function createWorkReader(columns: readonly Column[], reportSkip: ReportSkip): WorkReader {
   const indexByRole = new Map(columns.map(({ role, index }) => [role, index]));
-  const choreColumns = columns.filter(({ role }) => isBuiltInMaintenanceItemId(role));
+  const itemColumns = columns.filter(({ role }) => isBuiltInMaintenanceItemId(role));
   const getNumber = memoize(parseOptionalNumber);
   const getUnit = memoize(parseUnit);
   const getRowLabel = createRowLabelGetter(columns);
@@ -82,7 +82,7 @@ export function createWorkReader(columns: readonly Column[], reportSkip: ReportS
     return data;
   }
 
-  function isChoreDone(row: Row, column: Column): boolean {
+  function isItemDone(row: Row, column: Column): boolean {
     if (column.rowLabel !== undefined && column.rowLabel !== getRowLabel(row)) return false;
     const cell = getCell(row, column.index);
     if (YES_PATTERN.test(cell)) return true;
@@ -93,7 +93,7 @@ export function createWorkReader(columns: readonly Column[], reportSkip: ReportS
   function readMaintenance(row: Row): MaintenanceFields | undefined {
     const namesText = getText(row, 'maintenance');
     if (namesText !== '') return readListedItems(row, namesText);
-    const doneColumns = choreColumns.filter((column) => isChoreDone(row, column));
+    const doneColumns = itemColumns.filter((column) => isItemDone(row, column));
     if (doneColumns.length === 0) return undefined;
     const itemIds = new Set(doneColumns.map(({ role }) => role));
     return { items: [...itemIds].map((itemId) => ({ itemId })) };

@@ -77,10 +77,10 @@ function listTitleParts(headerRows: readonly Row[]): string[][] {
 /** Splits `rows` at the header, which may have group names above it and units under it. */
 export function splitAtHeader(rows: Row[], headerRow: Row): Omit<Table, 'isTransposed'> {
   const headerIndex = rows.findIndex((row) => row.number === headerRow.number);
-  const above = rows[headerIndex - 1];
+  const previousRow = rows[headerIndex - 1];
   const laterRows = rows.slice(headerIndex + 1);
-  const below = findSubheaderRow(laterRows);
-  const hasGroupRow = above?.number === headerRow.number - 1 && isGroupRow(above);
+  const subheaderRow = findSubheaderRow(laterRows);
+  const hasGroupRow = previousRow?.number === headerRow.number - 1 && isGroupRow(previousRow);
   const startIndex = hasGroupRow ? headerIndex - 1 : headerIndex;
   return {
     preamble: rows
@@ -88,7 +88,7 @@ export function splitAtHeader(rows: Row[], headerRow: Row): Omit<Table, 'isTrans
       .flatMap((row) => row.cells)
       .join(' '),
     headerRow,
-    titleParts: listTitleParts(rows.slice(startIndex, headerIndex + 1).concat(below ?? [])),
-    rows: laterRows.filter((row) => row !== below),
+    titleParts: listTitleParts(rows.slice(startIndex, headerIndex + 1).concat(subheaderRow ?? [])),
+    rows: laterRows.filter((row) => row !== subheaderRow),
   };
 }

@@ -67,7 +67,7 @@ test('orders one day’s rows from the bottom when the newest come first', async
   expect([...tests].sort(compareEntries).map(({ values }) => values.fc)).toEqual([1, 2, 3]);
 });
 
-test('makes one maintenance event of the ticked chores', async () => {
+test('makes one maintenance event of the checked items', async () => {
   const { entries } = await readCsv([
     'Date,Backwashed,Brushed,Vacuumed',
     '2026-06-14,True,False,x',

@@ -31,7 +31,7 @@ export function parseLeadingRows(text: string, delimiter: string): Row[] {
   return createRows(Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), config).data, 1);
 }
 
-/** A stray quote swallows the rows after it, so the file is refused instead of read in part. */
+/** An unclosed quote merges all later rows into one cell, so the file is refused. */
 function findQuoteRefusal(
   { data, errors }: Papa.ParseResult<string[]>,
   firstNumber: number,

@@ -29,17 +29,17 @@ function transposeRows(rows: readonly Row[]): Row[] {
 /** Looks for names across a row and, failing that, down the first column. */
 function detectLayout(text: string, delimiter: string): Layout {
   const rows = parseLeadingRows(text, delimiter).filter((row) => row.cells.length > 1);
-  const across = findHeaderRow(rows);
-  if (across.score >= HEADER_SCORES.severalNames) {
-    return { ...across, delimiter, isTransposed: false };
+  const rowHeader = findHeaderRow(rows);
+  if (rowHeader.score >= HEADER_SCORES.severalNames) {
+    return { ...rowHeader, delimiter, isTransposed: false };
   }
-  const down = findHeaderRow([getColumnAsRow(rows, 0)]);
-  const isTransposed = down.score >= HEADER_SCORES.severalNames;
-  return { ...(isTransposed ? down : across), delimiter, isTransposed };
+  const columnHeader = findHeaderRow([getColumnAsRow(rows, 0)]);
+  const isTransposed = columnHeader.score >= HEADER_SCORES.severalNames;
+  return { ...(isTransposed ? columnHeader : rowHeader), delimiter, isTransposed };
 }
 
 /**
- * The delimiter is the one that reveals the best header. Counting separators instead is misled by
+ * The delimiter is the one with the highest header score. Counting separators instead is misled by
  * decimal commas and by titles.
  */
 export async function parseTable(text: string, options: TaskOptions): Promise<Table> {

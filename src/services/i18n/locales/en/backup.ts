@@ -21,8 +21,8 @@ export const backup = {
     otherDirectory: 'A folder of another app',
   },
   backUpNow: 'Back up now',
-  chooseFolder: 'Choose a folder and back up',
-  changeFolder: 'Change the folder',
+  chooseDirectory: 'Choose a folder and back up',
+  changeDirectory: 'Change the folder',
   saved: 'Backup saved',
   failed: 'The backup was not made',
   localCopies:

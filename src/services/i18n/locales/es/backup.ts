@@ -23,8 +23,8 @@ export const backup: typeof english = {
     otherDirectory: 'Una carpeta de otra aplicación',
   },
   backUpNow: 'Hacer una copia ahora',
-  chooseFolder: 'Elegir carpeta y hacer la copia',
-  changeFolder: 'Cambiar de carpeta',
+  chooseDirectory: 'Elegir carpeta y hacer la copia',
+  changeDirectory: 'Cambiar de carpeta',
   saved: 'Copia guardada',
   failed: 'No se hizo la copia',
   localCopies:

@@ -23,8 +23,8 @@ export const backup: typeof english = {
     otherDirectory: 'Un dossier d’une autre application',
   },
   backUpNow: 'Sauvegarder maintenant',
-  chooseFolder: 'Choisir un dossier et sauvegarder',
-  changeFolder: 'Changer de dossier',
+  chooseDirectory: 'Choisir un dossier et sauvegarder',
+  changeDirectory: 'Changer de dossier',
   saved: 'Sauvegarde enregistrée',
   failed: 'La sauvegarde n’a pas été faite',
   localCopies:
