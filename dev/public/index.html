@@ -22,6 +22,14 @@
         display: flex;
         height: 100%;
       }
+      /*
+       * A covered screen keeps its layout on a phone. The browser's stack sets `display: none`,
+       * under which FlashList measures rows of no height and renders the whole log.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

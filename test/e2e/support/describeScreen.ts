@@ -26,9 +26,9 @@ async function saveScreenshot(page: Page, fileName: string) {
   const viewport = page.viewportSize();
   const hiddenHeight = await page.evaluate(() =>
     Math.max(
-      ...[...document.querySelectorAll('div')].map(
-        (element) => element.scrollHeight - element.clientHeight,
-      ),
+      ...[...document.querySelectorAll('div')]
+        .filter((element) => element.checkVisibility())
+        .map((element) => element.scrollHeight - element.clientHeight),
     ),
   );
   await page.setViewportSize({
