@@ -121,13 +121,15 @@ export function collectRecords({
   maintenanceItems,
   logs,
 }: StoreState): RecordSet {
-  const poolLogs = pools.map((pool) => logs[pool.id] ?? EMPTY_POOL_LOG);
+  // `concat` copies a long array many times faster than `flatMap`.
+  const joinEntries = <T>(getEntries: (log: PoolLog) => readonly T[]): T[] =>
+    ([] as T[]).concat(...pools.map((pool) => getEntries(logs[pool.id] ?? EMPTY_POOL_LOG)));
   return {
     pools,
     chemicals,
     maintenanceItems,
-    tests: poolLogs.flatMap((log) => log.tests),
-    additions: poolLogs.flatMap((log) => log.additions),
-    maintenanceEvents: poolLogs.flatMap((log) => log.maintenanceEvents),
+    tests: joinEntries((log) => log.tests),
+    additions: joinEntries((log) => log.additions),
+    maintenanceEvents: joinEntries((log) => log.maintenanceEvents),
   };
 }
