@@ -3,6 +3,7 @@ import type { UserData } from '../storage/actions';
 import type { StoreState } from '../storage/state';
 import type { StorageContext } from '../storage/storageContext';
 import { computeChecksum } from './snapshot/checksum';
+import { countRecords, MAX_SNAPSHOT_RECORD_COUNT, sumCounts } from './snapshot/snapshotFormat';
 
 export interface DataSummary {
   data: UserData;
@@ -20,10 +21,12 @@ async function summarizeData(data: UserData): Promise<DataSummary> {
   const { records } = data;
   // Switching pools is not a change that needs a backup.
   const settings = { ...data.settings, activePoolId: null };
+  // serializeSnapshot refuses data past the limit, and hashing it first would delay the refusal.
+  const isTooLarge = sumCounts(countRecords(records)) > MAX_SNAPSHOT_RECORD_COUNT;
   return {
     data,
     entryCount: ENTRY_COLLECTIONS.reduce((total, name) => total + records[name].length, 0),
-    fingerprint: await computeChecksum({ createdAt: 0, settings, records }),
+    fingerprint: isTooLarge ? '' : await computeChecksum({ createdAt: 0, settings, records }),
   };
 }
 
