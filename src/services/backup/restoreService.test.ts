@@ -17,13 +17,11 @@ async function installApp(data = PHONE_DATA) {
 
 /** Backs up on one phone, restores on a new one, and reads that phone's database. */
 async function moveToNewPhone(data) {
-  const oldPlatform = await createTestPlatform();
-  const oldServices = await createServices(oldPlatform);
-  await oldServices.actions.replaceUserData(data);
-  await oldServices.backup.createBackup();
+  const oldPhone = await installApp(data);
+  await oldPhone.backup.createBackup();
 
   const platform = await createTestPlatform();
-  platform.backup.store = oldPlatform.backup.store;
+  platform.backup.store = oldPhone.platform.backup.store;
   const { backup } = await createServices(platform);
   const [{ name }] = (await backup.listBackups()).value;
   await backup.restoreData((await backup.previewRestore({ kind: 'cloud', name })).value.snapshot);

@@ -92,6 +92,8 @@ test.each([
   ['a duplicate id', { tests: [TEST, TEST] }],
   ['an entry without its pool', { tests: [{ ...TEST, poolId: 'unknown' }] }],
   ['an impossible reading', { tests: [buildTest({ ph: 75 })] }],
+  ['the pool id "valueOf"', { pools: [{ ...buildPool(), id: 'valueOf' }] }],
+  ['the chemical id "__proto__"', { additions: [buildAddition({ chemicalId: '__proto__' })] }],
   ['six pools', { pools: [...'abcdef'].map((id) => buildPool({ id })) }],
 ])('a backup with a valid checksum and %s is refused', async (_, records) => {
   await expectRefusal(await buildBackupText(buildUserData(records)), 'damaged');

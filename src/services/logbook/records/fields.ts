@@ -15,7 +15,13 @@ export const STRENGTH_RANGE = { min: 1, max: 100 };
 
 const ID_LENGTH = 16;
 
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+/** Ids are also object keys, where a name such as "valueOf" would find an inherited property. */
+const RESERVED_IDS = new Set(Object.getOwnPropertyNames(Object.prototype));
+
+export const idSchema = z
+  .string()
+  .regex(/^[\w-]{1,64}$/)
+  .refine((id) => !RESERVED_IDS.has(id), 'id must not name a property of Object.prototype');
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 export const epochMsSchema = z.number().int().min(0).max(Date.UTC(2200, 0));
