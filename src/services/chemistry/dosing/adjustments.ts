@@ -26,7 +26,7 @@ export const DILUTED_PARAMETERS = [
   'nitrate',
 ] as const;
 
-export type DilutedParameter = (typeof DILUTED_PARAMETERS)[number];
+type DilutedParameter = (typeof DILUTED_PARAMETERS)[number];
 
 export function isDilutedParameter(parameter: Parameter): parameter is DilutedParameter {
   return (DILUTED_PARAMETERS as readonly Parameter[]).includes(parameter);

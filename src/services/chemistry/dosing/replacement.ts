@@ -1,4 +1,4 @@
-import { createFillWater } from '../model/replaceWater';
+import { getFillValue } from '../model/replaceWater';
 import type { Water } from '../model/water';
 import type { MeasuredParameter, Readings } from '../parameters';
 import type { PoolTraits } from '../poolTraits';
@@ -39,9 +39,8 @@ export function solveReplacement(
   parameter: MeasuredParameter,
   target: number,
 ): Replacement | FillWaterTooHigh {
-  const { temperature } = water.readings;
   const current = water.readings[parameter] ?? target;
-  const fillValue = createFillWater(pool.fillWater, temperature).readings[parameter] ?? 0;
+  const fillValue = getFillValue(pool.fillWater, parameter);
   // Partial rounds approach the fill water's value but never reach it.
   const isReachable = pool.kind === 'spa' ? fillValue <= target : fillValue < target;
   if (!isReachable) return { kind: 'fillWaterTooHigh', fillValue };

@@ -1,4 +1,9 @@
-import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS, type Readings } from '../parameters';
+import {
+  MEASURED_PARAMETERS,
+  type MeasuredParameter,
+  PARAMETER_DEFINITIONS,
+  type Readings,
+} from '../parameters';
 import { resolveFillWater } from '../targets/fillWater';
 import { solvePh } from './equilibrium';
 import { createSolution } from './solution';
@@ -10,10 +15,23 @@ const CONCENTRATION_PARAMETERS = MEASURED_PARAMETERS.filter(
 );
 
 /** `enteredValues` is `pool.fillWater`. Without a TDS value, TDS follows from the other values. */
-export function createFillWater(enteredValues: Readings, temperature: number): Water {
+function createFillWater(enteredValues: Readings, temperature: number): Water {
   const fill = createWater({ ...resolveFillWater(enteredValues), temperature });
   const tds = enteredValues.tds ?? Math.round(computeDissolvedGrams(fill.totals) * MG_PER_GRAM);
   return { ...fill, readings: { ...fill.readings, tds } };
+}
+
+/** In °C. The estimated TDS barely depends on it. */
+const NOMINAL_FILL_TEMPERATURE = 25;
+
+/** The concentration of `parameter` in the fill water: entered, assumed or estimated. */
+export function getFillValue(enteredValues: Readings, parameter: MeasuredParameter): number {
+  // Only TDS needs the equilibrium to be solved.
+  const readings =
+    parameter === 'tds'
+      ? createFillWater(enteredValues, NOMINAL_FILL_TEMPERATURE).readings
+      : resolveFillWater(enteredValues);
+  return readings[parameter] ?? 0;
 }
 
 /** Replaces `fraction` (0 to 1) of the water. The temperature is unchanged. */

@@ -92,6 +92,15 @@ test.each([
   expect(listDoseCautions(input)).toEqual(expectedCautions);
 });
 
+test('a clean-up from before a switch to bromine does not apply to lowering bromine', () => {
+  const brominePool = buildPool({
+    sanitizer: 'bromine',
+    cleanup: { startedAt: NOW, level: 'slam' },
+  });
+  const input = { pool: brominePool, parameter: 'bromine', direction: 'down', target: 4 };
+  expect(listDoseCautions(input)).toEqual(['waitForSun']);
+});
+
 test.each([
   ['hydrochloric-acid', 'down', NOW + 4 * HOUR_MS],
   ['sodium-bicarbonate', 'up', undefined],

@@ -23,7 +23,7 @@ interface CautionInput extends Adjustment {
 }
 
 function getLoweringCaution(pool: Pool): DoseCaution {
-  if (pool.cleanup) return 'cleanupRunning';
+  if (pool.cleanup && pool.sanitizer !== 'bromine') return 'cleanupRunning';
   return isOutdoorPool(pool) ? 'waitForSun' : 'waitForDecay';
 }
 

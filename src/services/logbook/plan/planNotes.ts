@@ -1,10 +1,10 @@
 import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
+import { getFillValue } from '../../chemistry/model/replaceWater';
 import {
   MEASURED_PARAMETERS,
   type MeasuredParameter,
   type Parameter,
 } from '../../chemistry/parameters';
-import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { getStatus } from '../../chemistry/targets/targetRange';
 import { getDefaultProduct } from '../products/productSelection';
 import type { Guidance, GuidanceKind } from '../water/guidanceKinds';
@@ -53,7 +53,7 @@ function explainFinalValue(state: PlanState, parameter: MeasuredParameter): Plan
   const isDiluted = status === 'high' && isDilutedParameter(parameter);
   const kind = isDiluted ? 'replacement' : 'dose';
   if (isSkipped(choices, { kind, parameter, direction })) return undefined;
-  if (isDiluted && (resolveFillWater(pool.fillWater)[parameter] ?? 0) >= max - 2 * margin) {
+  if (isDiluted && getFillValue(pool.fillWater, parameter) >= max - 2 * margin) {
     return { kind: 'fillWaterTooHigh', parameter };
   }
   if (!DOSED_PARAMETERS.includes(parameter)) return undefined;

@@ -1,8 +1,7 @@
 import { DILUTED_PARAMETERS } from '../../chemistry/dosing/adjustments';
 import { type Replacement, solveReplacement } from '../../chemistry/dosing/replacement';
-import { replaceWater } from '../../chemistry/model/replaceWater';
+import { getFillValue, replaceWater } from '../../chemistry/model/replaceWater';
 import { isInRange, type MeasuredParameter } from '../../chemistry/parameters';
-import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { MAX_SWIMMING_COPPER } from '../water/swimWarnings';
 import { isSkipped } from './choices';
 import { getMargin, getPlannedStatus } from './needs';
@@ -44,7 +43,7 @@ function isDilutionAdvised(state: PlanState, parameter: MeasuredParameter): bool
 function canDilute(state: PlanState, parameter: MeasuredParameter): boolean {
   if (!isDilutionAdvised(state, parameter)) return false;
   if (isSkipped(state.choices, { kind: 'replacement', parameter, direction: 'down' })) return false;
-  const fillValue = resolveFillWater(state.pool.fillWater)[parameter] ?? 0;
+  const fillValue = getFillValue(state.pool.fillWater, parameter);
   // Partial rounds approach the fill water's value but never reach it.
   const lowestValue = fillValue + (state.pool.kind === 'spa' ? 0 : 2 * getMargin(parameter));
   const isAboveFill = (state.water.readings[parameter] ?? 0) > fillValue + getMargin(parameter);
@@ -65,7 +64,7 @@ function solveShortestReplacement(
   const { water, pool, targets } = state;
   const plannedRise = getPlannedRise(state, parameter);
   const { ideal, max } = targets[parameter];
-  const lowestGoal = Math.max(ideal, resolveFillWater(pool.fillWater)[parameter] ?? 0);
+  const lowestGoal = Math.max(ideal, getFillValue(pool.fillWater, parameter));
   const needsSaltHeadroom = parameter === 'salt' && isClearlyHigh(state, parameter);
   let shortest: Replacement | undefined;
   for (const fraction of needsSaltHeadroom ? SALT_GOAL_FRACTIONS : GOAL_FRACTIONS) {

@@ -124,6 +124,13 @@ describe('a water replacement', () => {
     expect([states.cya.expected.value, states.ch.expected.value]).toEqual([75, 500]);
   });
 
+  // The default fill water holds 134 ppm of sodium bicarbonate and 111 ppm of calcium chloride.
+  it('assumes a TDS of 245 for fill water whose TDS was not entered', () => {
+    const tdsTest = buildTest({ tds: 3_000 }, { at: NOW - DAY_MS });
+    const { states } = assessScenario({ tests: [tdsTest], maintenanceEvents });
+    expect(states.tds.expected.value).toBeCloseTo(0.75 * 3_000 + 0.25 * 245, -1);
+  });
+
   it.each([
     ['before', NOW - 2 * HOUR_MS, 90],
     ['after', NOW, 95],

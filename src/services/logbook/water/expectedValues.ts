@@ -1,12 +1,11 @@
 import { isAcidOrBase } from '../../chemistry/model/effect';
-import { replaceWater } from '../../chemistry/model/replaceWater';
+import { getFillValue, replaceWater } from '../../chemistry/model/replaceWater';
 import {
   clampToRange,
   type MeasuredParameter,
   PARAMETER_DEFINITIONS,
 } from '../../chemistry/parameters';
 import { applyDose } from '../../chemistry/products/applyProduct';
-import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import { DAY_MS } from '../time';
 import { createPoolWater } from './indices';
 import { getCorrectionDirection } from './pendingRetests';
@@ -29,7 +28,7 @@ function applyToConcentration(
   const isSanitizer = SANITIZER_PARAMETERS.includes(parameter);
   return treatments.reduce((value, treatment) => {
     if (treatment.kind === 'replacement') {
-      const fillValue = resolveFillWater(pool.fillWater)[parameter] ?? 0;
+      const fillValue = getFillValue(pool.fillWater, parameter);
       return value + (fillValue - value) * treatment.fraction;
     }
     const { product, mgPerL, at } = treatment;

@@ -1,9 +1,13 @@
 import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
 import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
+import { getFillValue } from '../../chemistry/model/replaceWater';
 import { ADJUSTABLE_INDEX_INPUTS } from '../../chemistry/model/saturationIndex';
-import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
+import {
+  isDerivedParameter,
+  type MeasuredParameter,
+  type Parameter,
+} from '../../chemistry/parameters';
 import { MAX_MANAGEABLE_CYA } from '../../chemistry/targets/chlorineLevels';
-import { resolveFillWater } from '../../chemistry/targets/fillWater';
 import {
   getSanitizerParameter,
   hasCementSurface,
@@ -64,11 +68,10 @@ function getLowGuidance(parameter: Parameter, { pool }: GuidanceContext): Guidan
 }
 
 function getDilutionGuidance(
-  parameter: Parameter,
+  parameter: MeasuredParameter,
   { pool, states }: GuidanceContext,
 ): GuidanceKind {
-  const fillWater: Partial<Record<Parameter, number>> = resolveFillWater(pool.fillWater);
-  return (fillWater[parameter] ?? 0) > states[parameter].target.max
+  return getFillValue(pool.fillWater, parameter) > states[parameter].target.max
     ? 'fillWaterTooHigh'
     : 'replaceWater';
 }
