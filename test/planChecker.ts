@@ -1,4 +1,4 @@
-// Simulates the output of `inspect plans` in a simpler water model that shares no code with the app:
+// Simulates the output of `inspect plans` in a simpler model that shares no code with the app:
 // Davies activities, one approximate ion pair, and chlorine counted as consumed.
 import type { PrintedPlan } from '../dev/inspect/planCommand';
 

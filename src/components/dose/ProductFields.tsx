@@ -8,7 +8,7 @@ import { hasEditableStrength, type Product } from '../../services/chemistry/prod
 import { formatProductName } from '../../services/i18n/productText';
 import { getStrengthBasis } from '../../services/i18n/strengthInput';
 import { ProductSheet } from './ProductSheet';
-import { StrengthField, StrengthQueryNotice } from './StrengthField';
+import { StrengthField, StrengthWarning } from './StrengthField';
 
 const MIN_PICKER_WIDTH = 170;
 const MIN_STRENGTH_WIDTH = 112;
@@ -68,7 +68,7 @@ export function ProductFields<T extends Product>({
           </View>
         )}
       </Row>
-      {strengthProps && <StrengthQueryNotice {...strengthProps} />}
+      {strengthProps && <StrengthWarning {...strengthProps} />}
       {isSheetOpen && (
         <ProductSheet
           products={products}

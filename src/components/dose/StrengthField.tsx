@@ -40,8 +40,8 @@ export function StrengthField({
   );
 }
 
-/** Queries an edited strength that is unlikely for the product, and offers the likely one. */
-export function StrengthQueryNotice({
+/** Warns of an edited strength that is unlikely for the product, and offers the likely one. */
+export function StrengthWarning({
   builtInId,
   basis,
   text,
@@ -51,16 +51,16 @@ export function StrengthQueryNotice({
   const { scale } = basis;
   const strengthPct = createStrengthSchema(basis, format).safeParse(text).data;
   if (strengthPct === undefined || strengthPct === basis.strengthPct) return null;
-  const query = checkLabelStrength(builtInId, strengthPct, scale);
-  if (!query) return null;
+  const issue = checkLabelStrength(builtInId, strengthPct, scale);
+  if (!issue) return null;
   return (
-    <Notice tone="warning" message={format.t(`products.strengthQuery.${query.cause}`)}>
+    <Notice tone="warning" message={format.t(`products.strengthWarning.${issue.cause}`)}>
       <Button
         label={format.t('products.useValue', {
-          value: formatStrength(query.likelyPct, scale, format),
+          value: formatStrength(issue.likelyPct, scale, format),
         })}
         onPress={() =>
-          onChangeText(formatStrengthInput({ strengthPct: query.likelyPct, scale }, format))
+          onChangeText(formatStrengthInput({ strengthPct: issue.likelyPct, scale }, format))
         }
       />
     </Notice>

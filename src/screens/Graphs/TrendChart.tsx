@@ -42,7 +42,7 @@ export function TrendChart({
     () => ({
       xAxis: createTimeAxis(series.span, format),
       yAxis: createValueAxis(series, format),
-      points: series.thinnedReadings.map(createPoint),
+      points: series.downsampledReadings.map(createPoint),
       band: series.band.map(({ at, min, max }) => ({ x: at, min, max })),
     }),
     [series, format],

@@ -8,7 +8,7 @@ import {
   createMaintenanceEvent,
   formatMaintenanceEvent,
 } from '../../services/i18n/maintenanceText';
-import { REPLACE_WATER_ID } from '../../services/logbook/maintenanceItems';
+import { AERATE_ID, REPLACE_WATER_ID } from '../../services/logbook/maintenanceItems';
 import {
   chooseDose,
   getPlanChoices,
@@ -22,7 +22,6 @@ import type {
   PlanChoices,
   StepPurpose,
 } from '../../services/logbook/records/planChoices';
-import { AERATE_ID } from '../../services/logbook/water/aerations';
 import { formatPurpose } from './stepText';
 
 export interface PlanActions {

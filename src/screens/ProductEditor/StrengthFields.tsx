@@ -3,7 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 
 import { Notice } from '../../../components/Notice';
 import { LabelRateFields } from '../../components/dose/LabelRateFields';
-import { StrengthField, StrengthQueryNotice } from '../../components/dose/StrengthField';
+import { StrengthField, StrengthWarning } from '../../components/dose/StrengthField';
 import { SelectField } from '../../components/SelectField';
 import { useFormat } from '../../hooks/useFormat';
 import { hasEditableStrength, isDryChlorine } from '../../services/chemistry/products/product';
@@ -63,7 +63,7 @@ export function StrengthFields({ product }: { product: CatalogProduct }): ReactN
           isDryChlorine(product) ? 'chemicals.availableChlorineHint' : 'chemicals.strengthHint',
         )}
       />
-      <StrengthQueryNotice {...inputProps} builtInId={builtInId} />
+      <StrengthWarning {...inputProps} builtInId={builtInId} />
     </>
   );
 }

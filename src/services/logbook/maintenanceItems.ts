@@ -18,6 +18,7 @@ export interface MaintenanceItem {
 }
 
 export const REPLACE_WATER_ID: BuiltInMaintenanceItemId = 'replace-water';
+export const AERATE_ID: BuiltInMaintenanceItemId = 'aerate';
 
 const SALT_CELL_ITEM_IDS: readonly string[] = [
   'inspect-salt-cell',
@@ -27,7 +28,7 @@ const SALT_CELL_ITEM_IDS: readonly string[] = [
 /** These change the water's chemistry, so they are never repeated as routine. */
 const TREATMENT_ITEM_IDS: readonly string[] = [
   REPLACE_WATER_ID,
-  'aerate',
+  AERATE_ID,
 ] satisfies BuiltInMaintenanceItemId[];
 
 function listBuiltInItems({

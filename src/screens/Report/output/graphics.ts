@@ -58,7 +58,7 @@ export function renderTrendChart(series: Series, format: Formatter): Html | unde
   const geometry = createChartGeometry({ ...CHART_LAYOUT, xDomain: xAxis, yDomain: yAxis });
   if (!geometry) return undefined;
   const { width, height, padding, getPixelX, getPixelY } = geometry;
-  const { band, thinnedReadings } = series;
+  const { band, downsampledReadings } = series;
   const formatPoint = (time: number, value: number): string =>
     `${getPixelX(time)},${getPixelY(value)}`;
   const listEdgePoints = (edge: 'min' | 'max'): string[] =>
@@ -68,7 +68,7 @@ export function renderTrendChart(series: Series, format: Formatter): Html | unde
     ]);
 
   const bandPoints = [...listEdgePoints('max'), ...listEdgePoints('min').reverse()];
-  const linePoints = thinnedReadings.map(({ at, value }) => formatPoint(at, value));
+  const linePoints = downsampledReadings.map(({ at, value }) => formatPoint(at, value));
   const valueTicks = yAxis.ticks.map(
     ({ value, label }) => createHtml`
 <path d="M${formatPoint(xAxis.min, value)}H${getPixelX(xAxis.max)}" stroke="${PRINT_COLORS.sunken}" stroke-width="0.75"/>
@@ -79,8 +79,8 @@ export function renderTrendChart(series: Series, format: Formatter): Html | unde
       createHtml`<text x="${getPixelX(value)}" y="${height - 3}" text-anchor="middle">${label}</text>`,
   );
   const markers =
-    thinnedReadings.length <= MAX_MARKER_COUNT &&
-    thinnedReadings.map(({ at, value, status }) =>
+    downsampledReadings.length <= MAX_MARKER_COUNT &&
+    downsampledReadings.map(({ at, value, status }) =>
       renderMarker({ status, size: CHART_MARKER_SIZE, x: getPixelX(at), y: getPixelY(value) }),
     );
   return createHtml`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" aria-hidden="true">

@@ -15,7 +15,7 @@ export interface Segment {
   exposureDays: number;
 }
 
-/** Sunlight takes a fraction of FC. Other demand does not depend on FC, and equals this much more. */
+/** Sunlight takes a fraction of FC. Other demand is constant, and equals this much more FC. */
 const BASE_DEMAND_FC = 2;
 
 /** Outdoors loss varies by this fraction of its mean, and is lowest at MIN_EXPOSURE_TIME_MS. */

@@ -1,8 +1,8 @@
+import type { PoolKind } from '../../chemistry/poolTraits';
 import type { HazardClass, Product } from '../../chemistry/products/product';
-import { getSeparationMs } from '../plan/separation';
 import { type PoolLog, sliceByTime } from '../poolLog';
 import type { Addition } from '../records/entries';
-import { DAY_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { listRecentTreatments } from '../water/treatments';
 import type { ProductCatalog } from './productCatalog';
 
@@ -14,11 +14,27 @@ export interface MixingConflict {
   isToxic: boolean;
 }
 
+const MIXING_MS: Record<PoolKind, number> = { pool: 20 * MINUTE_MS, spa: 30 * MINUTE_MS };
+
+const SEPARATIONS_MS: Partial<Record<HazardClass, Partial<Record<HazardClass, number>>>> = {
+  acid: { oxidizer: 30 * MINUTE_MS, reducer: 30 * MINUTE_MS, base: 30 * MINUTE_MS },
+  calcium: { base: DAY_MS },
+};
+
+/** The least time between additions of two hazard classes, in either order. */
+export function getSeparationMs(
+  first: HazardClass,
+  second: HazardClass,
+  poolKind: PoolKind,
+): number {
+  return SEPARATIONS_MS[first]?.[second] ?? SEPARATIONS_MS[second]?.[first] ?? MIXING_MS[poolKind];
+}
+
 function isToxicPair(pair: HazardClass[]): boolean {
   return pair.includes('acid') && (pair.includes('oxidizer') || pair.includes('reducer'));
 }
 
-/** The logged addition that `product` has to wait for the longest, by the plan's separations. */
+/** The logged addition that `product` has to wait for the longest. */
 export function findMixingConflict(
   catalog: ProductCatalog,
   log: PoolLog,

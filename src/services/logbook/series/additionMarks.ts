@@ -2,8 +2,8 @@ import { ADJUSTABLE_INDEX_INPUTS } from '../../chemistry/model/saturationIndex';
 import { isDerivedParameter, type Parameter } from '../../chemistry/parameters';
 import type { ProductCatalog } from '../products/productCatalog';
 import type { Addition } from '../records/entries';
+import { splitIntoBuckets } from './downsampling';
 import { BUCKET_COUNT, type Series } from './series';
-import { splitIntoBuckets } from './thinning';
 
 export interface AdditionMark {
   at: number;

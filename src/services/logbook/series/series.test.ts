@@ -104,12 +104,14 @@ describe('a ten-year log', () => {
     buildPastTest(index / 2, { ph: spikes[index] ?? 7.5, fc: 5, cya: 30 + (index % 5) }),
   );
 
-  test('is thinned to two points a bucket', () => {
-    expect(buildSeries('cya', 'all', { tests }).thinnedReadings.length).toBeLessThanOrEqual(122);
+  test('is downsampled to two points a bucket', () => {
+    expect(buildSeries('cya', 'all', { tests }).downsampledReadings.length).toBeLessThanOrEqual(
+      122,
+    );
   });
 
   test('keeps its spikes', () => {
-    const values = listValues(buildSeries('ph', 'all', { tests }).thinnedReadings);
+    const values = listValues(buildSeries('ph', 'all', { tests }).downsampledReadings);
     expect(values.filter((value) => value !== 7.5)).toEqual([8.2, 6.6, 8.6]);
   });
 

@@ -1,9 +1,9 @@
 import type { NumberRange, Parameter } from '../../chemistry/parameters';
 import type { TestReading } from '../testReadings';
 import type { TestSnapshot } from '../water/testSnapshots';
+import { downsamplePoints, findExtremes, splitIntoBuckets } from './downsampling';
 import { expandToWholeDays, type TimeSpan } from './periods';
 import type { ReadingCache } from './readingCache';
-import { findExtremes, splitIntoBuckets, thinPoints } from './thinning';
 
 /** A bucket is about 5 dp wide on a phone. */
 export const BUCKET_COUNT = 60;
@@ -28,7 +28,7 @@ export interface Series {
   /** Every reading in the span, oldest first. Never empty. */
   readings: readonly TestReading[];
   /** The subset of `readings` to draw. */
-  thinnedReadings: readonly TestReading[];
+  downsampledReadings: readonly TestReading[];
   /** Has a step at each end of the span. */
   band: readonly BandStep[];
   statistics: SeriesStatistics;
@@ -86,7 +86,7 @@ export function createSeries(
     parameter,
     span,
     readings,
-    thinnedReadings: thinPoints(readings, span, BUCKET_COUNT),
+    downsampledReadings: downsamplePoints(readings, span, BUCKET_COUNT),
     band: createBand(cache.listSnapshotsInEffect(span), parameter, span),
     statistics: computeStatistics(readings),
   };

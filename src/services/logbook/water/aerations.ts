@@ -1,12 +1,11 @@
 import type { PoolKind } from '../../chemistry/poolTraits';
-import type { BuiltInMaintenanceItemId } from '../builtInMaintenanceItems';
+import { AERATE_ID } from '../maintenanceItems';
 import { type PoolLog, sliceByTime } from '../poolLog';
 import type { MaintenanceEvent } from '../records/entries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { getOrderTime } from './timeline';
 import type { Treatment } from './treatments';
 
-export const AERATE_ID: BuiltInMaintenanceItemId = 'aerate';
 export const AERATION_RETEST_MS: Record<PoolKind, number> = { pool: DAY_MS, spa: HOUR_MS };
 
 /** Not a `Treatment`, because its effect on pH cannot be estimated. */

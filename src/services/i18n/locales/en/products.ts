@@ -74,7 +74,7 @@ export const products = {
   required: 'Choose a chemical.',
   strength: 'Strength',
   useValue: 'Use {{value}}',
-  strengthQuery: {
+  strengthWarning: {
     compoundPct: 'That looks like the share of the ingredient. Use the label’s available chlorine.',
     baumeDegrees: 'If the label says degrees Baumé, that is not the percentage.',
     chlorometricDegrees: 'That looks like chlorometric degrees, not a percentage.',

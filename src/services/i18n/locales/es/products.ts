@@ -76,7 +76,7 @@ export const products: typeof english = {
   required: 'Elige un producto.',
   strength: 'Riqueza',
   useValue: 'Usar {{value}}',
-  strengthQuery: {
+  strengthWarning: {
     compoundPct: 'Parece el porcentaje del ingrediente. Usa el cloro activo de la etiqueta.',
     baumeDegrees: 'Si la etiqueta indica grados Baumé, no es el porcentaje.',
     chlorometricDegrees: 'Parecen grados clorométricos, no un porcentaje.',

@@ -76,7 +76,7 @@ export const products: typeof english = {
   required: 'Choisissez un produit.',
   strength: 'Teneur',
   useValue: 'Utiliser {{value}}',
-  strengthQuery: {
+  strengthWarning: {
     compoundPct:
       'Cela ressemble à la part de l’ingrédient. Utilisez le chlore actif de l’étiquette.',
     baumeDegrees: 'Si l’étiquette indique des degrés Baumé, ce n’est pas le pourcentage.',

@@ -29,7 +29,7 @@ export function findExtremes<Point extends { value: number }>(
 }
 
 /** Keeps both ends and each bucket's lowest and highest point, so that spikes survive. */
-export function thinPoints<Point extends { at: number; value: number }>(
+export function downsamplePoints<Point extends { at: number; value: number }>(
   points: readonly Point[],
   span: TimeSpan,
   bucketCount: number,
