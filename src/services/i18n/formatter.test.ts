@@ -73,3 +73,13 @@ test.each([
 ])('a duration of %d minutes is "%s"', (minutes, expected) => {
   expect(english.formatDuration(minutes)).toBe(expected);
 });
+
+test.each([
+  [0, 'el 15/07/2026 a las 00:30'],
+  [1, 'el 15/07/2026 a la 01:30'],
+  [13, 'el 15/07/2026 a las 13:30'],
+])('the Spanish article agrees with hour %i', (hour, expected) => {
+  const spanish = buildFormatter({ language: 'es', dateFormat: 'dmy' });
+  const timestamp = { at: Date.UTC(2026, 6, 15, hour, 30), utcOffsetMinutes: 0 };
+  expect(spanish.formatTimePhrase(timestamp, timestamp.at + 7 * DAY_MS)).toBe(expected);
+});

@@ -76,10 +76,12 @@ export function createTimeFormat(
 
   function formatTimePhrase(timestamp: Timestamp, now: number): string {
     const relativeDay = RELATIVE_DAYS[countDaysAgo(timestamp, now)];
-    const time = formatTime(timestamp);
+    // The Spanish article agrees with the hour: "a la 01:00", "a las 02:00".
+    const hour = new Date(getLocalTimeMs(timestamp)).getUTCHours();
+    const atTime = t('time.at', { count: hour, time: formatTime(timestamp) });
     return relativeDay
-      ? t(`time.phrase.${relativeDay}`, { time })
-      : t('time.phrase.date', { date: formatDate(timestamp), time });
+      ? t(`time.phrase.${relativeDay}`, { atTime })
+      : t('time.phrase.date', { date: formatDate(timestamp), atTime });
   }
 
   function formatAge(timestamp: Timestamp, now: number): string {

@@ -4,11 +4,13 @@ export const time = {
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
   },
+  at_one: 'at {{time}}',
+  at_other: 'at {{time}}',
   phrase: {
-    today: 'today at {{time}}',
-    yesterday: 'yesterday at {{time}}',
-    tomorrow: 'tomorrow at {{time}}',
-    date: 'on {{date}} at {{time}}',
+    today: 'today {{atTime}}',
+    yesterday: 'yesterday {{atTime}}',
+    tomorrow: 'tomorrow {{atTime}}',
+    date: 'on {{date}} {{atTime}}',
   },
   age: {
     today: 'today',

@@ -6,11 +6,13 @@ export const time: typeof english = {
     yesterday: 'Ayer',
     tomorrow: 'Mañana',
   },
+  at_one: 'a la {{time}}',
+  at_other: 'a las {{time}}',
   phrase: {
-    today: 'hoy a las {{time}}',
-    yesterday: 'ayer a las {{time}}',
-    tomorrow: 'mañana a las {{time}}',
-    date: 'el {{date}} a las {{time}}',
+    today: 'hoy {{atTime}}',
+    yesterday: 'ayer {{atTime}}',
+    tomorrow: 'mañana {{atTime}}',
+    date: 'el {{date}} {{atTime}}',
   },
   age: {
     today: 'hoy',

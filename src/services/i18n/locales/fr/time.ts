@@ -6,11 +6,13 @@ export const time: typeof english = {
     yesterday: 'Hier',
     tomorrow: 'Demain',
   },
+  at_one: 'à {{time}}',
+  at_other: 'à {{time}}',
   phrase: {
-    today: 'aujourd’hui à {{time}}',
-    yesterday: 'hier à {{time}}',
-    tomorrow: 'demain à {{time}}',
-    date: 'le {{date}} à {{time}}',
+    today: 'aujourd’hui {{atTime}}',
+    yesterday: 'hier {{atTime}}',
+    tomorrow: 'demain {{atTime}}',
+    date: 'le {{date}} {{atTime}}',
   },
   age: {
     today: 'aujourd’hui',
