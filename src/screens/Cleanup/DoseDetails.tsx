@@ -28,7 +28,7 @@ export function DoseDetails({ pool, step }: { pool: Pool; step: CleanupDoseStep 
         }}
       />
       <DoseChanges changes={dose.changes.readings} parameter={parameter} />
-      {dose.limit && <Text>{t('cleanup.limitedDose')}</Text>}
+      {dose.limit && <Text>{t('plan.amountSource.cap')}</Text>}
       <DoseSafety product={product} poolKind={pool.kind} />
     </>
   );

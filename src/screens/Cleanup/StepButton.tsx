@@ -32,7 +32,7 @@ export function StepButton({ poolId, step, onFinish }: StepButtonProps): ReactNo
         navigation.navigate('TestEditor', { poolId, parameters: step.parameters }),
       );
     case 'dose':
-      return renderAction(t('cleanup.action.logDose'), () => logDose(step.product, step.dose.part));
+      return renderAction(t('plan.log.dose'), () => logDose(step.product, step.dose.part));
     case 'replaceWater':
       return renderAction(t('cleanup.action.logReplacement'), () =>
         navigation.navigate('MaintenanceEditor', {

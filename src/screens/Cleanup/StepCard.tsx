@@ -71,11 +71,7 @@ export function StepCard({ pool, progress }: { pool: Pool; progress: CleanupProg
       {(step.kind === 'dose' || skippableParameter) && (
         <ButtonRow>
           {step.kind === 'dose' && (
-            <Button
-              isCompact
-              label={t('cleanup.action.changeAmount')}
-              onPress={() => changeAmount(step)}
-            />
+            <Button isCompact label={t('plan.changeAmount')} onPress={() => changeAmount(step)} />
           )}
           {skippableParameter && (
             <Button

@@ -29,7 +29,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
   }
 
   return (
-    <StackScreen title={t('guide.title')} pool={pool} layout="flush" onBack={navigation.goBack}>
+    <StackScreen title={t('more.link.Guide')} pool={pool} layout="flush" onBack={navigation.goBack}>
       <Section>
         <ListRow
           icon={ShieldAlert}

@@ -42,7 +42,7 @@ export function MaintenanceItemsScreen({
 
   return (
     <StackScreen
-      title={t('maintenance.tasks.title')}
+      title={t('more.link.MaintenanceItems')}
       pool={pool}
       layout="flush"
       onBack={navigation.goBack}

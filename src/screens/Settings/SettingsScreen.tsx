@@ -19,7 +19,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   const { settings, updateSettings } = useSettings();
   const pool = useActivePool();
   return (
-    <StackScreen title={t('settings.title')} layout="flush" onBack={navigation.goBack}>
+    <StackScreen title={t('more.link.Settings')} layout="flush" onBack={navigation.goBack}>
       <Stack gap="lg" padding="lg">
         <RegionalSettingsFields settings={settings} onChange={updateSettings} />
       </Stack>

@@ -50,7 +50,7 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
   const hasOverrides = Object.keys(targetOverrides).length > 0;
   return (
     <StackScreen
-      title={t('targets.title')}
+      title={t('more.link.Targets')}
       pool={pool}
       layout="flush"
       onBack={navigation.goBack}

@@ -39,8 +39,6 @@ export const cleanup = {
   },
   action: {
     test: 'Enter test',
-    logDose: 'I added this',
-    changeAmount: 'Change amount',
     logReplacement: 'Log water change',
     skip: {
       ph: 'Skip pH',
@@ -50,7 +48,6 @@ export const cleanup = {
     leave: 'Done for now',
   },
   nextDose: 'Next: {{name}}',
-  limitedDose: 'This is the most to add in one go.',
   doseLogged: 'Logged: {{name}}, {{amount}}',
   level: {
     title: 'Hold chlorine at {{fc}}',

@@ -1,5 +1,4 @@
 export const guide = {
-  title: 'Dosing guide',
   tracked: 'What you track',
   untracked: 'Other readings',
   target: 'Your target: {{range}}, ideal {{ideal}}',

@@ -22,7 +22,6 @@ export const maintenance = {
     years_other: 'Every {{count}} years',
   },
   tasks: {
-    title: 'Maintenance tasks',
     custom: 'Your own',
     customHint:
       'Offered for all your pools and spas. Renaming or deleting one leaves past records as they are.',

@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Settings',
   language: 'Language',
   units: 'Units',
   unitSystem: {

@@ -1,5 +1,4 @@
 export const targets = {
-  title: 'Targets',
   tracked: 'Tracked',
   untracked: 'Not tracked',
   idealValue: 'Ideal {{value}}',

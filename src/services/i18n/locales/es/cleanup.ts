@@ -42,8 +42,6 @@ export const cleanup: typeof english = {
   },
   action: {
     test: 'Anotar análisis',
-    logDose: 'Ya lo añadí',
-    changeAmount: 'Cambiar cantidad',
     logReplacement: 'Anotar la renovación',
     skip: {
       ph: 'Omitir el pH',
@@ -53,7 +51,6 @@ export const cleanup: typeof english = {
     leave: 'Listo por ahora',
   },
   nextDose: 'Después: {{name}}',
-  limitedDose: 'Es lo máximo que se puede añadir de una vez.',
   doseLogged: 'Anotado: {{name}}, {{amount}}',
   level: {
     title: 'Mantén el cloro en {{fc}}',

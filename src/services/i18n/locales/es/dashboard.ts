@@ -76,7 +76,7 @@ export const dashboard: typeof english = {
       'Ajusta el pH, la alcalinidad o la dureza dentro de sus rangos para acercarlo a {{target}}.',
     testMissing: 'Mide {{name}} para recibir consejos.',
     retestStale: 'Esta lectura es antigua. Vuelve a medir {{name}}.',
-    retestAfterDose: 'Añadido: {{addedAt}}. Próximo análisis: {{retestAt}}.',
+    retestAfterDose: 'Añadido: {{addedAt}}. Próximo análisis: {{retestAt}} o después.',
     retestAfterDoseDue: 'Añadido: {{addedAt}}. Vuelve a medir antes de añadir más.',
     retestAfterSideEffect:
       'Lo que añadiste debería haberlo corregido. Vuelve a medir para confirmarlo.',
@@ -90,9 +90,10 @@ export const dashboard: typeof english = {
     followsCsi: 'Guíate por el CSI, que también cuenta la sal y los boratos.',
     harmlessLowIndex: 'No añadas nada: un índice bajo solo daña el hormigón y las juntas.',
     noTreatment: 'No hace falta añadir nada.',
-    retestAfterAeration: 'Inicio de la aireación: {{addedAt}}. Próximo análisis: {{retestAt}}.',
+    retestAfterAeration:
+      'Inicio de la aireación: {{addedAt}}. Próximo análisis: {{retestAt}} o después.',
     retestAfterAerationDue: 'Inicio de la aireación: {{addedAt}}. Ya puedes volver a medir.',
-    retestAfterReplacement: 'Agua renovada: {{addedAt}}. Próximo análisis: {{retestAt}}.',
+    retestAfterReplacement: 'Agua renovada: {{addedAt}}. Próximo análisis: {{retestAt}} o después.',
     retestAfterReplacementDue: 'Agua renovada: {{addedAt}}. Ya puedes volver a medir.',
   },
   noIndex: {

@@ -1,7 +1,6 @@
 import type { guide as english } from '../en/guide';
 
 export const guide: typeof english = {
-  title: 'Guía de dosificación',
   tracked: 'Lo que mides',
   untracked: 'Otros parámetros',
   target: 'Tu objetivo: {{range}}, ideal {{ideal}}',

@@ -24,7 +24,6 @@ export const maintenance: typeof english = {
     years_other: 'Cada {{count}} años',
   },
   tasks: {
-    title: 'Tareas de mantenimiento',
     custom: 'Tus tareas',
     customHint:
       'Tus tareas aparecen en todas tus piscinas y spas. Renombrarlas o eliminarlas no cambia las entradas anteriores.',

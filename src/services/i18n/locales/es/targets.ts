@@ -1,7 +1,6 @@
 import type { targets as english } from '../en/targets';
 
 export const targets: typeof english = {
-  title: 'Objetivos',
   tracked: 'En seguimiento',
   untracked: 'Sin seguimiento',
   idealValue: 'Ideal: {{value}}',

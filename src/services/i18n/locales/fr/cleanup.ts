@@ -42,8 +42,6 @@ export const cleanup: typeof english = {
   },
   action: {
     test: 'Saisir l’analyse',
-    logDose: 'C’est ajouté',
-    changeAmount: 'Modifier la dose',
     logReplacement: 'Noter le renouvellement',
     skip: {
       ph: 'Sauter le pH',
@@ -53,7 +51,6 @@ export const cleanup: typeof english = {
     leave: 'C’est tout pour l’instant',
   },
   nextDose: 'Ensuite\u00a0: {{name}}',
-  limitedDose: 'C’est le maximum à ajouter en une fois.',
   doseLogged: 'Noté\u00a0: {{name}}, {{amount}}',
   level: {
     title: 'Maintenez le chlore à {{fc}}',

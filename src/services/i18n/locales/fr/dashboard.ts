@@ -77,7 +77,7 @@ export const dashboard: typeof english = {
       'Ajustez le pH, l’alcalinité ou la dureté dans leurs plages pour le rapprocher de {{target}}.',
     testMissing: 'Mesurez {{name}} pour obtenir un conseil.',
     retestStale: 'Cette mesure est ancienne. Remesurez {{name}}.',
-    retestAfterDose: 'Ajout\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+    retestAfterDose: 'Ajout\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}} au plus tôt.',
     retestAfterDoseDue: 'Ajout\u00a0: {{addedAt}}. Remesurez avant d’en rajouter.',
     retestAfterSideEffect:
       'Votre dernier ajout devrait avoir corrigé cet écart. Remesurez pour le confirmer.',
@@ -94,10 +94,10 @@ export const dashboard: typeof english = {
     harmlessLowIndex: 'Rien à ajouter\u00a0: un indice bas n’abîme que les enduits et les joints.',
     noTreatment: 'Aucun produit à ajouter.',
     retestAfterAeration:
-      'Début de l’aération\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+      'Début de l’aération\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}} au plus tôt.',
     retestAfterAerationDue: 'Début de l’aération\u00a0: {{addedAt}}. Vous pouvez remesurer.',
     retestAfterReplacement:
-      'Eau renouvelée\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}}.',
+      'Eau renouvelée\u00a0: {{addedAt}}. Prochaine mesure\u00a0: {{retestAt}} au plus tôt.',
     retestAfterReplacementDue: 'Eau renouvelée\u00a0: {{addedAt}}. Vous pouvez remesurer.',
   },
   noIndex: {

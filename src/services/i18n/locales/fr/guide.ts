@@ -1,7 +1,6 @@
 import type { guide as english } from '../en/guide';
 
 export const guide: typeof english = {
-  title: 'Guide de dosage',
   tracked: 'Vos mesures',
   untracked: 'Autres mesures',
   target: 'Votre cible\u00a0: {{range}}, idéal {{ideal}}',

@@ -24,7 +24,6 @@ export const maintenance: typeof english = {
     years_other: 'Tous les {{count}} ans',
   },
   tasks: {
-    title: 'Tâches d’entretien',
     custom: 'Vos tâches',
     customHint:
       'Vos tâches sont proposées pour tous vos bassins. Les renommer ou les supprimer ne change pas les entrées passées.',

@@ -1,7 +1,6 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  title: 'Réglages',
   language: 'Langue',
   units: 'Unités',
   unitSystem: {

@@ -1,7 +1,6 @@
 import type { targets as english } from '../en/targets';
 
 export const targets: typeof english = {
-  title: 'Cibles',
   tracked: 'Suivis',
   untracked: 'Non suivis',
   idealValue: 'Idéal\u00a0: {{value}}',
