@@ -8,6 +8,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { type Parameter, PARAMETER_DEFINITIONS } from '../../services/chemistry/parameters';
 import { getStatus, type TargetRange } from '../../services/chemistry/targets/targetRange';
 import type { Formatter } from '../../services/i18n/formatter';
+import { formatTestReadingWithUnit } from '../../services/i18n/testReadingText';
+import { type DatedReading, getComparableValue } from '../../services/logbook/water/timeline';
 import { StatusMarker } from '../StatusMarker';
 import { BAND_END, BAND_START, getBarPosition } from './rangeBarScale';
 
@@ -17,13 +19,13 @@ interface RangeBarProps {
   parameter: Parameter;
   range: TargetRange;
   value?: number;
+  offScale?: DatedReading['offScale'];
   /** An estimate, drawn as a hollow marker. */
   expectedValue?: number;
 }
 
-/** "pH 8.0, high, target 7.2 to 7.8". */
-export function formatRangeSummary(
-  { parameter, range, value, expectedValue }: RangeBarProps,
+function formatMeasuredSummary(
+  { parameter, range, value, offScale }: RangeBarProps,
   format: Formatter,
 ): string {
   const { t } = format;
@@ -31,16 +33,21 @@ export function formatRangeSummary(
     name: t(`parameters.name.${parameter}`),
     range: format.formatRange(parameter, range),
   };
-  const summary =
-    value === undefined
-      ? t('parameters.targetSummary', target)
-      : t('parameters.summary', {
-          ...target,
-          value: format.formatReadingWithUnit(parameter, value),
-          status: t(`parameters.status.${getStatus(parameter, value, range)}`).toLowerCase(),
-        });
+  if (value === undefined) return t('parameters.targetSummary', target);
+  const status = getStatus(parameter, getComparableValue({ value, offScale }), range);
+  return t('parameters.summary', {
+    ...target,
+    value: formatTestReadingWithUnit({ parameter, value, offScale }, format),
+    status: t(`parameters.status.${status}`).toLowerCase(),
+  });
+}
+
+/** "pH 8.0, high, target 7.2 to 7.8". */
+export function formatRangeSummary(props: RangeBarProps, format: Formatter): string {
+  const { parameter, expectedValue } = props;
+  const summary = formatMeasuredSummary(props, format);
   if (expectedValue === undefined) return summary;
-  return t('parameters.expectedSummary', {
+  return format.t('parameters.expectedSummary', {
     summary,
     value: format.formatEstimate(parameter, expectedValue),
   });
@@ -62,7 +69,7 @@ function arePropsEqual(
 }
 
 export const RangeBar = memo(function RangeBar(props: RangeBarProps): ReactNode {
-  const { parameter, range, value, expectedValue } = props;
+  const { parameter, range, value, offScale, expectedValue } = props;
   const format = useFormat();
   const { colors } = useTheme();
   const hasLowSide = range.min > PARAMETER_DEFINITIONS[parameter].possibleRange.min;
@@ -97,7 +104,7 @@ export const RangeBar = memo(function RangeBar(props: RangeBarProps): ReactNode 
           ]}
         />
         {expectedValue !== undefined && renderMarker(expectedValue, true)}
-        {value !== undefined && renderMarker(value, false)}
+        {value !== undefined && renderMarker(getComparableValue({ value, offScale }), false)}
       </View>
       <View style={styles.labels}>
         <Text variant="caption" color="textMuted" align="center" style={styles.label}>

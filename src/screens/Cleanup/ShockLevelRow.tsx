@@ -6,6 +6,7 @@ import { SPACING } from '../../../components/theme/tokens';
 import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { formatTestReadingWithUnit } from '../../services/i18n/testReadingText';
 import { formatBoundWithUnit } from '../../services/i18n/waterText';
 import type { ParameterState } from '../../services/logbook/water/parameterStates';
 
@@ -19,7 +20,7 @@ export function ShockLevelRow({
   onPress,
 }: ShockLevelRowProps): ReactNode {
   const format = useFormat();
-  const { t, formatReadingWithUnit, formatTimePhrase } = format;
+  const { t, formatTimePhrase } = format;
   const now = useNow();
   return (
     <ListRow
@@ -27,7 +28,7 @@ export function ShockLevelRow({
       description={
         measured &&
         t('cleanup.level.lastTest', {
-          fc: formatReadingWithUnit('fc', measured.value),
+          fc: formatTestReadingWithUnit({ ...measured, parameter: 'fc' }, format),
           time: formatTimePhrase(measured, now),
         })
       }
@@ -38,6 +39,7 @@ export function ShockLevelRow({
           parameter="fc"
           range={target}
           value={measured?.value}
+          offScale={measured?.offScale}
           expectedValue={expected?.value}
         />
       </View>

@@ -35,6 +35,12 @@ describe('dashboard', () => {
     expect(await screen.findByText('18 fl oz')).toBeOnTheScreen();
   });
 
+  test("an off-scale reading's accessible name has its sign", async () => {
+    const tests = [buildTest({ ph: 8.2 }, { offScale: { ph: 'above' } })];
+    await renderApp(buildUserData({ tests }));
+    expect(await screen.findByRole('button', { name: /^pH ≥8\.2, high/ })).toBeOnTheScreen();
+  });
+
   test('high combined chlorine opens the clean-up', async () => {
     await renderWithReadings({ cc: 2 });
     await pressButton(/^Combined chlorine 2.0/);

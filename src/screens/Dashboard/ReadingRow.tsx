@@ -13,7 +13,6 @@ import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { isAdvisedParameter } from '../../services/chemistry/targets/presets';
 import { formatTestReading } from '../../services/i18n/testReadingText';
-import { getComparableValue } from '../../services/logbook/water/timeline';
 import { formatAdvice } from './advice';
 import { GuideButton } from './GuideButton';
 import type { DashboardSnapshot } from './snapshot';
@@ -37,7 +36,8 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
   const bar = {
     parameter,
     range: target,
-    value: measured && getComparableValue(measured),
+    value: measured?.value,
+    offScale: measured?.offScale,
     expectedValue: expected?.value,
   };
   const summary = [formatRangeSummary(bar, format), age, advice].filter(Boolean).join(', ');
@@ -78,7 +78,7 @@ export function ReadingRow({ snapshot, parameter }: ReadingRowProps): ReactNode 
         {isAdvised && measured && expected && (
           <Text variant="caption">
             {format.t('dashboard.reading.expected', {
-              measured: format.formatReading(parameter, measured.value),
+              measured: formatTestReading({ ...measured, parameter }, format),
               expected: format.formatEstimate(parameter, expected.value),
             })}
           </Text>

@@ -5,7 +5,6 @@ import { Text } from '../../../components/Text';
 import { ChlorineCurve } from '../../components/ChlorineCurve/ChlorineCurve';
 import { formatRangeSummary, RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
-import { getComparableValue } from '../../services/logbook/water/timeline';
 import type { DashboardSnapshot } from './snapshot';
 
 /** FC against CYA, or bromine against its range, which does not depend on CYA. */
@@ -18,7 +17,7 @@ export function SanitizerChart({ snapshot }: { snapshot: DashboardSnapshot }): R
 
   if (pool.sanitizer === 'bromine') {
     const { parameter, target, measured } = states.bromine;
-    const bar = { parameter, range: target, value: measured && getComparableValue(measured) };
+    const bar = { parameter, range: target, value: measured?.value, offScale: measured?.offScale };
     return (
       <Stack gap="sm" padding="lg">
         <Text variant="label">{format.t('dashboard.quality.bromine')}</Text>

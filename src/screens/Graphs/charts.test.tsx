@@ -8,6 +8,7 @@ import { ChartMarkers } from '../../../components/chart/ChartMarkers';
 import { ChartBand, ChartLine } from '../../../components/chart/ChartSeries';
 import { buildFormatter, buildLog, buildPool, buildTest } from '../../../test/builders';
 import { ChlorineCurve } from '../../components/ChlorineCurve/ChlorineCurve';
+import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { SaturationGauge } from '../../components/SaturationGauge/SaturationGauge';
 import { FormatContext } from '../../hooks/useFormat';
 import { MEASURED_PARAMETERS, PARAMETERS } from '../../services/chemistry/parameters';
@@ -107,5 +108,15 @@ test.each([
   [-Infinity, /no value/],
 ])('the gauge describes LSI %s', (value, expectedName) => {
   renderChart(<SaturationGauge indices={[{ parameter: 'lsi', range: INDEX_RANGE, value }]} />);
+  expect(screen.getByRole('img')).toHaveAccessibleName(expectedName);
+});
+
+test.each([
+  [7.8, 'above', 'pH ≥7.8, high, target 7.2 to 7.8'],
+  [7.2, 'below', 'pH ≤7.2, low, target 7.2 to 7.8'],
+  [7.8, undefined, 'pH 7.8, in range, target 7.2 to 7.8'],
+])('the range bar describes pH %d with offScale %s', (value, offScale, expectedName) => {
+  const range = { min: 7.2, ideal: 7.5, max: 7.8 };
+  renderChart(<RangeBar parameter="ph" range={range} value={value} offScale={offScale} />);
   expect(screen.getByRole('img')).toHaveAccessibleName(expectedName);
 });

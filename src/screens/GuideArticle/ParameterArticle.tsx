@@ -77,7 +77,12 @@ export function ParameterArticle({
                 ideal: format.formatBound(parameter, target.ideal),
               })}
             </Text>
-            <RangeBar parameter={parameter} range={target} value={measured?.value} />
+            <RangeBar
+              parameter={parameter}
+              range={target}
+              value={measured?.value}
+              offScale={measured?.offScale}
+            />
           </Stack>
         )}
         {SECTIONS.map((section) => (

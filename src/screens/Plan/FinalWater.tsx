@@ -6,6 +6,7 @@ import { RangeBar } from '../../components/RangeBar/RangeBar';
 import { useFormat } from '../../hooks/useFormat';
 import { listAssumptions } from '../../services/chemistry/dosing/doseOutcome';
 import { formatAssumptions } from '../../services/i18n/assumptionText';
+import { formatTestReading } from '../../services/i18n/testReadingText';
 import { formatEstimateWithUnit } from '../../services/i18n/waterText';
 import type { Plan } from '../../services/logbook/plan/createPlan';
 import { listFinalValues } from '../../services/logbook/plan/finalValues';
@@ -20,7 +21,7 @@ interface FinalWaterProps {
 
 export function FinalWater({ plan, assessment, pool }: FinalWaterProps): ReactNode {
   const format = useFormat();
-  const { t, formatReading } = format;
+  const { t } = format;
   const finalValues = listFinalValues(plan, assessment.states);
   if (finalValues.length === 0) return null;
   return (
@@ -28,23 +29,27 @@ export function FinalWater({ plan, assessment, pool }: FinalWaterProps): ReactNo
       title={t('plan.finalWater.title')}
       footnote={formatAssumptions(listAssumptions(assessment.expectedWater, pool), format)}
     >
-      {finalValues.map(({ parameter, measuredValue, finalValue }) => (
-        <ListRow
-          key={parameter}
-          title={t(`parameters.name.${parameter}`)}
-          value={t('plan.finalWater.change', {
-            before: formatReading(parameter, measuredValue),
-            after: formatEstimateWithUnit(parameter, finalValue, format),
-          })}
-        >
-          <RangeBar
-            parameter={parameter}
-            range={plan.finalTargets[parameter]}
-            value={measuredValue}
-            expectedValue={finalValue}
-          />
-        </ListRow>
-      ))}
+      {finalValues.map(({ parameter, measuredValue, finalValue }) => {
+        const offScale = assessment.states[parameter].measured?.offScale;
+        return (
+          <ListRow
+            key={parameter}
+            title={t(`parameters.name.${parameter}`)}
+            value={t('plan.finalWater.change', {
+              before: formatTestReading({ parameter, value: measuredValue, offScale }, format),
+              after: formatEstimateWithUnit(parameter, finalValue, format),
+            })}
+          >
+            <RangeBar
+              parameter={parameter}
+              range={plan.finalTargets[parameter]}
+              value={measuredValue}
+              offScale={offScale}
+              expectedValue={finalValue}
+            />
+          </ListRow>
+        );
+      })}
     </Section>
   );
 }

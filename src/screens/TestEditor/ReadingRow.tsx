@@ -28,8 +28,6 @@ import { ReadingProblem } from './ReadingProblem';
 /** With large system text, the field wraps under the labels instead of splitting their words. */
 const MIN_LABEL_WIDTH = 112;
 
-const MemoizedRangeBar = memo(RangeBar);
-
 interface ReadingRowProps extends ReadingFeedback {
   editor: ReadingEditor;
   parameter: MeasuredParameter;
@@ -56,10 +54,8 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const feedback: ReadingFeedback = input.text === props.settledText ? props : {};
   const error = feedback.error ?? fieldState.error?.message;
   const problem = error ?? feedback.query;
-  const value =
-    feedback.value === undefined
-      ? undefined
-      : getComparableValue({ value: feedback.value, offScale: input.offScale ?? undefined });
+  const { value } = feedback;
+  const offScale = input.offScale ?? undefined;
   const name = format.t(`parameters.name.${parameter}`);
   const isBlank = input.text === '';
   const sampleSizeMl = isBlank ? getSampleSize(parameter, settings) : input.sampleSizeMl;
@@ -97,7 +93,11 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
         >
           <View style={styles.nameLine}>
             <Text variant="label">{name}</Text>
-            {value !== undefined && <StatusBadge status={getStatus(parameter, value, range)} />}
+            {value !== undefined && (
+              <StatusBadge
+                status={getStatus(parameter, getComparableValue({ value, offScale }), range)}
+              />
+            )}
           </View>
           <Text variant="caption" color="textMuted">
             {props.caption}
@@ -135,7 +135,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
         />
       )}
       {isActive && problem === undefined && (
-        <MemoizedRangeBar parameter={parameter} range={range} value={value} />
+        <RangeBar parameter={parameter} range={range} value={value} offScale={offScale} />
       )}
     </View>
   );
