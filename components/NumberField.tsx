@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-const MAX_NUMBER_LENGTH = 20;
+export const MAX_NUMBER_LENGTH = 20;
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> {
   value: string;
@@ -13,8 +13,12 @@ export interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trai
   signToggleLabel?: string;
 }
 
+export function hasMinusSign(text: string): boolean {
+  return /^[-−]/.test(text);
+}
+
 export function toggleSign(text: string): string {
-  return /^[-−]/.test(text) ? text.slice(1) : `-${text}`;
+  return hasMinusSign(text) ? text.slice(1) : `-${text}`;
 }
 
 export function NumberField({ signToggleLabel, ...props }: NumberFieldProps): ReactNode {

@@ -9,7 +9,7 @@ import { SPACING } from './theme/tokens';
 import { ToastOutlet } from './toast/ToastOutlet';
 
 /** Keeps a focused field and its error message above the keyboard toolbar. */
-const KEYBOARD_BOTTOM_OFFSET = 112;
+export const KEYBOARD_BOTTOM_OFFSET = 112;
 
 export interface ScreenProps {
   header?: ReactNode;

@@ -3,8 +3,14 @@ import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from './theme/ThemeProvider';
 
-/** Decorative: the text beside it says what is loading. */
-export function Spinner(): ReactNode {
+/** Without `label` it is hidden from screen readers, so adjacent text must say what is loading. */
+export function Spinner({ label }: { label?: string }): ReactNode {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-hidden color={colors.primary} />;
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      aria-hidden={label === undefined}
+      color={colors.primary}
+    />
+  );
 }

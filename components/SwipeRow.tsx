@@ -21,7 +21,7 @@ import { Touchable } from './Touchable';
 const ACTION_WIDTH = 148;
 /** A touch becomes a swipe or a scroll, whichever moves this far first. */
 const DRAG_THRESHOLD = 14;
-/** A released row settles by where its velocity would take it in this time. */
+/** A released row snaps to the end nearest its position projected this far ahead. */
 const PROJECTION_SECONDS = 0.1;
 const TIMING = { duration: 160 };
 
@@ -33,7 +33,7 @@ interface Swipe {
   isOpen: boolean;
   offset: SharedValue<number>;
   gesture: PanGesture;
-  settleRow: (shouldOpen: boolean) => void;
+  snapRow: (shouldOpen: boolean) => void;
 }
 
 function useSwipe(itemId: string): Swipe {
@@ -44,7 +44,7 @@ function useSwipe(itemId: string): Swipe {
     if (!isOpen) offset.set(0);
   }, [isOpen, offset]);
 
-  const settleRow = useCallback(
+  const snapRow = useCallback(
     (shouldOpen: boolean) => {
       if (shouldOpen) setIsOpen(true);
       offset.set(
@@ -69,12 +69,12 @@ function useSwipe(itemId: string): Swipe {
         })
         .onEnd(({ velocityX }) => {
           const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
-          scheduleOnRN(settleRow, projectedOffset < -ACTION_WIDTH / 2);
+          scheduleOnRN(snapRow, projectedOffset < -ACTION_WIDTH / 2);
         }),
-    [offset, setIsOpen, settleRow],
+    [offset, setIsOpen, snapRow],
   );
 
-  return { isOpen, offset, gesture, settleRow };
+  return { isOpen, offset, gesture, snapRow };
 }
 
 interface SwipeRowProps {
@@ -97,7 +97,7 @@ interface SwipeRowProps {
 export function SwipeRow(props: SwipeRowProps): ReactNode {
   const { itemId, label, deleteLabel, revealLabel, onPress, onDelete, children } = props;
   const { colors, divider } = useTheme();
-  const { isOpen, offset, gesture, settleRow } = useSwipe(itemId);
+  const { isOpen, offset, gesture, snapRow } = useSwipe(itemId);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
@@ -131,7 +131,7 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
           <Touchable
             aria-label={revealLabel}
             aria-expanded={isOpen}
-            onPress={() => settleRow(!isOpen)}
+            onPress={() => snapRow(!isOpen)}
             style={styles.reveal}
           >
             {REVEAL_ICON}
@@ -140,7 +140,7 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
             <Pressable
               aria-hidden
               tabIndex={-1}
-              onPress={() => settleRow(false)}
+              onPress={() => snapRow(false)}
               style={StyleSheet.absoluteFill}
             />
           )}

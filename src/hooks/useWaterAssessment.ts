@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Pool } from '../services/logbook/records/pool';
 import { assessWater, type WaterAssessment } from '../services/logbook/water/assessWater';
 import type { WaterInput } from '../services/logbook/water/waterHistory';
-import { useWaterInput } from './useCare';
+import { useWaterInput } from './useWaterInput';
 
 /** Shared by all screens, so that opening one reuses the dashboard's assessment. */
 const latestResults = new WeakMap<Pool, { input: WaterInput; assessment: WaterAssessment }>();

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../src/services/logbook/time';
 import { buildAddition, buildTest, buildUserData, NOW } from '../builders';
 import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
-import { chooseCalculation, chooseOption, getAnswer, openCalculator } from './support/calculator';
+import { chooseCalculation, chooseOption, getResult, openCalculator } from './support/calculator';
 import { expect, test } from './support/fixtures';
 import { openHistory } from './support/logbook';
 import { enterTest } from './support/testEditor';
@@ -18,16 +18,16 @@ test('check 3: 10,000 gal from FC 1 to 4 takes 38 fl oz of 10% bleach', async ({
   await openApp(page, buildUserData());
   await calculateChlorineDose(page);
   await expect(getField(page, 'Strength')).toHaveValue('10');
-  await expect(getAnswer(page).getByText('38 fl oz')).toBeInViewport({ ratio: 1 });
-  await expect(getAnswer(page)).toContainText('0.30 gal');
+  await expect(getResult(page).getByText('38 fl oz')).toBeInViewport({ ratio: 1 });
+  await expect(getResult(page)).toContainText('0.30 gal');
 });
 
 test('check 4: 12.5% bleach takes four fifths of the amount', async ({ page }) => {
   await openApp(page, buildUserData());
   await calculateChlorineDose(page);
   await getField(page, 'Strength').fill('12.5');
-  await expect(getAnswer(page)).toContainText('31 fl oz');
-  await expect(getAnswer(page)).toContainText('0.24 gal');
+  await expect(getResult(page)).toContainText('31 fl oz');
+  await expect(getResult(page)).toContainText('0.24 gal');
 });
 
 test('check 5: a strength of 0 or 101 shows an inline error and blocks saving', async ({
@@ -57,13 +57,13 @@ test('check 7: CYA 50 gives a maintenance target of 3.75 and a SLAM target of 20
   await expect(getField(page, 'Target')).toHaveValue('20');
 });
 
-test('a pH dose asks for alkalinity in place', async ({ page }) => {
+test('a pH dose asks for alkalinity inline', async ({ page }) => {
   await openApp(page, buildUserData({ tests: [buildTest({ ...HIGH_PH_VALUES, ta: undefined })] }));
   await openCalculator(page, 'ph', 'down');
-  await expect(getAnswer(page)).toContainText('depends on alkalinity');
+  await expect(getResult(page)).toContainText('depends on alkalinity');
   await expect(getField(page, 'Alkalinity')).toBeInViewport();
   await getField(page, 'Alkalinity').pressSequentially('120');
-  await expect(getAnswer(page)).toContainText('18 fl oz');
+  await expect(getResult(page)).toContainText('18 fl oz');
 });
 
 test('chlorine within 30 minutes of acid is told to wait', async ({ page }) => {
@@ -83,7 +83,7 @@ test('a stale reading is prefilled with its age', async ({ page }) => {
   await expect(getText(page, 'Tested 20 days ago')).toBeVisible();
 });
 
-test('an unlikely reading is queried and corrected in one tap', async ({ page }) => {
+test('an unlikely reading is corrected in one tap', async ({ page }) => {
   await openApp(page, buildUserData());
   await openCalculator(page, 'salt', 'up');
   await getField(page, 'Now').fill('3.2');
@@ -97,13 +97,13 @@ test('the first phosphate dose uses the label rate that the user confirms', asyn
   await getButton(page, 'Confirm the label rate').click();
   await getField(page, 'Lowers phosphate by').fill('3000');
   await getButton(page, 'Confirm and save').click();
-  await expect(getAnswer(page)).toContainText('16 fl oz');
+  await expect(getResult(page)).toContainText('16 fl oz');
 });
 
-test('a water replacement opens the maintenance form with its share', async ({ page }) => {
+test('a water replacement opens the maintenance form with its percentage', async ({ page }) => {
   await openApp(page, buildUserData({ tests: [buildTest({ cya: 50 })] }));
   await openCalculator(page, 'cya', 'down');
-  await expect(getAnswer(page)).toContainText('20%');
+  await expect(getResult(page)).toContainText('20%');
   await getButton(page, 'Log this water change').click();
   await expect(page.getByRole('textbox', { name: /%$/ })).toHaveValue('20');
 });
@@ -118,8 +118,8 @@ test('a stored strength and jug size are used in doses', async ({ page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
   await calculateChlorineDose(page);
-  await expect(getAnswer(page)).toContainText('31 fl oz');
-  await expect(getAnswer(page)).toContainText('¼ jug');
+  await expect(getResult(page)).toContainText('31 fl oz');
+  await expect(getResult(page)).toContainText('¼ jug');
 });
 
 test('a custom chemical is dosed by its label rate', async ({ page }) => {
@@ -136,7 +136,7 @@ test('a custom chemical is dosed by its label rate', async ({ page }) => {
   await getButton(page, 'Back').click();
   await openCalculator(page, 'ta', 'up');
   await chooseOption(page, 'Chemical', 'Balance Pak');
-  await expect(getAnswer(page)).toContainText('3.0 lb');
+  await expect(getResult(page)).toContainText('3.0 lb');
 });
 
 test('deleting a custom chemical keeps its additions under their name', async ({ page }) => {
@@ -171,7 +171,7 @@ test('the amount is shown in the chosen unit', async ({ page }) => {
   await calculateChlorineDose(page);
   await getButton(page, 'Unit').click();
   await getControl(page, 'radio', /^L /).click();
-  await expect(getAnswer(page)).toContainText('1.1 L');
+  await expect(getResult(page)).toContainText('1.1 L');
 });
 
 test('a new user logs 18 fl oz of acid, reloads, and is asked to retest', async ({ page }) => {
@@ -186,7 +186,7 @@ test('a new user logs 18 fl oz of acid, reloads, and is asked to retest', async 
   await chooseCalculation(page, 'ph', 'down');
   await expect(getField(page, 'Target')).toHaveValue('7.5');
   await expect(getField(page, 'Strength')).toHaveValue('31.45');
-  await expect(getAnswer(page)).toContainText('18 fl oz');
+  await expect(getResult(page)).toContainText('18 fl oz');
   await getButton(page, 'Log this addition').click();
   await expect(getField(page, 'Amount')).toHaveValue('18');
   await getButton(page, 'Save').click();
@@ -195,7 +195,7 @@ test('a new user logs 18 fl oz of acid, reloads, and is asked to retest', async 
   await page.reload();
   await getButton(page, 'Calculator').click();
   await chooseCalculation(page, 'ph', 'down');
-  await expect(getAnswer(page)).toContainText('Retest before adding more');
+  await expect(getResult(page)).toContainText('Retest before adding more');
   await expect(getField(page, 'Now')).toHaveValue('7.5');
   await expect(getText(page, 'Expected, not tested').first()).toBeInViewport();
   await expect(getButton(page, 'Log this addition')).toBeDisabled();
@@ -207,7 +207,7 @@ test('LSI is calculated from typed values, with no test logged', async ({ page }
   await getControl(page, 'tab', 'LSI and CSI').click();
   const texts = { pH: '7.0', Alkalinity: '50', Calcium: '200', Temperature: '76' };
   for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
-  await expect(getAnswer(page).getByText('−0.9', { exact: true })).toBeVisible();
+  await expect(getResult(page).getByText('−0.9', { exact: true })).toBeVisible();
 });
 
 test('the sign key enters a temperature below zero', async ({ page }) => {

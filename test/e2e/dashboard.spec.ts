@@ -115,7 +115,7 @@ test('the forecast does not repeat a measured low chlorine', async ({ page }) =>
   await expect(getText(page, 'probably low')).toHaveCount(0);
 });
 
-test('an unlikely fill water value is queried', async ({ page }) => {
+test('an unlikely fill water value requires confirmation', async ({ page }) => {
   await openApp(page, buildUserData());
   await openFromMore(page, 'Targets');
   await getListRow(page, 'Fill water').click();

@@ -3,20 +3,28 @@ import type { Page } from '@playwright/test';
 import { i18n } from '../../src/services/i18n/translations';
 import { DAY_MS, HOUR_MS } from '../../src/services/logbook/time';
 import { buildMaintenanceEvent, buildPool, buildTest, buildUserData, NOW } from '../builders';
-import { getButton, getControl, getField, getText, openApp, openFromMore } from './support/app';
+import {
+  ENGLISH,
+  getButton,
+  getControl,
+  getField,
+  getText,
+  openApp,
+  openFromMore,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { openHistory } from './support/logbook';
 import { switchPool } from './support/poolSwitcher';
 import { enterTest, fillReadings, openNewTest, pressKeys } from './support/testEditor';
 
-const FULLY = { ratio: 1 };
+const FULLY_VISIBLE = { ratio: 1 };
 
 /** A row's accessible name starts with its time. */
 function getHistoryRow(page: Page) {
   return getButton(page, /^\d+:\d\d/).first();
 }
 
-async function expectNewestTest(page: Page, readings: RegExp, t = i18n.getFixedT('en')) {
+async function expectNewestTest(page: Page, readings: RegExp, t = ENGLISH) {
   await openHistory(page, 'tests', t);
   await expect(getHistoryRow(page)).toHaveAccessibleName(readings);
 }
@@ -25,7 +33,7 @@ test('four readings take eleven touches and no scrolling', async ({ page }) => {
   await openApp(page, buildUserData());
   await openNewTest(page);
   await pressKeys(page, '2', 'Next', '8', 'Next', '9', '0');
-  await expect(getField(page, 'Stabilizer')).toBeInViewport(FULLY);
+  await expect(getField(page, 'Stabilizer')).toBeInViewport(FULLY_VISIBLE);
   await getField(page, 'Stabilizer').click();
   await pressKeys(page, '4', '0', 'Save');
   await expectNewestTest(page, /chlorine 2\.0.*pH 8\.0.*Alkalinity 90.*Stabilizer 40/);
@@ -50,7 +58,7 @@ test('a small phone keeps the active row above the keypad', async ({ page }) => 
   await openNewTest(page);
   for (const name of ['pH', 'Alkalinity', 'Calcium', 'Stabilizer']) {
     await pressKeys(page, 'Next');
-    await expect(page.getByRole('img', { name: `${name}, target` })).toBeInViewport(FULLY);
+    await expect(page.getByRole('img', { name: `${name}, target` })).toBeInViewport(FULLY_VISIBLE);
   }
 });
 

@@ -56,7 +56,7 @@ export function StrengthWarning({
   return (
     <Notice tone="warning" message={format.t(`products.strengthWarning.${issue.cause}`)}>
       <Button
-        label={format.t('products.useValue', {
+        label={format.t('common.useValue', {
           value: formatStrength(issue.likelyPct, scale, format),
         })}
         onPress={() =>

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,6 +11,7 @@ import {
   findFormProduct,
   getAdditionValues,
 } from '../../components/dose/additionForm';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { EntryFields } from '../../components/form/EntryFields';
 import { FormScreen } from '../../components/FormScreen';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -64,14 +64,13 @@ export function AdditionEditorScreen({
       details: getEntryDetails(poolId, original),
     },
     mode: 'onTouched',
-    resolver(values, context, options) {
+    resolver: createDynamicResolver((values) => {
       const formProduct = findFormProduct(catalog, values.addition.chemicalId, initialDose);
-      const schema = z.object({
+      return z.object({
         addition: createAdditionDoseSchema(values.addition, formProduct, format),
         details: entryDetailsSchema,
       });
-      return zodResolver(schema)(values, context, options);
-    },
+    }),
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

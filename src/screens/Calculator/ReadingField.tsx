@@ -14,8 +14,8 @@ import { formatInterpretation, formatNumberError } from '../../services/i18n/num
 import { validateNumber } from '../../services/i18n/parseNumber';
 import { formatReadingIssue } from '../../services/i18n/readingIssueText';
 
-/** Long enough that the "1" of "120" is not queried. */
-const QUERY_DELAY_MS = 700;
+/** Long enough that the "1" of "120" shows no warning. */
+const DEBOUNCE_DELAY_MS = 700;
 
 interface ReadingInputProps {
   parameter: MeasuredParameter;
@@ -58,8 +58,8 @@ export function ReadingField({
   );
 }
 
-/** Queries an unlikely typed value after a pause, and offers the likely one. */
-export function ReadingQueryNotice({
+/** Warns about an unlikely `text` after DEBOUNCE_DELAY_MS, and offers the likely one. */
+export function UnlikelyReadingNotice({
   parameter,
   text,
   onChangeText,
@@ -67,11 +67,11 @@ export function ReadingQueryNotice({
   readings,
 }: ReadingInputProps & { label: string; readings: Readings }): ReactNode {
   const format = useFormat();
-  const settledText = useDebouncedValue(text, QUERY_DELAY_MS);
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
 
   const { units } = format;
   const result = validateNumber(text, getReadingRule(parameter, units));
-  if (text !== settledText || !('value' in result)) return null;
+  if (text !== debouncedText || !('value' in result)) return null;
   const issue = checkReading(parameter, convertToStoredValue(parameter, result.value, units), {
     units,
     testValues: {},
@@ -84,7 +84,7 @@ export function ReadingQueryNotice({
     <Notice tone="warning" title={label} message={formatReadingIssue(parameter, issue, format)}>
       {likelyValue !== undefined && (
         <Button
-          label={format.t('products.useValue', {
+          label={format.t('common.useValue', {
             value: format.formatReadingWithUnit(parameter, likelyValue),
           })}
           onPress={() => onChangeText(format.formatReadingInput(parameter, likelyValue))}

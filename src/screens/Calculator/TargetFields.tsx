@@ -9,8 +9,8 @@ import {
   getChlorineTargets,
 } from '../../services/logbook/calculator/calculatorTargets';
 import type { DoseModeProps } from './doseState';
-import { ReadingField, ReadingQueryNotice } from './ReadingField';
-import { WaterField, WaterFields, WaterQueryNotice } from './WaterFields';
+import { ReadingField, UnlikelyReadingNotice } from './ReadingField';
+import { WaterField, WaterFields, WaterFieldNotice } from './WaterFields';
 
 /** The current value and the target, with the chlorine levels and any reading that is missing. */
 export function TargetFields({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
@@ -55,8 +55,8 @@ export function TargetFields({ water, choices, dose, onChange }: DoseModeProps):
           hint={format.formatRange(parameter, water.targets[parameter])}
         />
       </FieldRow>
-      <WaterQueryNotice {...currentProps} />
-      <ReadingQueryNotice
+      <WaterFieldNotice {...currentProps} />
+      <UnlikelyReadingNotice
         {...targetProps}
         text={choices.targetText ?? ''}
         readings={water.readings}

@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import type { Formatter } from '../../services/i18n/formatter';
 import type { ParameterState } from '../../services/logbook/water/parameterStates';
-import { ReadingField, ReadingQueryNotice } from './ReadingField';
+import { ReadingField, UnlikelyReadingNotice } from './ReadingField';
 import type { WaterInputs } from './useWaterInputs';
 
 interface WaterFieldProps {
@@ -80,9 +80,9 @@ export function WaterField({ water, parameter, ...fieldProps }: WaterFieldProps)
   );
 }
 
-export function WaterQueryNotice({ water, parameter, label }: WaterFieldProps): ReactNode {
+export function WaterFieldNotice({ water, parameter, label }: WaterFieldProps): ReactNode {
   return (
-    <ReadingQueryNotice
+    <UnlikelyReadingNotice
       parameter={parameter}
       label={label}
       readings={water.readings}
@@ -114,7 +114,7 @@ export function WaterFields({
         ))}
       </FieldRow>
       {fields.map((field) => (
-        <WaterQueryNotice key={field.parameter} {...field} />
+        <WaterFieldNotice key={field.parameter} {...field} />
       ))}
     </>
   );

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { StackScreen } from '../../components/StackScreen';
-import { useCleanupProgress } from '../../hooks/useCare';
+import { useCleanupProgress } from '../../hooks/useCleanupProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { usePool } from '../../hooks/usePools';
 import type { StackScreenProps } from '../navigation/routes';

@@ -113,7 +113,7 @@ describe('targets', () => {
     expect((await saveAndReadPool(platform)).targetOverrides).toEqual({ fc: { enabled: false } });
   });
 
-  test('an unlikely ideal is queried', async () => {
+  test('an unlikely ideal requires confirmation', async () => {
     await openTargets();
     await pressButton(/^Calcium/);
     await fillField('Ideal, ppm', '3500');

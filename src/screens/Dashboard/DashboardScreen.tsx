@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { SPACING } from '../../../components/theme/tokens';
 import { PoolBar } from '../../components/PoolBar';
-import { useCareItems } from '../../hooks/useCare';
+import { useCareItems } from '../../hooks/useCareItems';
 import { useNow } from '../../hooks/useNow';
 import { useActivePool, usePoolLog } from '../../hooks/usePools';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';

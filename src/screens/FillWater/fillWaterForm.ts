@@ -6,7 +6,7 @@ import { getReadingRule } from '../../services/i18n/numberRules';
 import { createOptionalNumberSchema } from '../../services/i18n/numberSchema';
 import { resolveTypedReading } from '../../services/i18n/readingInput';
 
-/** What tap and well water can hold. */
+/** The parameters that apply to tap and well water. */
 export const FILL_WATER_PARAMETERS = [
   'ph',
   'ta',

@@ -5,7 +5,7 @@ import { checkFillWater } from '../../services/chemistry/plausibility/checkFillW
 import { formatReadingIssue } from '../../services/i18n/readingIssueText';
 import { FILL_WATER_PARAMETERS } from './fillWaterForm';
 
-/** Returns a function that queries each unlikely value that differs from `storedValues`. */
+/** Returns a function that confirms each unlikely value that differs from `storedValues`. */
 export function useConfirmFillWater(
   storedValues: Readings,
 ): (values: Readings) => Promise<boolean> {
@@ -21,10 +21,10 @@ export function useConfirmFillWater(
       const name = t(`parameters.name.${parameter}`);
       const valueText = format.formatReadingWithUnit(parameter, value);
       const isConfirmed = await requestConfirmation({
-        title: t('testEditor.query.title', { name, value: valueText }),
+        title: t('testEditor.unlikelyReading.title', { name, value: valueText }),
         message: formatReadingIssue(parameter, issue, format),
-        confirmLabel: t('testEditor.query.keep', { value: valueText }),
-        cancelLabel: t('testEditor.query.change'),
+        confirmLabel: t('common.keepValue', { value: valueText }),
+        cancelLabel: t('testEditor.unlikelyReading.change'),
       });
       if (!isConfirmed) return false;
     }

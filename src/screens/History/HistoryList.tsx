@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
-import { useTheme } from '../../../components/theme/ThemeProvider';
-import { SPACING } from '../../../components/theme/tokens';
+import { Spinner } from '../../../components/Spinner';
+import { Stack } from '../../../components/Stack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useExclusiveWrite } from '../../hooks/useWrite';
@@ -56,11 +55,10 @@ function getItemKind({ kind }: HistoryItem): string {
 export function HistoryList(props: HistoryListProps): ReactNode {
   const { pool, log, collection, query, isLoading, header, onEdit } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   // Not useDeferredValue: FlashList stores `data` while it renders, so it crashes if React then
   // discards that render.
-  const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
-  const { items, loadMore } = useHistoryItems(log[collection], settledQuery);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const { items, loadMore } = useHistoryItems(log[collection], debouncedQuery);
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
@@ -112,15 +110,11 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       }
       ListFooterComponent={
         isLoading ? (
-          <ActivityIndicator
-            aria-label={t('history.loading')}
-            color={colors.primary}
-            style={styles.spinner}
-          />
+          <Stack padding="xl">
+            <Spinner label={t('history.loading')} />
+          </Stack>
         ) : null
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ spinner: { padding: SPACING.xl } });

@@ -10,7 +10,7 @@ import {
   type LogEntry,
 } from '../../services/logbook/history/historyItems';
 
-/** FlashList lays out every item that it is given, so a long log is handed over in pages. */
+/** FlashList lays out every item that it is given, so a long log is paginated. */
 const FIRST_PAGE_SIZE = 100;
 const PAGE_SIZE = 500;
 

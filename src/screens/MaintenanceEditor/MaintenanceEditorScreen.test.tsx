@@ -12,7 +12,7 @@ async function openVisit() {
   return platform;
 }
 
-async function waitForReport() {
+async function expectReportScreen() {
   const { props } = await waitFor(() => screen.UNSAFE_getByType(ReportScreen));
   expect(props.navigation.getState().routes).toMatchObject([{ name: 'Home' }, { name: 'Report' }]);
 }
@@ -25,7 +25,7 @@ test('a double tap during a visit stores one entry and opens the report', async 
   const saveButton = screen.getByText('Save and see report');
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
-  await waitForReport();
+  await expectReportScreen();
   expect((await readStoredData(platform)).records.maintenanceEvents).toMatchObject([
     { items: [{ itemId: 'replace-water', name: 'Replace water' }], replacedPct: 100 },
   ]);
@@ -34,5 +34,5 @@ test('a double tap during a visit stores one entry and opens the report', async 
 test('a visit without chores continues to the report', async () => {
   await openVisit();
   await pressButton('Skip to report');
-  await waitForReport();
+  await expectReportScreen();
 });

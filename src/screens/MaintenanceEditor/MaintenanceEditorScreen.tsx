@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/Field';
 import { Stack } from '../../../components/Stack';
+import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { EntryFields } from '../../components/form/EntryFields';
 import { StackScreen } from '../../components/StackScreen';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -56,8 +56,7 @@ export function MaintenanceEditorScreen({
   const form = useForm<MaintenanceFormValues, unknown, MaintenanceFormOutput>({
     defaultValues: initialValues,
     mode: 'onTouched',
-    resolver: (values, context, options) =>
-      zodResolver(createMaintenanceFormSchema(values, event, format))(values, context, options),
+    resolver: createDynamicResolver((values) => createMaintenanceFormSchema(values, event, format)),
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

@@ -20,12 +20,12 @@ import {
 import { REPLACE_WATER_ID } from '../../services/logbook/maintenanceItems';
 import type { CustomMaintenanceItem } from '../../services/logbook/records/customMaintenanceItem';
 import type { MaintenanceForm } from './maintenanceForm';
-import { ReplacedShareFields } from './ReplacedShareFields';
+import { ReplacedPctFields } from './ReplacedPctFields';
 
 interface TaskChecklistProps {
   form: MaintenanceForm;
   items: readonly ItemReference[];
-  /** The items that "Same as last time" ticks. */
+  /** The items that "Same as last time" selects. */
   lastItems: readonly ItemReference[];
 }
 
@@ -79,7 +79,7 @@ export function TaskChecklist({ form, items, lastItems }: TaskChecklistProps): R
                 isChecked={isChecked}
                 onPress={() => toggleItem(item.itemId)}
               />
-              {isChecked && item.itemId === REPLACE_WATER_ID && <ReplacedShareFields form={form} />}
+              {isChecked && item.itemId === REPLACE_WATER_ID && <ReplacedPctFields form={form} />}
             </Fragment>
           );
         })}

@@ -15,11 +15,11 @@ function parseForm(edits, event?) {
   return createMaintenanceFormSchema(values, event, format).safeParse(values);
 }
 
-test.each(['12,5', '12.5'])('the share "%s" is 12.5%%', (replacedPct) => {
+test.each(['12,5', '12.5'])('the percentage "%s" is 12.5%%', (replacedPct) => {
   expect(parseForm({ itemIds: ['replace-water'], replacedPct }).data.replacedPct).toBe(12.5);
 });
 
-test.each(['', '0', '101'])('the share "%s" is rejected', (replacedPct) => {
+test.each(['', '0', '101'])('the percentage "%s" is rejected', (replacedPct) => {
   const { error } = parseForm({ itemIds: ['replace-water'], replacedPct });
   expect(error.issues).toMatchObject([{ path: ['replacedPct'] }]);
 });
@@ -28,16 +28,16 @@ test('an entry without a task is rejected', () => {
   expect(parseForm({}).error.issues).toMatchObject([{ message: 'Choose at least one task.' }]);
 });
 
-test('unticking the replacement drops its share', () => {
+test('unchecking the replacement drops its percentage', () => {
   expect(parseForm({ itemIds: ['brush'], replacedPct: '100' }).data.replacedPct).toBeUndefined();
 });
 
-test.each([100 / 3, undefined])('an unedited share of %s is kept', (replacedPct) => {
+test.each([100 / 3, undefined])('an unedited percentage of %s is kept', (replacedPct) => {
   const event = buildMaintenanceEvent({ items: [REPLACEMENT], replacedPct });
   expect(parseForm({}, event).data.replacedPct).toBe(replacedPct);
 });
 
-test('a prefill sets the tasks and the share', () => {
+test('a prefill sets the tasks and the percentage', () => {
   const prefill = { itemIds: ['replace-water'], replacedPct: 25 };
   expect(getInitialValues({ poolId: 'pool-1', prefill }, undefined, format)).toMatchObject({
     itemIds: ['replace-water'],

@@ -14,7 +14,7 @@ import { REPLACE_WATER_ID } from '../../services/logbook/maintenanceItems';
 import type { MaintenanceEvent } from '../../services/logbook/records/entries';
 import type { StackParams } from '../navigation/routes';
 
-export const SHARE_RULE: NumberRule = { min: 0, isMinExclusive: true, max: 100 };
+export const REPLACED_PCT_RULE: NumberRule = { min: 0, isMinExclusive: true, max: 100 };
 
 export interface MaintenanceFormValues {
   itemIds: string[];
@@ -28,7 +28,7 @@ export interface MaintenanceFormOutput extends Omit<MaintenanceFormValues, 'repl
 
 export type MaintenanceForm = UseFormReturn<MaintenanceFormValues, unknown, MaintenanceFormOutput>;
 
-function formatShareInput(replacedPct: number | undefined, format: Formatter): string {
+function formatReplacedPctInput(replacedPct: number | undefined, format: Formatter): string {
   return replacedPct === undefined ? '' : format.formatNumberInput(replacedPct);
 }
 
@@ -39,7 +39,7 @@ export function getInitialValues(
 ): MaintenanceFormValues {
   return {
     itemIds: event?.items.map(({ itemId }) => itemId) ?? prefill?.itemIds ?? [],
-    replacedPct: formatShareInput((event ?? prefill)?.replacedPct, format),
+    replacedPct: formatReplacedPctInput((event ?? prefill)?.replacedPct, format),
     details: getEntryDetails(poolId, event),
   };
 }
@@ -59,7 +59,7 @@ export function listChecklistItems(
   ];
 }
 
-function createShareSchema(
+function createReplacedPctSchema(
   { itemIds, replacedPct }: MaintenanceFormValues,
   event: MaintenanceEvent | undefined,
   format: Formatter,
@@ -67,13 +67,13 @@ function createShareSchema(
   if (!itemIds.includes(REPLACE_WATER_ID)) return z.string().transform(() => undefined);
   const isUnedited =
     event?.items.some(({ itemId }) => itemId === REPLACE_WATER_ID) &&
-    replacedPct === formatShareInput(event.replacedPct, format);
+    replacedPct === formatReplacedPctInput(event.replacedPct, format);
   return isUnedited
     ? z.string().transform(() => event?.replacedPct)
-    : createNumberSchema(SHARE_RULE, format);
+    : createNumberSchema(REPLACED_PCT_RULE, format);
 }
 
-/** The share is validated only while water replacement is ticked in `values`. */
+/** `replacedPct` is validated only while `values.itemIds` includes REPLACE_WATER_ID. */
 export function createMaintenanceFormSchema(
   values: MaintenanceFormValues,
   event: MaintenanceEvent | undefined,
@@ -81,7 +81,7 @@ export function createMaintenanceFormSchema(
 ): z.ZodType<MaintenanceFormOutput, MaintenanceFormValues> {
   return z.object({
     itemIds: z.array(z.string()).min(1, format.t('maintenance.empty')),
-    replacedPct: createShareSchema(values, event, format),
+    replacedPct: createReplacedPctSchema(values, event, format),
     details: entryDetailsSchema,
   });
 }

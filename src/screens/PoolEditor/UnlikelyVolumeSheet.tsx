@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
-import { Sheet, SheetBody } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { UnlikelyValueSheet } from '../../components/UnlikelyValueSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { checkVolume } from '../../services/chemistry/plausibility/checkVolume';
 import type { PoolDetails } from './poolForm';
@@ -19,33 +17,18 @@ export function UnlikelyVolumeSheet({
   onClose,
 }: UnlikelyVolumeSheetProps): ReactNode {
   const { t, units, formatVolume } = useFormat();
-  const volume = formatVolume(details.volumeLitres);
-  const likelyLitres = checkVolume(details.volumeLitres, details.kind, units.volume)?.likelyValue;
-  const actions = (
-    <>
-      {likelyLitres !== undefined && (
-        <Button
-          variant="action"
-          label={t('pools.unlikelyVolume.use', { volume: formatVolume(likelyLitres) })}
-          onPress={() => onConfirm({ ...details, volumeLitres: likelyLitres })}
-        />
-      )}
-      <Button
-        label={t('pools.unlikelyVolume.keep', { volume })}
-        onPress={() => onConfirm(details)}
-      />
-    </>
-  );
+  const { kind, volumeLitres } = details;
   return (
-    <Sheet
+    <UnlikelyValueSheet
       title={t('pools.unlikelyVolume.title')}
+      message={t(`pools.unlikelyVolume.${kind}`, { volume: formatVolume(volumeLitres) })}
       closeLabel={t('pools.unlikelyVolume.change')}
-      actions={actions}
+      value={volumeLitres}
+      likelyValue={checkVolume(volumeLitres, kind, units.volume)?.likelyValue}
+      formatValue={formatVolume}
+      onKeep={() => onConfirm(details)}
+      onCorrect={(likelyLitres) => onConfirm({ ...details, volumeLitres: likelyLitres })}
       onClose={onClose}
-    >
-      <SheetBody>
-        <Text>{t(`pools.unlikelyVolume.${details.kind}`, { volume })}</Text>
-      </SheetBody>
-    </Sheet>
+    />
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { StatusMarker } from '../../components/StatusMarker';
-import { useTasks } from '../../hooks/useCare';
+import { useDueTasks } from '../../hooks/useDueTasks';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useWaterAssessment } from '../../hooks/useWaterAssessment';
@@ -28,7 +28,7 @@ export const PoolStatus = memo(function PoolStatus({ pool }: { pool: Pool }): Re
   const format = useFormat();
   const now = useNow();
   const { verdict, latestTest, swimWarnings } = useWaterAssessment(pool);
-  const dueSummary = formatDueSummary(useTasks(pool), format);
+  const dueSummary = formatDueSummary(useDueTasks(pool), format);
   const status = getVerdictStatus(verdict);
   return (
     <>

@@ -1,24 +1,33 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPool, buildUserData } from '../../../test/builders';
-import { launchApp, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  launchApp,
+  openFromMore,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { createTestPlatform, readStoredData } from '../../../test/testPlatform';
 
 async function enableTestReminders(promptResult: 'granted' | 'blocked') {
   const platform = await renderApp(buildUserData());
   platform.notifier.promptResult = promptResult;
-  await pressControl('tab', 'More');
-  await pressButton('Reminders');
+  await openFromMore('Reminders');
   await pressControl('switch', 'On test days');
   await waitFor(() => expect(platform.notifier.promptCount).toBe(1));
   return platform;
 }
 
-test('a refused permission keeps the reminder and offers the phone settings', async () => {
+test('a denied permission offers the phone settings', async () => {
   const platform = await enableTestReminders('blocked');
   await pressButton('Open phone settings');
 
   expect(platform.notifier.settingsOpenCount).toBe(1);
+});
+
+test('a denied permission keeps the reminder enabled', async () => {
+  const platform = await enableTestReminders('blocked');
   expect((await readStoredData(platform)).records.pools[0].reminders.notifications.testing).toBe(
     true,
   );

@@ -7,10 +7,10 @@ import { Notice } from '../../../components/Notice';
 import { createDynamicResolver } from '../../components/form/createDynamicResolver';
 import { StackScreen } from '../../components/StackScreen';
 import { useActions } from '../../hooks/useActions';
-import { useWaterInput } from '../../hooks/useCare';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
 import { usePool } from '../../hooks/usePools';
+import { useWaterInput } from '../../hooks/useWaterInput';
 import { estimateCellDemand } from '../../services/logbook/forecast/chlorineForecast';
 import {
   applyCellSetup,

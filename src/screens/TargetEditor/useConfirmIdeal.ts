@@ -18,7 +18,7 @@ export function useConfirmIdeal(parameter: Parameter): (ideal: number) => Promis
         value,
         name: t(`parameters.inSentence.${parameter}`),
       }),
-      confirmLabel: t('targets.unlikely.keep', { value }),
+      confirmLabel: t('common.keepValue', { value }),
       cancelLabel: t('targets.unlikely.change'),
     });
   };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { KeypadCheckbox } from '../../../components/keypad/KeypadCheckbox';
-import { toggleSign } from '../../../components/NumberField';
+import { hasMinusSign, toggleSign } from '../../../components/NumberField';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { getOffScaleSide } from '../../services/chemistry/testKits';
@@ -24,7 +24,7 @@ export function ModifierKey({ editor, parameter }: ModifierKeyProps): ReactNode 
     return (
       <KeypadCheckbox
         label={format.t('testEditor.keys.negative')}
-        isChecked={/^[-−]/.test(input.text)}
+        isChecked={hasMinusSign(input.text)}
         onPress={() => editor.editText(() => toggleSign(input.text))}
       />
     );

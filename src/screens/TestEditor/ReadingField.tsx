@@ -2,11 +2,11 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Input, type InputHandle, type InputProps } from '../../../components/Input';
+import { MAX_NUMBER_LENGTH } from '../../../components/NumberField';
 import { MAX_FONT_SCALES } from '../../../components/theme/typography';
 
 const FIELD_WIDTH = 116;
 const MAX_HEADLINE_DIGIT_COUNT = 3;
-const MAX_PASTED_LENGTH = 20;
 
 interface ReadingFieldProps extends InputProps {
   value: string;
@@ -40,7 +40,7 @@ export function ReadingField({ isActive, onActivate, ...props }: ReadingFieldPro
       showSoftInputOnFocus={false}
       autoCorrect={false}
       selectTextOnFocus
-      maxLength={MAX_PASTED_LENGTH}
+      maxLength={MAX_NUMBER_LENGTH}
       submitBehavior="submit"
       onPress={onActivate}
       onFocus={() => {

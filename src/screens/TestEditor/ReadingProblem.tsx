@@ -17,7 +17,7 @@ interface ReadingProblemProps {
   onAccept: (likelyValue: number) => void;
 }
 
-/** A row's error or query, with the likely value one tap away. */
+/** A row's error or warning, with the likely value one tap away. */
 export function ReadingProblem({
   parameter,
   message,
@@ -41,7 +41,7 @@ export function ReadingProblem({
         <Button
           isCompact
           variant="primary"
-          label={t('testEditor.query.use', {
+          label={t('common.useValue', {
             value: formatReadingWithUnit(parameter, likelyValue),
           })}
           onPress={() => onAccept(likelyValue)}

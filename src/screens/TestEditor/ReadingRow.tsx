@@ -22,7 +22,7 @@ import { getComparableValue } from '../../services/logbook/water/timeline';
 import type { ReadingEditor } from './readingEditor';
 import type { ReadingFeedback } from './readingFeedback';
 import { ReadingField } from './ReadingField';
-import { createConfirmedInput, formatInputMeaning, getSampleSize } from './readingInput';
+import { createConfirmedInput, formatInputInterpretation, getSampleSize } from './readingInput';
 import { ReadingProblem } from './ReadingProblem';
 
 /** With large system text, the field wraps under the labels instead of splitting their words. */
@@ -36,7 +36,7 @@ interface ReadingRowProps extends ReadingFeedback {
   settings: TestEntrySettings;
   isActive: boolean;
   /** The text that the feedback describes. The feedback is hidden while the text differs. */
-  settledText: string;
+  debouncedText: string;
   onActiveLayout: (layout: LayoutRectangle) => void;
 }
 
@@ -51,9 +51,9 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   });
   const input = field.value;
 
-  const feedback: ReadingFeedback = input.text === props.settledText ? props : {};
+  const feedback: ReadingFeedback = input.text === props.debouncedText ? props : {};
   const error = feedback.error ?? fieldState.error?.message;
-  const problem = error ?? feedback.query;
+  const problem = error ?? feedback.warning;
   const { value } = feedback;
   const offScale = input.offScale ?? undefined;
   const name = format.t(`parameters.name.${parameter}`);
@@ -62,9 +62,9 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const unit = sampleSizeMl
     ? format.t('testEditor.drops.unit')
     : format.formatParameterUnit(parameter);
-  const meaning =
+  const interpretation =
     isActive || !isBlank
-      ? formatInputMeaning(parameter, { ...input, sampleSizeMl }, format)
+      ? formatInputInterpretation(parameter, { ...input, sampleSizeMl }, format)
       : undefined;
 
   function activateRow(): void {
@@ -106,7 +106,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
         <ReadingField
           label={name}
           unit={unit}
-          accessibilityHint={problem ?? meaning}
+          accessibilityHint={problem ?? interpretation}
           value={input.text}
           isActive={isActive}
           isInvalid={error !== undefined}
@@ -115,9 +115,9 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
           onSubmitEditing={() => editor.moveActiveRow(1)}
         />
       </Row>
-      {meaning !== undefined && (
+      {interpretation !== undefined && (
         <Text variant="captionBold" color="primary" align="right">
-          {meaning}
+          {interpretation}
         </Text>
       )}
       {isActive && parameter === 'ch' && settings.method === 'strip' && (

@@ -6,7 +6,7 @@ import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import type { TargetRange } from '../../services/chemistry/targets/targetRange';
-import { formatTestReading } from '../../services/i18n/testReadingText';
+import { formatTestReadingWithUnit } from '../../services/i18n/testReadingText';
 import type { Pool } from '../../services/logbook/records/pool';
 import { getTargetsAt } from '../../services/logbook/water/testSnapshots';
 import { type DatedReadings, getReadingValues } from '../../services/logbook/water/timeline';
@@ -38,10 +38,7 @@ function useRowDescriptions(
       const previous = previousReadings[parameter];
       const caption = previous
         ? format.t('testEditor.lastReading', {
-            value: format.appendUnit(
-              parameter,
-              formatTestReading({ ...previous, parameter }, format),
-            ),
+            value: formatTestReadingWithUnit({ ...previous, parameter }, format),
             age: format.formatAge(previous, now),
           })
         : format.t('testEditor.target', { range: format.formatRange(parameter, range) });
@@ -53,9 +50,9 @@ function useRowDescriptions(
 /** Has no wrapping view, so that each row's layout is relative to the scroll view's content. */
 export const ReadingRows = memo(function ReadingRows(props: ReadingRowsProps): ReactNode {
   const { editor, previousReadings, onActiveLayout } = props;
-  const { parameters, activeParameter, settings, settledInputs } = useStore(editor.store);
+  const { parameters, activeParameter, settings, debouncedInputs } = useStore(editor.store);
   const format = useFormat();
-  const testValues = parseReadings(settledInputs, format);
+  const testValues = parseReadings(debouncedInputs, format);
   const previousValues = getReadingValues(previousReadings);
   const context = { units: format.units, testValues, previousValues };
   const cya = testValues.cya ?? previousValues.cya;
@@ -64,14 +61,14 @@ export const ReadingRows = memo(function ReadingRows(props: ReadingRowsProps): R
   return rows.map(({ parameter, range, caption }) => (
     <Fragment key={parameter}>
       <ReadingRow
-        {...getReadingFeedback(parameter, settledInputs[parameter], context, format)}
+        {...getReadingFeedback(parameter, debouncedInputs[parameter], context, format)}
         editor={editor}
         parameter={parameter}
         settings={settings}
         range={range}
         caption={caption}
         isActive={parameter === activeParameter}
-        settledText={settledInputs[parameter].text}
+        debouncedText={debouncedInputs[parameter].text}
         onActiveLayout={onActiveLayout}
       />
       <Divider />

@@ -8,6 +8,8 @@ import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
 import { createServices } from '../../services/createServices';
 import { DAY_MS, MINUTE_MS } from '../../services/logbook/time';
 
+const DROP_KIT_DATA = buildUserData({ pools: [buildPool({ testEntry: { method: 'drops' } })] });
+
 async function openNewTest(data = buildUserData()) {
   const platform = await renderApp(data);
   await pressButton('New test');
@@ -115,13 +117,17 @@ test('discarding a changed form deletes its draft', async () => {
   await waitForDraftCount(platform, 0);
 });
 
-test('drops, sample size and "or more" are stored as readings', async () => {
-  const platform = await openNewTest(
-    buildUserData({ pools: [buildPool({ testEntry: { method: 'drops' } })] }),
-  );
-  await pressKeys('1', '7', '10 mL', 'Next', '8', '.', '2', 'or more', 'Next', '9', 'Save');
+test('drop counts are stored in ppm, at the selected sample size', async () => {
+  const platform = await openNewTest(DROP_KIT_DATA);
+  await pressKeys('1', '7', '10 mL', 'Next', 'Next', '9', 'Save');
+  expect(await readTestsAfterExit(platform)).toMatchObject([{ values: { fc: 3.4, ta: 90 } }]);
+});
+
+test('"or more" is stored as an off-scale reading', async () => {
+  const platform = await openNewTest(DROP_KIT_DATA);
+  await pressKeys('Next', '8', '.', '2', 'or more', 'Save');
   expect(await readTestsAfterExit(platform)).toMatchObject([
-    { values: { fc: 3.4, ph: 8.2, ta: 90 }, offScale: { ph: 'above' } },
+    { values: { ph: 8.2 }, offScale: { ph: 'above' } },
   ]);
 });
 

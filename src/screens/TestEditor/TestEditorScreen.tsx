@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { DeferredMount } from '../../../components/Deferred';
+import { KEYBOARD_BOTTOM_OFFSET } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { EntryFields } from '../../components/form/EntryFields';
 import { StackScreen } from '../../components/StackScreen';
@@ -17,7 +18,7 @@ import { getReadingsAsOf, getReadingValues } from '../../services/logbook/water/
 import type { StackScreenProps } from '../navigation/routes';
 import { AddReadingButton } from './AddReadingButton';
 import { DraftNotice } from './DraftNotice';
-import { findReadingQuery, type ReadingQuery } from './readingFeedback';
+import { findReadingWarning, type ReadingWarning } from './readingFeedback';
 import { ReadingKeypad } from './ReadingKeypad';
 import { ReadingRows } from './ReadingRows';
 import { createTestFormSchema, getInitialValues } from './testForm';
@@ -26,9 +27,6 @@ import { useFormSetup } from './useFormSetup';
 import { useReadingEditor } from './useReadingEditor';
 import { useRowScrolling } from './useRowScrolling';
 import { useTestExit } from './useTestExit';
-
-/** Keeps the whole note field above the system keyboard's toolbar. */
-const NOTE_BOTTOM_OFFSET = 112;
 
 export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEditor'>): ReactNode {
   const format = useFormat();
@@ -44,7 +42,7 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
   const previousReadings = useMemo(() => getReadingsAsOf(log, previousTime), [log, previousTime]);
 
   const [isRestored, setIsRestored] = useState(setup.draftStatus === 'restored');
-  const [query, setQuery] = useState<ReadingQuery>();
+  const [warning, setWarning] = useState<ReadingWarning>();
   const schema = useMemo(() => createTestFormSchema(setup.parameters, format), [format, setup]);
   const form = useForm({
     defaultValues: setup.values,
@@ -59,9 +57,9 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
   const submitForm = form.handleSubmit(
     async (values) => {
       const previousValues = getReadingValues(previousReadings);
-      const nextQuery = findReadingQuery(values.readings, previousValues, format);
-      setQuery(nextQuery);
-      if (!nextQuery) await exit.saveTest(values);
+      const nextWarning = findReadingWarning(values.readings, previousValues, format);
+      setWarning(nextWarning);
+      if (!nextWarning) await exit.saveTest(values);
     },
     ({ readings }) => {
       editor.activateRow(MEASURED_PARAMETERS.find((key) => readings?.[key]) ?? null);
@@ -97,7 +95,7 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
       <KeyboardAwareScrollView
         {...scrollViewProps}
         enabled={!isKeypadOpen}
-        bottomOffset={NOTE_BOTTOM_OFFSET}
+        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
       >
         {isRestored && <DraftNotice control={form.control} onStartOver={resetForm} />}
@@ -128,16 +126,16 @@ export function TestEditorScreen({ navigation, route }: StackScreenProps<'TestEd
           </Stack>
         </DeferredMount>
       </KeyboardAwareScrollView>
-      {query && (
+      {warning && (
         <UnlikelyReadingSheet
-          query={query}
-          onAnswer={(update) => {
-            editor.updateInput(query.parameter, update);
+          warning={warning}
+          onConfirm={(update) => {
+            editor.updateInput(warning.parameter, update);
             void submitForm();
           }}
           onClose={() => {
-            setQuery(undefined);
-            editor.activateRow(query.parameter);
+            setWarning(undefined);
+            editor.activateRow(warning.parameter);
           }}
         />
       )}

@@ -1,57 +1,39 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
-import { Sheet, SheetBody } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { UnlikelyValueSheet } from '../../components/UnlikelyValueSheet';
 import { useFormat } from '../../hooks/useFormat';
 import type { ReadingInput } from '../../services/logbook/records/testDraft';
-import type { ReadingQuery } from './readingFeedback';
+import type { ReadingWarning } from './readingFeedback';
 import { createConfirmedInput } from './readingInput';
 
 interface UnlikelyReadingSheetProps {
-  query: ReadingQuery;
-  onAnswer: (update: Partial<ReadingInput>) => void;
+  warning: ReadingWarning;
+  onConfirm: (update: Partial<ReadingInput>) => void;
   onClose: () => void;
 }
 
 export function UnlikelyReadingSheet({
-  query: { parameter, value, likelyValue, message },
-  onAnswer,
+  warning: { parameter, value, likelyValue, message },
+  onConfirm,
   onClose,
 }: UnlikelyReadingSheetProps): ReactNode {
   const format = useFormat();
-  const { t, formatReadingWithUnit } = format;
-  const valueText = formatReadingWithUnit(parameter, value);
-  const actions = (
-    <>
-      {likelyValue !== undefined && (
-        <Button
-          variant="action"
-          label={t('testEditor.query.use', {
-            value: formatReadingWithUnit(parameter, likelyValue),
-          })}
-          onPress={() => onAnswer(createConfirmedInput(parameter, likelyValue, format))}
-        />
-      )}
-      <Button
-        label={t('testEditor.query.keep', { value: valueText })}
-        onPress={() => onAnswer({ confirmedValue: value })}
-      />
-    </>
-  );
+  const { t } = format;
+  const formatValue = (reading: number): string => format.formatReadingWithUnit(parameter, reading);
   return (
-    <Sheet
-      title={t('testEditor.query.title', {
+    <UnlikelyValueSheet
+      title={t('testEditor.unlikelyReading.title', {
         name: t(`parameters.name.${parameter}`),
-        value: valueText,
+        value: formatValue(value),
       })}
-      closeLabel={t('testEditor.query.change')}
-      actions={actions}
+      message={message}
+      closeLabel={t('testEditor.unlikelyReading.change')}
+      value={value}
+      likelyValue={likelyValue}
+      formatValue={formatValue}
+      onKeep={() => onConfirm({ confirmedValue: value })}
+      onCorrect={(reading) => onConfirm(createConfirmedInput(parameter, reading, format))}
       onClose={onClose}
-    >
-      <SheetBody>
-        <Text>{message}</Text>
-      </SheetBody>
-    </Sheet>
+    />
   );
 }

@@ -6,10 +6,10 @@ import { createTimestamp, MINUTE_MS } from '../../services/logbook/time';
 import { BLANK_INPUT, parseReading } from './readingInput';
 import { listFilledParameters, type ReadingInputs, type TestFormValues } from './testForm';
 
-/** An older draft keeps its own time, or its readings would pass for a retest of later doses. */
+/** An older draft keeps its own time, or its readings would count as a retest of later doses. */
 const MAX_UNDATED_DRAFT_AGE_MS = 30 * MINUTE_MS;
 
-/** Undefined when the form holds nothing worth restoring. */
+/** Undefined when the form has no reading and no note. */
 export function createDraft(
   { readings: inputs, details }: TestFormValues,
   now: number,

@@ -29,9 +29,9 @@ test('feedback waits for a pause in typing', () => {
   jest.advanceTimersByTime(500);
   editor.typeText('.5');
   jest.advanceTimersByTime(500);
-  expect(editor.store.getState().settledInputs.fc.text).toBe('');
+  expect(editor.store.getState().debouncedInputs.fc.text).toBe('');
   jest.advanceTimersByTime(500);
-  expect(editor.store.getState().settledInputs.fc.text).toBe('7.5');
+  expect(editor.store.getState().debouncedInputs.fc.text).toBe('7.5');
 });
 
 test('typing in a revisited row replaces its value', () => {

@@ -8,7 +8,7 @@ import { BLANK_INPUT, getSampleSize } from './readingInput';
 import { type ReadingInputs, sortParameters, type TestForm } from './testForm';
 
 /** Long enough that the "7" of "7.5" does not flash Low. */
-const SETTLE_DELAY_MS = 800;
+const DEBOUNCE_DELAY_MS = 800;
 
 interface EditorState {
   /** The rows, in order. */
@@ -17,7 +17,7 @@ interface EditorState {
   activeParameter: MeasuredParameter | null;
   settings: TestEntrySettings;
   /** The inputs as of the last pause in typing or change of row. */
-  settledInputs: ReadingInputs;
+  debouncedInputs: ReadingInputs;
 }
 
 /** Edits the form's readings. Its state is outside React, so a key re-renders only what changed. */
@@ -39,17 +39,20 @@ export interface ReadingEditor {
 
 export function createReadingEditor(
   form: Pick<TestForm, 'control' | 'getValues' | 'setValue' | 'getFieldState' | 'clearErrors'>,
-  initialState: Omit<EditorState, 'settledInputs'>,
+  initialState: Omit<EditorState, 'debouncedInputs'>,
 ): ReadingEditor {
   // The form mutates its values.
   const copyInputs = (): ReadingInputs => ({ ...form.getValues('readings') });
-  const store = createStore<EditorState>(() => ({ ...initialState, settledInputs: copyInputs() }));
+  const store = createStore<EditorState>(() => ({
+    ...initialState,
+    debouncedInputs: copyInputs(),
+  }));
   let isReplacing = true;
-  let settleTimeout: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function settleInputs(): void {
-    clearTimeout(settleTimeout);
-    store.setState({ settledInputs: copyInputs() });
+  function flushInputs(): void {
+    clearTimeout(debounceTimeout);
+    store.setState({ debouncedInputs: copyInputs() });
   }
 
   function setInput(parameter: MeasuredParameter, input: ReadingInput): void {
@@ -60,12 +63,12 @@ export function createReadingEditor(
   function activateRow(activeParameter: MeasuredParameter | null): void {
     isReplacing = true;
     store.setState({ activeParameter });
-    settleInputs();
+    flushInputs();
   }
 
   function updateInput(parameter: MeasuredParameter, update: Partial<ReadingInput>): void {
     setInput(parameter, { ...form.getValues(`readings.${parameter}`), ...update });
-    settleInputs();
+    flushInputs();
   }
 
   return {
@@ -95,8 +98,8 @@ export function createReadingEditor(
         : input.sampleSizeMl;
       setInput(parameter, text === '' ? BLANK_INPUT : { ...BLANK_INPUT, text, sampleSizeMl });
       isReplacing = false;
-      clearTimeout(settleTimeout);
-      settleTimeout = setTimeout(settleInputs, SETTLE_DELAY_MS);
+      clearTimeout(debounceTimeout);
+      debounceTimeout = setTimeout(flushInputs, DEBOUNCE_DELAY_MS);
     },
 
     selectStripValue(parameter, value, text) {

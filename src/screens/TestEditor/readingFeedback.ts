@@ -14,8 +14,8 @@ export interface ReadingFeedback {
   value?: number;
   /** Blocks saving. */
   error?: string;
-  /** Must be answered before saving. */
-  query?: string;
+  /** Requires confirmation before saving. */
+  warning?: string;
   likelyValue?: number;
 }
 
@@ -30,11 +30,11 @@ export function getReadingFeedback(
   if (typedValue === undefined || input.confirmedValue !== null) return { value, error };
 
   const issue = checkReading(parameter, typedValue, context);
-  const query = issue && !error ? formatReadingIssue(parameter, issue, format) : undefined;
-  return { value, error, query, likelyValue: issue?.likelyValue };
+  const warning = issue && !error ? formatReadingIssue(parameter, issue, format) : undefined;
+  return { value, error, warning, likelyValue: issue?.likelyValue };
 }
 
-export interface ReadingQuery {
+export interface ReadingWarning {
   parameter: MeasuredParameter;
   value: number;
   message: string;
@@ -42,11 +42,11 @@ export interface ReadingQuery {
 }
 
 /** The first unlikely reading that the user has not confirmed. */
-export function findReadingQuery(
+export function findReadingWarning(
   inputs: ReadingInputs,
   previousValues: Readings,
   format: Formatter,
-): ReadingQuery | undefined {
+): ReadingWarning | undefined {
   const context = {
     units: format.units,
     testValues: parseReadings(inputs, format),
@@ -54,8 +54,8 @@ export function findReadingQuery(
   };
   for (const parameter of listFilledParameters(inputs)) {
     const feedback = getReadingFeedback(parameter, inputs[parameter], context, format);
-    const { value, query, likelyValue } = feedback;
-    if (query && value !== undefined) return { parameter, value, message: query, likelyValue };
+    const { value, warning, likelyValue } = feedback;
+    if (warning && value !== undefined) return { parameter, value, message: warning, likelyValue };
   }
   return undefined;
 }

@@ -87,8 +87,8 @@ export function parseReading(
     : { error: formatNumberError(result, rule, format), rejectedValue: value };
 }
 
-/** How the input is read, where its text alone does not show that. */
-export function formatInputMeaning(
+/** Describes the parsed value. Undefined when `input.text` already shows it. */
+export function formatInputInterpretation(
   parameter: MeasuredParameter,
   input: ReadingInput,
   format: Formatter,

@@ -7,8 +7,13 @@ import { applyEntryDetails } from '../../services/logbook/entryDetails';
 import { testDraftSchema } from '../../services/logbook/records/testDraft';
 import { DAY_MS, MINUTE_MS } from '../../services/logbook/time';
 import { createDraft, restoreDraft } from './draft';
-import { findReadingQuery, getReadingFeedback } from './readingFeedback';
-import { appendCharacter, BLANK_INPUT, formatInputMeaning, parseReading } from './readingInput';
+import { findReadingWarning, getReadingFeedback } from './readingFeedback';
+import {
+  appendCharacter,
+  BLANK_INPUT,
+  formatInputInterpretation,
+  parseReading,
+} from './readingInput';
 import {
   createTestFormSchema,
   createWaterTest,
@@ -49,14 +54,18 @@ function buildValues(texts) {
 describe.each(LANGUAGE_AND_DEVICE_CASES)(
   '$language on a "$decimalSeparator" device',
   ({ format }) => {
-    test('both decimal marks give the same value, and blanks stay absent', () => {
-      const { readings } = buildValues({ ph: '7,2', fc: '7.2', ta: ' ' });
+    test('both decimal marks give the same value', () => {
+      const { readings } = buildValues({ ph: '7,2', fc: '7.2' });
       expect(parseReadings(readings, format)).toStrictEqual({ ph: 7.2, fc: 7.2 });
+    });
+
+    test('a blank input is an absent key', () => {
+      expect(parseReadings(buildValues({ ta: ' ' }).readings, format)).toStrictEqual({});
     });
 
     test.each(['3,200', '3.200'])('salt "%s" is 3200, and the row says so', (text) => {
       expect(parseReading('salt', buildInput(text), format).value).toBe(3_200);
-      expect(formatInputMeaning('salt', buildInput(text), format)).toContain('3200');
+      expect(formatInputInterpretation('salt', buildInput(text), format)).toContain('3200');
     });
   },
 );
@@ -89,7 +98,7 @@ describe('typed readings', () => {
   });
 });
 
-describe('queries', () => {
+describe('warnings', () => {
   test('pH 75 is blocked and offers 7.5', () => {
     const context = { units: english.units, testValues: {}, previousValues: {} };
     expect(getReadingFeedback('ph', buildInput('75'), context, english)).toEqual({
@@ -98,21 +107,21 @@ describe('queries', () => {
     });
   });
 
-  test('salt 3.2 ppm is queried as g/L', () => {
-    expect(findReadingQuery(buildValues({ salt: '3.2' }).readings, {}, english).message).toBe(
+  test('salt 3.2 ppm is flagged as g/L', () => {
+    expect(findReadingWarning(buildValues({ salt: '3.2' }).readings, {}, english).message).toBe(
       'That looks like a reading in g/L. Did you mean 3,200\u00a0ppm?',
     );
   });
 
-  test('FC 25 is not queried when the last CYA allows it', () => {
+  test('FC 25 has no warning when the last CYA allows it', () => {
     expect(
-      findReadingQuery(buildValues({ fc: '25' }).readings, { cya: 60 }, english),
+      findReadingWarning(buildValues({ fc: '25' }).readings, { cya: 60 }, english),
     ).toBeUndefined();
   });
 
-  test('a stored unlikely value is not queried again', () => {
+  test('a stored unlikely value has no warning', () => {
     const { readings } = getInitialValues('pool-1', buildTest({ cya: 300 }), english);
-    expect(findReadingQuery(readings, {}, english)).toBeUndefined();
+    expect(findReadingWarning(readings, {}, english)).toBeUndefined();
   });
 });
 

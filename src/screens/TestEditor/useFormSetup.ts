@@ -27,7 +27,7 @@ export interface FormSetup {
   draftStatus: 'unused' | 'new' | 'restored';
 }
 
-/** What the form opens with. It is read once, so later writes do not reset the form. */
+/** The form's initial state. It is read once, so later writes do not reset the form. */
 export function useFormSetup(
   pool: Pool,
   { testId, parameters: requestedParameters, initialParameter }: StackParams['TestEditor'],

@@ -18,7 +18,7 @@ export function useReadingEditor(
   const [editor] = useState(() =>
     createReadingEditor(form, {
       parameters,
-      // A form that opens with values has no active row, so that a stray key cannot replace one.
+      // A form that opens with values has no active row, so an accidental key cannot replace one.
       activeParameter: test || draftStatus === 'restored' ? null : initialParameter,
       settings: test ? { ...testEntry, method: 'number' } : testEntry,
     }),

@@ -32,7 +32,7 @@ function useIsDirty({ subscribe }: TestForm): boolean {
   return isDirty;
 }
 
-/** Handles every way out of the form: saving, deleting, leaving and the app being closed. */
+/** Handles saving, deleting and closing the form, and persists its draft. */
 export function useTestExit(
   navigation: StackScreenProps<'TestEditor'>['navigation'],
   form: TestForm,

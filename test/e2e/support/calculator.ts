@@ -36,6 +36,6 @@ export async function chooseOption(page: Page, label: string, name: string) {
   await page.getByRole('dialog').getByRole('radio', { name }).first().click();
 }
 
-export function getAnswer(page: Page) {
+export function getResult(page: Page) {
   return page.getByTestId('calculator-answer');
 }

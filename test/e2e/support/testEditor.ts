@@ -34,7 +34,7 @@ export async function fillReadings(page: Page, readings: ReadingTexts, t = ENGLI
   }
 }
 
-/** Fills and saves the open form. No reading may be unlikely, since that opens a query. */
+/** Fills and saves the open form. No reading may be unlikely, since that opens a sheet. */
 export async function saveReadings(page: Page, readings: ReadingTexts, t = ENGLISH) {
   await fillReadings(page, readings, t);
   await pressKeys(page, t('common.save'));

@@ -6,6 +6,8 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   undo: 'Undo',
+  useValue: 'Use {{value}}',
+  keepValue: 'Keep {{value}}',
   note: 'Note',
   toggleSign: 'Change the sign of {{label}}',
   range: '{{min}} to {{max}}',

@@ -15,8 +15,6 @@ export const pools = {
     title: 'Check the volume',
     pool: '{{volume}} is unusual for a pool, and every dose depends on it.',
     spa: '{{volume}} is unusual for a spa, and every dose depends on it.',
-    use: 'Use {{volume}}',
-    keep: 'Keep {{volume}}',
     change: 'Change it',
   },
   linerLabel: 'Surface',

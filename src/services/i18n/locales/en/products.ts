@@ -73,7 +73,6 @@ export const products = {
   chemical: 'Chemical',
   required: 'Choose a chemical.',
   strength: 'Strength',
-  useValue: 'Use {{value}}',
   strengthWarning: {
     compoundPct: 'That looks like the share of the ingredient. Use the label’s available chlorine.',
     baumeDegrees: 'If the label says degrees Baumé, that is not the percentage.',

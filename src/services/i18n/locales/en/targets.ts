@@ -31,7 +31,6 @@ export const targets = {
   unlikely: {
     title: 'Check this target',
     message: '{{value}} is very unusual for {{name}}, and doses will aim at it.',
-    keep: 'Keep {{value}}',
     change: 'Change it',
   },
   fillWater: {

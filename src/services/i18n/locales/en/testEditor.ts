@@ -35,10 +35,8 @@ export const testEditor = {
     dated: 'You had not saved this test. It will be logged as taken {{time}}.',
     startOver: 'Start over',
   },
-  query: {
+  unlikelyReading: {
     title: '{{name}} {{value}}?',
-    use: 'Use {{value}}',
-    keep: 'Keep {{value}}',
     change: 'Change it',
   },
   entry: {

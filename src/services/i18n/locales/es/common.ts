@@ -8,6 +8,8 @@ export const common: typeof english = {
   delete: 'Eliminar',
   done: 'Listo',
   undo: 'Deshacer',
+  useValue: 'Usar {{value}}',
+  keepValue: 'Mantener {{value}}',
   note: 'Nota',
   toggleSign: 'Cambiar el signo de {{label}}',
   range: '{{min}} a {{max}}',

@@ -17,8 +17,6 @@ export const pools: typeof english = {
     title: 'Comprueba el volumen',
     pool: '{{volume}} es poco habitual en una piscina, y todas las dosis dependen de ello.',
     spa: '{{volume}} es poco habitual en un spa, y todas las dosis dependen de ello.',
-    use: 'Usar {{volume}}',
-    keep: 'Mantener {{volume}}',
     change: 'Corregir',
   },
   linerLabel: 'Revestimiento',

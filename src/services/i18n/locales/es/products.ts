@@ -75,7 +75,6 @@ export const products: typeof english = {
   chemical: 'Producto',
   required: 'Elige un producto.',
   strength: 'Riqueza',
-  useValue: 'Usar {{value}}',
   strengthWarning: {
     compoundPct: 'Parece el porcentaje del ingrediente. Usa el cloro activo de la etiqueta.',
     baumeDegrees: 'Si la etiqueta indica grados Baumé, no es el porcentaje.',

@@ -34,7 +34,6 @@ export const targets: typeof english = {
   unlikely: {
     title: 'Revisa este objetivo',
     message: '{{value}} es muy poco habitual para {{name}}, y las dosis buscarán ese valor.',
-    keep: 'Mantener {{value}}',
     change: 'Corregir',
   },
   fillWater: {

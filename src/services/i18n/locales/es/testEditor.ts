@@ -37,10 +37,8 @@ export const testEditor: typeof english = {
     dated: 'No habías guardado este análisis. Se anotará como hecho {{time}}.',
     startOver: 'Empezar de nuevo',
   },
-  query: {
+  unlikelyReading: {
     title: '¿{{name}} {{value}}?',
-    use: 'Usar {{value}}',
-    keep: 'Mantener {{value}}',
     change: 'Corregir',
   },
   entry: {

@@ -8,6 +8,8 @@ export const common: typeof english = {
   delete: 'Supprimer',
   done: 'OK',
   undo: 'Annuler',
+  useValue: 'Utiliser {{value}}',
+  keepValue: 'Garder {{value}}',
   note: 'Note',
   toggleSign: 'Changer le signe\u00a0: {{label}}',
   range: '{{min}} à {{max}}',

@@ -17,8 +17,6 @@ export const pools: typeof english = {
     title: 'Vérifiez le volume',
     pool: '{{volume}}, c’est inhabituel pour une piscine, et toutes les doses en dépendent.',
     spa: '{{volume}}, c’est inhabituel pour un spa, et toutes les doses en dépendent.',
-    use: 'Utiliser {{volume}}',
-    keep: 'Garder {{volume}}',
     change: 'Corriger',
   },
   linerLabel: 'Revêtement',

@@ -75,7 +75,6 @@ export const products: typeof english = {
   chemical: 'Produit',
   required: 'Choisissez un produit.',
   strength: 'Teneur',
-  useValue: 'Utiliser {{value}}',
   strengthWarning: {
     compoundPct:
       'Cela ressemble à la part de l’ingrédient. Utilisez le chlore actif de l’étiquette.',

@@ -35,7 +35,6 @@ export const targets: typeof english = {
   unlikely: {
     title: 'Vérifiez cette cible',
     message: '{{value}} est très inhabituel pour {{name}}, et les doses viseront cette valeur.',
-    keep: 'Garder {{value}}',
     change: 'Corriger',
   },
   fillWater: {

@@ -37,10 +37,8 @@ export const testEditor: typeof english = {
     dated: 'Cette analyse n’était pas enregistrée. Elle sera notée comme faite {{time}}.',
     startOver: 'Recommencer',
   },
-  query: {
+  unlikelyReading: {
     title: '{{name}} {{value}}\u00a0?',
-    use: 'Utiliser {{value}}',
-    keep: 'Garder {{value}}',
     change: 'Corriger',
   },
   entry: {

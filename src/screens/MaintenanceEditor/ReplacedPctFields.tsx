@@ -7,14 +7,14 @@ import { Text } from '../../../components/Text';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { useFormat } from '../../hooks/useFormat';
 import { getValidNumber } from '../../services/i18n/parseNumber';
-import { type MaintenanceForm, SHARE_RULE } from './maintenanceForm';
+import { type MaintenanceForm, REPLACED_PCT_RULE } from './maintenanceForm';
 
-const COMMON_SHARES_PCT = [10, 25, 33];
+const PRESET_PERCENTAGES = [10, 25, 33];
 
-export function ReplacedShareFields({ form }: { form: MaintenanceForm }): ReactNode {
+export function ReplacedPctFields({ form }: { form: MaintenanceForm }): ReactNode {
   const { t, formatPercent, formatNumberInput } = useFormat();
   const { control, setValue } = form;
-  const shareText = useWatch({ control, name: 'replacedPct' });
+  const replacedPctText = useWatch({ control, name: 'replacedPct' });
   return (
     <Stack gap="sm" padding="lg" style={{ paddingTop: 0 }}>
       <FormNumberField
@@ -22,16 +22,16 @@ export function ReplacedShareFields({ form }: { form: MaintenanceForm }): ReactN
         name="replacedPct"
         label={t('maintenance.replacement.share')}
         unit="%"
-        rule={SHARE_RULE}
+        rule={REPLACED_PCT_RULE}
       />
       <Segmented
         isCompact
         label={t('maintenance.replacement.commonShares')}
         options={[
-          ...COMMON_SHARES_PCT.map((value) => ({ value, label: formatPercent(value) })),
-          { value: SHARE_RULE.max, label: t('maintenance.replacement.fullDrain') },
+          ...PRESET_PERCENTAGES.map((value) => ({ value, label: formatPercent(value) })),
+          { value: REPLACED_PCT_RULE.max, label: t('maintenance.replacement.fullDrain') },
         ]}
-        value={getValidNumber(shareText, SHARE_RULE)}
+        value={getValidNumber(replacedPctText, REPLACED_PCT_RULE)}
         onChange={(value) =>
           setValue('replacedPct', formatNumberInput(value), {
             shouldDirty: true,
