@@ -50,8 +50,9 @@ export function CleanupIntro({ pool }: { pool: Pool }): ReactNode {
         />
       }
     >
-      <Stack padding="lg">
+      <Stack gap="md" padding="lg">
         <Text>{t(`cleanup.method.${method}.summary`)}</Text>
+        <Notice tone="warning" message={t(`cleanup.method.${method}.note`)} />
       </Stack>
       <Section>
         {STAGES.map((stage, index) => (
@@ -68,9 +69,6 @@ export function CleanupIntro({ pool }: { pool: Pool }): ReactNode {
           </Stack>
         ))}
       </Section>
-      <Stack padding="lg">
-        <Notice message={t(`cleanup.method.${method}.note`)} />
-      </Stack>
     </StackScreen>
   );
 }
