@@ -77,13 +77,6 @@ describe('order and waits', () => {
     expect(todaySteps.map((step) => step.waitMinutes)).toEqual([0, 30, 30]);
   });
 
-  test('a clean-up does not shock water that will be replaced', () => {
-    const pool = { cleanup: { startedAt: NOW, level: 'slam' as const } };
-    const [chlorine, replacement] = planValues({ fc: 0, cya: 90 }, { pool }).todaySteps;
-    expect(chlorine.waterAfter.readings.fc).toBeLessThan(10);
-    expect(replacement.kind).toBe('replacement');
-  });
-
   test('under pH 7.0 with low TA, bicarbonate precedes the sanitizer', () => {
     expect(getTodayNames({ fc: 0, ph: 6.8, ta: 40 })).toEqual([
       'sodium-bicarbonate',
@@ -92,10 +85,13 @@ describe('order and waits', () => {
     ]);
   });
 
-  test('a clean-up sets pH and stabilizer before the shock', () => {
-    expect(getTodayNames(NEGLECTED_VALUES, { cleanup: { startedAt: NOW, level: 'slam' } })).toEqual(
-      ['hydrochloric-acid', 'cyanuric-acid', 'sodium-hypochlorite'],
-    );
+  test('during a clean-up, the plan has no steps and refers to it', () => {
+    const pool = { cleanup: { startedAt: NOW, level: 'slam' as const } };
+    expect(planValues(NEGLECTED_VALUES, { pool })).toMatchObject({
+      todaySteps: [],
+      laterSteps: [],
+      notes: [{ kind: 'cleanup' }],
+    });
   });
 });
 

@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS } from '../time';
 import { type CompletedStep, listCompletedSteps } from './completedSteps';
 import { planNextStep } from './nextStep';
 import { listPlanNotes, type PlanNote } from './planNotes';
-import { createPlanState, isCleanupRunning, type PlanInput, type PlanState } from './planState';
+import { createPlanState, type PlanInput, type PlanState } from './planState';
 import { simulateRetest, simulateStep } from './simulation';
 import type { ScheduledStep } from './steps';
 
@@ -70,9 +70,7 @@ export function createPlan(input: PlanInput): Plan {
   const recentSteps = listCompletedSteps(catalog, log, startTime, now);
 
   const today = scheduleSteps(createPlanState(input, recentSteps));
-  // Algae consume chlorine at an unknown rate, so a clean-up has no forecast.
-  const advanceTime = isCleanupRunning(today.finalState) ? undefined : simulateRetest;
-  const { steps: laterSteps, finalState } = scheduleSteps(today.finalState, advanceTime);
+  const { steps: laterSteps, finalState } = scheduleSteps(today.finalState, simulateRetest);
   const completedSteps = recentSteps.filter(({ orderTime }) => orderTime >= testTime);
   return {
     completedSteps,

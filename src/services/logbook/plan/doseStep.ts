@@ -12,7 +12,7 @@ import {
 } from '../../chemistry/products/product';
 import { canDose, getMargin, isNeeded } from './needs';
 import { limitDoseByPh } from './phLimit';
-import { isCleanupRunning, type PlanState } from './planState';
+import type { PlanState } from './planState';
 import { selectProduct } from './selectProduct';
 import { isPostponed } from './separation';
 import type { DoseStep } from './steps';
@@ -43,9 +43,7 @@ function calculateDose(
   const maxMgPerL = limitDoseByPh(state, product, upperBound);
 
   const canWaitForPh =
-    parameter !== 'ph' &&
-    !isCleanupRunning(state) &&
-    !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
+    parameter !== 'ph' && !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
   if (maxMgPerL <= (canWaitForPh ? MIN_PH_LIMITED_FRACTION * upperBound : 0)) return undefined;
 
   const dose = roundDose(product, Math.min(partialMgPerL, maxMgPerL), state, maxMgPerL);

@@ -26,14 +26,10 @@ function planCalcium(state: PlanState): Step | undefined {
   return planCorrection(state, { parameter: 'ch', direction: 'up' });
 }
 
-const CLEANUP_RULES: Rule[] = [
+const BALANCING_RULES: Rule[] = [
   (state) => planCorrection(state, { parameter: 'ta', direction: 'up' }),
   planPhCorrection,
   (state) => planCorrection(state, { parameter: 'cya', direction: 'up' }),
-];
-
-const EVERYDAY_RULES: Rule[] = [
-  ...CLEANUP_RULES,
   planPhRiseForStabilizer,
   planCalcium,
   planSalt,
@@ -47,7 +43,7 @@ const EVERYDAY_RULES: Rule[] = [
 /** The first rule's dose. Aeration takes hours, so it follows every dose that is possible now. */
 function planBalancing(state: PlanState): Step | undefined {
   let aeration: Step | undefined;
-  for (const planStep of isCleanupRunning(state) ? CLEANUP_RULES : EVERYDAY_RULES) {
+  for (const planStep of BALANCING_RULES) {
     const step = planStep(state);
     if (step?.kind === 'dose') return step;
     aeration ??= step;
@@ -69,7 +65,9 @@ function planReplacementOrBalancing(state: PlanState): Step | undefined {
 
 /** The most urgent step that needs no further test. It depends on `state` alone. */
 export function planNextStep(state: PlanState): Step | undefined {
+  // A running clean-up gives its own steps.
+  if (isCleanupRunning(state)) return undefined;
   const step = planLowSanitizer(state) ?? planReplacementOrBalancing(state);
-  if (step || isCleanupRunning(state) || isAwaitingRetest(state, 'replacement')) return step;
+  if (step || isAwaitingRetest(state, 'replacement')) return step;
   return planHighSanitizer(state);
 }

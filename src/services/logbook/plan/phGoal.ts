@@ -2,7 +2,7 @@ import { computeCsi } from '../../chemistry/model/csi';
 import { getIndexValue } from '../../chemistry/model/saturationIndex';
 import { clampToRange, type NumberRange } from '../../chemistry/parameters';
 import { hasCementSurface } from '../../chemistry/targets/presets';
-import { isCleanupRunning, type PlanState } from './planState';
+import type { PlanState } from './planState';
 
 const PH_INSET = 0.1;
 const CSI_INSET = 0.1;
@@ -15,7 +15,7 @@ export function getPhGoalRange({ targets: { ph } }: PlanState): NumberRange {
 /** The simulated water's CSI, or undefined where the plan does not aim at it. */
 export function getPlannedCsi(state: PlanState): number | undefined {
   const { target, measured } = state.assessment.states.csi;
-  if (!target.enabled || measured?.isStale || isCleanupRunning(state)) return undefined;
+  if (!target.enabled || measured?.isStale) return undefined;
   return getIndexValue(computeCsi(state.water));
 }
 

@@ -7,7 +7,7 @@ import { CORRECTED_PH_RANGE, planDose } from './doseStep';
 import { canDose, getMargin, getPlannedStatus, isNeeded, isPlannable } from './needs';
 import { getPhGoal, getPhGoalRange } from './phGoal';
 import { isBelowSafePh } from './phLimit';
-import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { isAwaitingRetest, type PlanState } from './planState';
 import type { AerationStep, DoseStep, Step } from './steps';
 
 const RAISE_PH: Adjustment = { parameter: 'ph', direction: 'up' };
@@ -23,11 +23,8 @@ const MIN_AERATION_RISE = 0.1;
 /** The last round of acid takes TA this far under its maximum. */
 const TA_INSET = 10;
 
-/** A clean-up cannot wait a day for aeration. */
 function canAerate(state: PlanState): boolean {
-  return (
-    isPlannable(state, 'ph') && !isSkipped(state.choices, AERATION) && !isCleanupRunning(state)
-  );
+  return isPlannable(state, 'ph') && !isSkipped(state.choices, AERATION);
 }
 
 function planAeration(state: PlanState, goal: number): AerationStep | undefined {

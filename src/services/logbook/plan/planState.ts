@@ -109,8 +109,7 @@ export function createPlanState(input: PlanInput, completedSteps: CompletedStep[
     targets: assessment.targets,
     retestTimes: getRetestTimes(assessment, completedSteps),
     lastAdditionTimes,
-    // A clean-up aims at the minimum CYA, so the partial first dose does not apply.
-    isFirstDose: isCleanupRunning(assessment) ? {} : assessment.isFirstDose,
+    isFirstDose: assessment.isFirstDose,
     hasWaitedForDecay: hasWaitedForDecay(input),
   };
 }
@@ -129,6 +128,6 @@ export function isAwaitingRetest(state: PlanState, key: keyof PlanState['retestT
 }
 
 /** A bromine pool's targets ignore a clean-up. */
-export function isCleanupRunning({ targets }: Pick<PlanState, 'targets'>): boolean {
+export function isCleanupRunning({ targets }: PlanState): boolean {
   return targets.cya.source.kind === 'cleanup';
 }

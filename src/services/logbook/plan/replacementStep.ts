@@ -6,7 +6,7 @@ import { MAX_SWIMMING_COPPER } from '../water/swimWarnings';
 import { isSkipped } from './choices';
 import { getMargin, getPlannedStatus } from './needs';
 import { PLANNED_PH_RANGE } from './phLimit';
-import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { isAwaitingRetest, type PlanState } from './planState';
 import { getPlannedSaltRise } from './saltSteps';
 import type { ReplacementStep } from './steps';
 
@@ -34,7 +34,6 @@ function isClearlyHigh(state: PlanState, parameter: MeasuredParameter): boolean 
 }
 
 function isDilutionAdvised(state: PlanState, parameter: MeasuredParameter): boolean {
-  if (isCleanupRunning(state)) return parameter === 'cya';
   // Moderate copper in ionized water is corrected at the ionizer.
   const isIonizerCopper = parameter === 'copper' && state.pool.sanitizer === 'ionized';
   return !isIonizerCopper || (state.water.readings.copper ?? 0) > MAX_SWIMMING_COPPER;

@@ -1,7 +1,5 @@
 import type { Adjustment } from '../../chemistry/products/product';
 import { getSanitizerParameter } from '../../chemistry/targets/presets';
-import type { Target } from '../../chemistry/targets/resolveTargets';
-import type { TargetRange } from '../../chemistry/targets/targetRange';
 import { isSkipped } from './choices';
 import { planCorrection, planDose } from './doseStep';
 import { isNeeded } from './needs';
@@ -9,19 +7,9 @@ import { getPhGoal } from './phGoal';
 import { isBelowSafePh } from './phLimit';
 import { planPhCorrection, planPhRise } from './phSteps';
 import { getTargetsAtExpectedCya, isAwaitingRetest, type PlanState } from './planState';
-import { listDilutionNeeds } from './replacementStep';
 import type { Step } from './steps';
 
 const MIN_RESERVE_PPM = 1;
-
-/** pH cannot be tested at the shock level, and the sun destroys a shock without stabilizer. */
-function planShock(state: PlanState, adjustment: Adjustment): Step | undefined {
-  const dose = planCorrection(state, adjustment);
-  if (!dose) return undefined;
-  return (
-    planPhCorrection(state) ?? planCorrection(state, { parameter: 'cya', direction: 'up' }) ?? dose
-  );
-}
 
 /** One step only. With low TA it is bicarbonate, which raises both. */
 function planUrgentPhRise(state: PlanState): Step | undefined {
@@ -38,18 +26,14 @@ function planUrgentPhRise(state: PlanState): Step | undefined {
   );
 }
 
-function getEverydayRange(target: Target): TargetRange {
-  return target.source.kind === 'cleanup' ? target.recommended : target;
-}
-
 /**
  * After a replacement, the ideal for the measured CYA would be too high for the diluted one. The
  * goal still clears the minimum for the measured CYA, which the dashboard applies until a retest.
  */
-function getEverydayGoal(state: PlanState, parameter: 'fc' | 'bromine'): number {
-  const range = getEverydayRange(state.targets[parameter]);
+function getSanitizerGoal(state: PlanState, parameter: 'fc' | 'bromine'): number {
+  const range = state.targets[parameter];
   if (!isAwaitingRetest(state, 'replacement')) return range.ideal;
-  const dilutedRange = getEverydayRange(getTargetsAtExpectedCya(state)[parameter]);
+  const dilutedRange = getTargetsAtExpectedCya(state)[parameter];
   const lowestGoal = Math.min(range.min + MIN_RESERVE_PPM, range.ideal, dilutedRange.max);
   return Math.max(dilutedRange.ideal, lowestGoal);
 }
@@ -60,13 +44,7 @@ export function planLowSanitizer(state: PlanState): Step | undefined {
   const adjustment: Adjustment = { parameter, direction: 'up' };
   if (!isNeeded(state, adjustment)) return undefined;
 
-  const isDiluted = isAwaitingRetest(state, 'replacement');
-  const isShock = state.targets[parameter].source.kind === 'cleanup';
-  if (isShock && !isDiluted && listDilutionNeeds(state).length === 0)
-    return planShock(state, adjustment);
-
-  // A shock waits until the water has been replaced, so the everyday level applies until then.
-  const dose = planDose(state, adjustment, getEverydayGoal(state, parameter));
+  const dose = planDose(state, adjustment, getSanitizerGoal(state, parameter));
   return dose && isBelowSafePh(dose.waterAfter) ? (planUrgentPhRise(state) ?? dose) : dose;
 }
 

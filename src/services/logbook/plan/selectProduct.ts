@@ -7,7 +7,7 @@ import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
 import { getDefaultProduct, listProductsFor } from '../products/productSelection';
 import { PLANNED_PH_RANGE } from './phLimit';
-import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { isAwaitingRetest, type PlanState } from './planState';
 import type { DoseStep, ProductReason, SideEffectParameter } from './steps';
 
 /** Only replacing water lowers these again. */
@@ -36,8 +36,6 @@ function findHarmfulSideEffect(
       product.effect.yields[other] !== undefined &&
       isAdvisedParameter(other, pool.sanitizer),
   );
-  // Stabilized chlorine would raise the shock level in every round.
-  if (isCleanupRunning(state) && raisedParameters.includes('cya')) return 'cya';
   const isAcidicSanitizer = product.hazardClass === 'oxidizer' && isAcidOrBase(product.effect);
   if (raisedParameters.length === 0 && !isAcidicSanitizer) return undefined;
 
