@@ -1,8 +1,8 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import type { UserData } from '../src/services/storage/actions';
-import { createTestPlatform, type TestPlatform } from './testPlatform';
+import { createTestPlatform, readStoredData, type TestPlatform } from './testPlatform';
 
 /** Mounts the whole app. Call it again with the same platform to simulate a relaunch. */
 export async function launchApp(platform: TestPlatform) {
@@ -33,4 +33,13 @@ export async function fillField(label: string | RegExp, text: string) {
 export async function openFromMore(rowName: string) {
   await pressControl('tab', 'More');
   await pressButton(rowName);
+}
+
+/** readStoredData inside `act`, because the mounted app's timers can fire during the read. */
+export async function readAppData(platform: TestPlatform): Promise<UserData> {
+  let data: UserData;
+  await act(async () => {
+    data = await readStoredData(platform);
+  });
+  return data;
 }

@@ -1,8 +1,11 @@
 import './setupCommon';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own cleanup yields to the event loop first, so a timer could fire outside `act`.
+afterEach(cleanupAsync);
 
 // Hermes lacks these, so app or library code that calls one must fail here too.
 delete Array.prototype.toSorted;

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAddition, buildPool, buildTest, buildUserData, NOW } from '../../../test/builders';
-import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { readStoredData } from '../../../test/testPlatform';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  readAppData,
+  renderApp,
+} from '../../../test/renderApp';
 import { HOUR_MS } from '../../services/logbook/time';
 
 async function openNewAddition(records) {
@@ -22,7 +27,7 @@ async function openStoredAddition(addition, records) {
 async function saveAndReadAdditions(platform) {
   await pressButton('Save');
   await screen.findByRole('tab', { name: 'More' });
-  return (await readStoredData(platform)).records.additions;
+  return (await readAppData(platform)).records.additions;
 }
 
 test('a calculated dose is logged at the strength that was typed', async () => {

@@ -10,9 +10,10 @@ import {
   openFromMore,
   pressButton,
   pressControl,
+  readAppData,
   renderApp,
 } from '../../../test/renderApp';
-import { createTestPlatform, readStoredData } from '../../../test/testPlatform';
+import { createTestPlatform } from '../../../test/testPlatform';
 import { createDirectoryBackupStore } from '../../services/device/directoryBackupStore';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/doubles/expoFileSystem'));
@@ -69,7 +70,7 @@ test('a restore opens the dashboard, with an undo in the restored language', asy
 
   await pressButton('Deshacer');
   await screen.findByText('Restore undone');
-  expect(await readStoredData(platform)).toEqual(DATA);
+  expect(await readAppData(platform)).toEqual(DATA);
 });
 
 test('leaving the app saves an automatic copy', async () => {

@@ -7,9 +7,9 @@ import {
   openFromMore,
   pressButton,
   pressControl,
+  readAppData,
   renderApp,
 } from '../../../test/renderApp';
-import { readStoredData } from '../../../test/testPlatform';
 import { BALANCED_VALUES } from '../../../test/waterScenario';
 import { DAY_MS } from '../../services/logbook/time';
 
@@ -92,7 +92,7 @@ describe('targets', () => {
   async function saveAndReadPool(platform) {
     await pressButton('Save');
     await screen.findByRole('heading', { name: 'Tracked' });
-    return (await readStoredData(platform)).records.pools[0];
+    return (await readAppData(platform)).records.pools[0];
   }
 
   test('−0.3 can be entered with keypad characters and ±', async () => {
@@ -131,9 +131,7 @@ describe('targets', () => {
     await screen.findByText('7.2 to 7.8');
     await pressButton('Undo');
     await screen.findByText('7.1 to 7.8');
-    expect((await readStoredData(platform)).records.pools[0].targetOverrides).toEqual(
-      USER_OVERRIDES,
-    );
+    expect((await readAppData(platform)).records.pools[0].targetOverrides).toEqual(USER_OVERRIDES);
   });
 
   test('fill water stores typed values and omits blank ones', async () => {

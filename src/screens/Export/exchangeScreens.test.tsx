@@ -4,8 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUserData } from '../../../test/builders';
 import { createPickedFile } from '../../../test/doubles/fakeFiles';
-import { openFromMore, pressButton, renderApp } from '../../../test/renderApp';
-import { readStoredData } from '../../../test/testPlatform';
+import { openFromMore, pressButton, readAppData, renderApp } from '../../../test/renderApp';
 
 async function openScreen(name: string) {
   const platform = await renderApp(buildUserData());
@@ -35,7 +34,7 @@ test.each([
 });
 
 test('a Windows-1252 file keeps its accents with Expo’s UTF-8-only TextDecoder', async () => {
-  const { records } = await readStoredData(await importFrenchSample());
+  const { records } = await readAppData(await importFrenchSample());
   expect(records.tests[0].note).toBe('eau légèrement trouble');
 });
 
@@ -43,5 +42,5 @@ test('undoing an import removes its tests', async () => {
   const platform = await importFrenchSample();
   await pressButton('Undo this import');
   await screen.findByText('Import undone');
-  expect((await readStoredData(platform)).records.tests).toEqual([]);
+  expect((await readAppData(platform)).records.tests).toEqual([]);
 });

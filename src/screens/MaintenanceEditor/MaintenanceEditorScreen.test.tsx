@@ -2,8 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUserData } from '../../../test/builders';
 import { openRoute } from '../../../test/openRoute';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { readStoredData } from '../../../test/testPlatform';
+import { pressButton, pressControl, readAppData, renderApp } from '../../../test/renderApp';
 import { ReportScreen } from '../Report/ReportScreen';
 
 async function openVisit() {
@@ -26,7 +25,7 @@ test('a double tap during a visit stores one entry and opens the report', async 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
   await expectReportScreen();
-  expect((await readStoredData(platform)).records.maintenanceEvents).toMatchObject([
+  expect((await readAppData(platform)).records.maintenanceEvents).toMatchObject([
     { items: [{ itemId: 'replace-water', name: 'Replace water' }], replacedPct: 100 },
   ]);
 });

@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPool, buildTest, buildUserData, LITRES_IN_10K_GALLONS } from '../../../test/builders';
-import { fillField, openFromMore, pressButton, renderApp } from '../../../test/renderApp';
-import { readStoredData } from '../../../test/testPlatform';
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+  readAppData,
+  renderApp,
+} from '../../../test/renderApp';
 
 async function fillFirstPool(volumeText) {
   const platform = await renderApp();
@@ -20,7 +25,7 @@ async function openExistingPool(data) {
 
 async function readRecordsAfterExit(platform) {
   await screen.findByRole('tab', { name: 'Water', selected: true });
-  return (await readStoredData(platform)).records;
+  return (await readAppData(platform)).records;
 }
 
 test.each(['10000', '10,000', '10.000', '10 000'])(

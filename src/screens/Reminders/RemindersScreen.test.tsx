@@ -6,9 +6,10 @@ import {
   openFromMore,
   pressButton,
   pressControl,
+  readAppData,
   renderApp,
 } from '../../../test/renderApp';
-import { createTestPlatform, readStoredData } from '../../../test/testPlatform';
+import { createTestPlatform } from '../../../test/testPlatform';
 
 async function enableTestReminders(promptResult: 'granted' | 'blocked') {
   const platform = await renderApp(buildUserData());
@@ -28,9 +29,7 @@ test('a denied permission offers the phone settings', async () => {
 
 test('a denied permission keeps the reminder enabled', async () => {
   const platform = await enableTestReminders('blocked');
-  expect((await readStoredData(platform)).records.pools[0].reminders.notifications.testing).toBe(
-    true,
-  );
+  expect((await readAppData(platform)).records.pools[0].reminders.notifications.testing).toBe(true);
 });
 
 test('a language change translates the pending notifications', async () => {

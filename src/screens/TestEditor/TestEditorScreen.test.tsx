@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildPool, buildUserData, NOW } from '../../../test/builders';
 import { openRoute } from '../../../test/openRoute';
-import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
+import { launchApp, pressButton, readAppData, renderApp } from '../../../test/renderApp';
 import { createServices } from '../../services/createServices';
 import { DAY_MS, MINUTE_MS } from '../../services/logbook/time';
 
@@ -29,7 +29,7 @@ async function readState(platform) {
 
 async function readTestsAfterExit(platform) {
   await screen.findByRole('tab', { name: 'Water', selected: true });
-  return (await readState(platform)).logs['pool-1'].tests;
+  return (await readAppData(platform)).records.tests.filter(({ poolId }) => poolId === 'pool-1');
 }
 
 function waitForDraftCount(platform, expectedCount) {
