@@ -17,6 +17,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
 import { getStatus, type TargetRange } from '../../services/chemistry/targets/targetRange';
+import type { ReadingInput } from '../../services/logbook/records/testDraft';
 import type { TestEntrySettings } from '../../services/logbook/records/testEntrySettings';
 import { getComparableValue } from '../../services/logbook/water/timeline';
 import type { ReadingEditor } from './readingEditor';
@@ -40,19 +41,19 @@ interface ReadingRowProps extends ReadingFeedback {
   onActiveLayout: (layout: LayoutRectangle) => void;
 }
 
-export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactNode {
-  const { editor, parameter, range, settings, isActive } = props;
+interface RowContentProps extends ReadingRowProps {
+  input: ReadingInput;
+  submitError: string | undefined;
+}
+
+const RowContent = memo(function RowContent(props: RowContentProps): ReactNode {
+  const { editor, parameter, range, settings, isActive, input, submitError } = props;
   const format = useFormat();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { field, fieldState } = useController({
-    control: editor.control,
-    name: `readings.${parameter}`,
-  });
-  const input = field.value;
 
   const feedback: ReadingFeedback = input.text === props.debouncedText ? props : {};
-  const error = feedback.error ?? fieldState.error?.message;
+  const error = feedback.error ?? submitError;
   const problem = error ?? feedback.warning;
   const { value } = feedback;
   const offScale = input.offScale ?? undefined;
@@ -139,6 +140,15 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
       )}
     </View>
   );
+});
+
+/** Submitting renders every controller, so the content is a memoized component of its own. */
+export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactNode {
+  const { field, fieldState } = useController({
+    control: props.editor.control,
+    name: `readings.${props.parameter}`,
+  });
+  return <RowContent {...props} input={field.value} submitError={fieldState.error?.message} />;
 });
 
 const styles = StyleSheet.create({
