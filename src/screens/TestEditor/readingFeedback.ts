@@ -30,6 +30,10 @@ export function getReadingFeedback(
   if (typedValue === undefined || input.confirmedValue !== null) return { value, error };
 
   const issue = checkReading(parameter, typedValue, context);
+  if (issue && !error && input.sampleSizeMl !== null) {
+    // A drop count has no decimal mark or unit to correct.
+    return { value, warning: format.t('testEditor.drops.unlikely') };
+  }
   const warning = issue && !error ? formatReadingIssue(parameter, issue, format) : undefined;
   return { value, error, warning, likelyValue: issue?.likelyValue };
 }

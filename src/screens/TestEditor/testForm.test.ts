@@ -142,6 +142,14 @@ describe('kits', () => {
     },
   );
 
+  test('an unlikely drop count warns without suggesting a decimal correction', () => {
+    const input = buildInput('90', { sampleSizeMl: 10 });
+    expect(getReadingFeedback('fc', input, { units: english.units }, english)).toEqual({
+      value: 45,
+      warning: 'That is an unusual result. Check the count and the sample size.',
+    });
+  });
+
   test.each(['5.5', '-1', '401'])('"%s" is not a count of FC drops', (text) => {
     expect(parseReading('fc', buildInput(text, { sampleSizeMl: 10 }), english)).toEqual({
       error: 'Enter a whole number of drops, up to 400.',

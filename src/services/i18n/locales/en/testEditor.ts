@@ -27,6 +27,7 @@ export const testEditor = {
     unit: 'drops',
     result_one: '{{count}} drop in {{sample}} = {{value}}',
     result_other: '{{count}} drops in {{sample}} = {{value}}',
+    unlikely: 'That is an unusual result. Check the count and the sample size.',
     changeSample: 'Change sample size, now {{sample}}',
     invalid: 'Enter a whole number of drops, up to {{max}}.',
   },

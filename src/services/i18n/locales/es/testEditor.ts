@@ -29,6 +29,7 @@ export const testEditor: typeof english = {
     unit: 'gotas',
     result_one: '{{count}} gota en {{sample}} = {{value}}',
     result_other: '{{count}} gotas en {{sample}} = {{value}}',
+    unlikely: 'Es un resultado poco habitual. Revisa las gotas y el volumen de la muestra.',
     changeSample: 'Cambiar el tamaño de la muestra, ahora {{sample}}',
     invalid: 'Escribe un número entero de gotas, hasta {{max}}.',
   },

@@ -29,6 +29,8 @@ export const testEditor: typeof english = {
     unit: 'gouttes',
     result_one: '{{count}} goutte dans {{sample}} = {{value}}',
     result_other: '{{count}} gouttes dans {{sample}} = {{value}}',
+    unlikely:
+      'Ce résultat est inhabituel. Vérifiez le nombre de gouttes et le volume de l’échantillon.',
     changeSample: 'Changer le volume de l’échantillon, actuellement {{sample}}',
     invalid: 'Saisissez un nombre entier de gouttes, {{max}} au plus.',
   },
