@@ -144,7 +144,14 @@ describe('kits', () => {
 
   test('an unlikely drop count warns without suggesting a decimal correction', () => {
     const input = buildInput('90', { sampleSizeMl: 10 });
-    expect(getReadingFeedback('fc', input, { units: english.units }, english)).toEqual({
+    expect(
+      getReadingFeedback(
+        'fc',
+        input,
+        { units: english.units, testValues: {}, previousValues: {} },
+        english,
+      ),
+    ).toEqual({
       value: 45,
       warning: 'That is an unusual result. Check the count and the sample size.',
     });
