@@ -25,7 +25,7 @@ const END_REACHED_THRESHOLD = 4;
 const SCROLL_ANCHORING = { disabled: true };
 
 /** In dp beyond the viewport. The first paint has only the visible rows. */
-const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 500;
 
 /** FlashList's default of two rows would take five layout passes to fill the screen. */
 const INITIAL_BATCH = { initialDrawBatchSize: 8 };
