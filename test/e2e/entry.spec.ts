@@ -107,7 +107,7 @@ test('a test deleted in its editor can be restored', async ({ page }) => {
   await expect(getHistoryRow(page)).toHaveAccessibleName(/pH 7\.4/);
 });
 
-test('"Same as last time" repeats the chores but not the water replacement', async ({ page }) => {
+test('"Same as last time" repeats the tasks but not the water replacement', async ({ page }) => {
   const items = ['skim', 'brush', 'replace-water'].map((itemId) => ({ itemId, name: itemId }));
   const lastEvent = buildMaintenanceEvent({ at: NOW - DAY_MS, items, replacedPct: 25 });
   await openApp(page, buildUserData({ maintenanceEvents: [lastEvent] }));

@@ -50,8 +50,8 @@ test('journey: technician', async ({ page }) => {
   const names = ['Alvarez', 'Brennan', 'Chen', 'Dubois', 'Eastwood'];
   const pools = names.map((name, sortOrder) => buildPool({ id: name, name, sortOrder }));
   const lastVisit = { poolId: 'Eastwood', at: NOW - 7 * DAY_MS };
-  const choreIds = ['skim', 'empty-baskets', 'brush', 'vacuum'];
-  const items = choreIds.map((itemId) => ({ itemId, name: itemId }));
+  const taskIds = ['skim', 'empty-baskets', 'brush', 'vacuum'];
+  const items = taskIds.map((itemId) => ({ itemId, name: itemId }));
   const records = {
     pools,
     tests: names.map((poolId) => buildTest(EARLIER_VALUES, { ...lastVisit, poolId })),
@@ -69,7 +69,7 @@ test('journey: technician', async ({ page }) => {
   await expectOnScreen(getText(page, 'Eastwood · 10,000 gal'));
   await touchButtons(page, 'I added this');
   await completeWait(page, 'I added this');
-  await touchButtons(page, 'I added this', i18n.t('plan.chores'));
+  await touchButtons(page, 'I added this', i18n.t('plan.tasks'));
   await touchButtons(page, 'Same as last time', i18n.t('maintenance.saveAndReport'));
   const report = await readSharedText(page, () => touchButtons(page, 'Send PDF'));
 
@@ -83,8 +83,8 @@ test('journey: technician', async ({ page }) => {
     { poolId: 'Eastwood', chemicalId: 'hydrochloric-acid' },
   ]);
   expect(additions[1].at - additions[0].at).toBeGreaterThanOrEqual(30 * MINUTE_MS);
-  const loggedChoreIds = maintenanceEvents.map((event) => event.items.map(({ itemId }) => itemId));
-  expect(loggedChoreIds).toEqual([choreIds, choreIds]);
+  const loggedTaskIds = maintenanceEvents.map((event) => event.items.map(({ itemId }) => itemId));
+  expect(loggedTaskIds).toEqual([taskIds, taskIds]);
 });
 
 test('journey: spa', async ({ page }) => {

@@ -61,8 +61,8 @@ export function CleanupScreen({ navigation, route }: StackScreenProps<'Cleanup'>
             }
           />
           <ListRow
-            title={t('cleanup.chores.title')}
-            description={t(`cleanup.chores.${phase}`)}
+            title={t('cleanup.tasks.title')}
+            description={t(`cleanup.tasks.${phase}`)}
             onPress={() =>
               navigation.navigate('MaintenanceEditor', {
                 poolId: pool.id,

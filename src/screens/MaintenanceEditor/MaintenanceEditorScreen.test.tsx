@@ -30,7 +30,7 @@ test('a double tap during a visit stores one entry and opens the report', async 
   ]);
 });
 
-test('a visit without chores continues to the report', async () => {
+test('a visit without tasks continues to the report', async () => {
   await openVisit();
   await pressButton('Skip to report');
   await expectReportScreen();

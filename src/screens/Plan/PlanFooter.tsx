@@ -48,7 +48,7 @@ export function PlanFooter({ poolId, plan, actions }: PlanFooterProps): ReactNod
     <ButtonRow>
       <Button
         variant={canLogNextStep || isTestDue ? 'outline' : 'action'}
-        label={t('plan.chores')}
+        label={t('plan.tasks')}
         isDisabled={actions.isBusy}
         onPress={() => navigation.navigate('MaintenanceEditor', { poolId, isVisit: true })}
       />

@@ -53,7 +53,7 @@ export const cleanup = {
     title: 'Hold chlorine at {{fc}}',
     lastTest: 'It read {{fc}} {{time}}',
   },
-  chores: {
+  tasks: {
     title: 'Brush and filter',
     slam: 'Run the pump day and night, brush daily, and clean the filter as its pressure rises.',
     mustard:

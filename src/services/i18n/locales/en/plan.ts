@@ -64,7 +64,7 @@ export const plan = {
       'Add no more, turn off any feeder or salt cell, and leave the cover off. Retest tomorrow.',
     skip: 'Use neutralizer instead',
   },
-  chores: 'Log tasks',
+  tasks: 'Log tasks',
   testNow: 'Test now',
   testAlkalinity: 'Test alkalinity',
   noSteps: {

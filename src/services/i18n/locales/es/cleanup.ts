@@ -56,7 +56,7 @@ export const cleanup: typeof english = {
     title: 'Mantén el cloro en {{fc}}',
     lastTest: 'Marcaba {{fc}} {{time}}',
   },
-  chores: {
+  tasks: {
     title: 'Cepilla y filtra',
     slam: 'Deja la bomba día y noche, cepilla a diario y limpia el filtro cuando suba la presión.',
     mustard:

@@ -66,7 +66,7 @@ export const plan: typeof english = {
       'No añadas más, apaga el dosificador o el clorador salino y quita la cubierta. Vuelve a analizar mañana.',
     skip: 'Usar neutralizador',
   },
-  chores: 'Anotar tareas',
+  tasks: 'Anotar tareas',
   testNow: 'Medir ahora',
   testAlkalinity: 'Medir la alcalinidad',
   noSteps: {

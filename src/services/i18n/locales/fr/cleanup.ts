@@ -56,7 +56,7 @@ export const cleanup: typeof english = {
     title: 'Maintenez le chlore à {{fc}}',
     lastTest: 'Mesuré à {{fc}} {{time}}',
   },
-  chores: {
+  tasks: {
     title: 'Brossez et filtrez',
     slam: 'Filtrez jour et nuit, brossez chaque jour et nettoyez le filtre quand sa pression monte.',
     mustard:

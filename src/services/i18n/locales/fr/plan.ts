@@ -67,7 +67,7 @@ export const plan: typeof english = {
       'N’en ajoutez plus, coupez le doseur ou l’électrolyseur et retirez la couverture. Refaites une analyse demain.',
     skip: 'Utiliser un neutralisant',
   },
-  chores: 'Noter l’entretien',
+  tasks: 'Noter l’entretien',
   testNow: 'Analyser',
   testAlkalinity: 'Mesurer l’alcalinité',
   noSteps: {
