@@ -82,12 +82,10 @@ function createCountSchema(
   format: Formatter,
 ): z.ZodType<Amount, { text: string }> {
   const rule = { ...AMOUNT_RULE, max: Math.floor(MAX_AMOUNT / size.amount) };
-  return z
-    .object({ text: createNumberSchema(rule, format) })
-    .transform(({ text: count }) => ({
-      amount: trimFloatError(count * size.amount),
-      unit: size.unit,
-    }));
+  return z.object({ text: createNumberSchema(rule, format) }).transform(({ text: count }) => ({
+    amount: trimFloatError(count * size.amount),
+    unit: size.unit,
+  }));
 }
 
 /** `product` is the one that `values` name. It is undefined for an imported, unknown chemical. */
