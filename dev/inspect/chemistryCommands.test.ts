@@ -20,7 +20,7 @@ function getSortedErrors(table, column, getError) {
 
 describe('against the PHREEQC reference tables', () => {
   it.each([
-    ['ph-doses', 'out_mg_per_l', 0.02, 0.05, getRelativeError],
+    ['ph-doses', 'out_mg_per_l', 0.005, 0.01, getRelativeError],
     ['effects', 'out_ph', 0.02, 0.06, getAbsoluteError],
     ['effects', 'out_ta', 0.5, 0.5, getAbsoluteError],
     ['effects', 'out_ch', 0.5, 0.5, getAbsoluteError],

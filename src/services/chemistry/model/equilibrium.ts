@@ -15,8 +15,8 @@ const PH_SEARCH_STEP = 0.25;
 const ATMOSPHERIC_CO2_ATM = 10 ** -3.377;
 
 function computeNonCarbonateAlkalinity(solution: Solution, hydrogen: number): number {
-  const { constants, gamma0, gamma1, totals } = solution;
-  const borate = totals.boron / (1 + (gamma1 * hydrogen) / (gamma0 * constants.boricAcid));
+  const { constants, gamma0, gamma1, gammaBorate, totals } = solution;
+  const borate = totals.boron / (1 + (gammaBorate * hydrogen) / (gamma0 * constants.boricAcid));
   const netHydroxide = (constants.water / hydrogen - hydrogen) / gamma1;
   return borate + netHydroxide + speciateChlorine(solution, hydrogen).alkalinity;
 }

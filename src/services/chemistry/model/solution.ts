@@ -9,6 +9,7 @@ const DEBYE_HUCKEL_B = 0.3285;
 
 // Ion sizes in ångströms and linear coefficients, from WATEQ4F.
 const CARBONATE_SIZE = 5.4;
+const BORATE_SIZE = 2.5;
 const CALCIUM_SIZE = 5;
 const CALCIUM_LINEAR_COEFFICIENT = 0.165;
 const NEUTRAL_LINEAR_COEFFICIENT = 0.1;
@@ -26,6 +27,7 @@ export interface Solution {
   /** Ion-specific activity coefficients, from the extended Debye-Hückel equation. */
   gammaBicarbonate: number;
   gammaCarbonate: number;
+  gammaBorate: number;
   gammaCalcium: number;
 }
 
@@ -49,6 +51,7 @@ export function createSolution(totals: Totals, constants: EquilibriumConstants):
     gamma2: gamma1 ** 4,
     gammaBicarbonate,
     gammaCarbonate: gammaBicarbonate ** 4,
+    gammaBorate: 10 ** (limitingLog / (1 + DEBYE_HUCKEL_B * BORATE_SIZE * root)),
     gammaCalcium: 10 ** (calciumLog + CALCIUM_LINEAR_COEFFICIENT * ionicStrength),
   };
 }
