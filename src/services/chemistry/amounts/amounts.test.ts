@@ -82,6 +82,12 @@ describe('getSecondMeasure', () => {
     expect(getSecondMeasure(sodaAsh, { amount: 16, unit: 'oz' }, US_POOL).count).toBe(2.5);
   });
 
+  it('does not repeat a metric amount in its other unit', () => {
+    expect(
+      getSecondMeasure(bleach, { amount: 1.9, unit: 'L' }, { ...US_POOL, doseSystem: 'metric' }),
+    ).toBeNull();
+  });
+
   it('gives no spoons for a product that must be weighed', () => {
     expect(
       getSecondMeasure(buildProduct('sodium-carbonate'), { amount: 10, unit: 'g' }, METRIC_SPA),

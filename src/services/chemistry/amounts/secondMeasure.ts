@@ -91,6 +91,8 @@ function measureByOtherUnit(
   amount: Amount,
   options: AmountOptions,
 ): SecondMeasure | null {
+  // "1.9 L" beside "1,900 mL" adds nothing, and can be read as two amounts to pour.
+  if (options.doseSystem === 'metric') return null;
   const { small, large } = UNIT_PAIRS[options.doseSystem][product.form];
   const largeAmount = convertAmount(product, amount, large);
   if (amount.unit !== large && largeAmount >= LARGE_UNIT_RANGE.min) {
