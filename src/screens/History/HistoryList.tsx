@@ -24,7 +24,7 @@ const END_REACHED_THRESHOLD = 4;
 /** With FlashList's default, a new or restored top row would land above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
 
-/** In dp beyond the viewport. The first paint has only the visible rows. */
+/** In dp beyond the viewport. The first paint of the list or of a search has only the visible rows. */
 const DRAW_DISTANCE = 500;
 
 /** FlashList's default of two rows would take five layout passes to fill the screen. */
@@ -59,7 +59,7 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   // discards that render.
   const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const { items, loadMore } = useHistoryItems(log[collection], debouncedQuery);
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const hasPaintedResults = useDeferredValue(debouncedQuery, null) === debouncedQuery;
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
 
@@ -91,7 +91,7 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
-      drawDistance={drawDistance}
+      drawDistance={hasPaintedResults ? DRAW_DISTANCE : 0}
       overrideProps={INITIAL_BATCH}
       onEndReached={loadMore}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
