@@ -14,8 +14,9 @@ import {
   getShockFc,
   MAX_MANAGEABLE_CYA,
 } from '../../services/chemistry/targets/chlorineLevels';
-import type { Status } from '../../services/chemistry/targets/targetRange';
 import type { Formatter } from '../../services/i18n/formatter';
+import { formatTestReadingWithUnit } from '../../services/i18n/testReadingText';
+import type { TestReading } from '../../services/logbook/testReadings';
 import { ChartStatusMarkers, type StatusPoint } from '../ChartStatusMarkers';
 import { createChlorineCurveData, scaleFc } from './chlorineCurveData';
 
@@ -33,8 +34,8 @@ const LINE_LABELS = [
 
 interface ChlorineCurveProps {
   pool: Pick<PoolTraits, 'kind' | 'sanitizer'>;
-  /** The latest values in ppm, and the status of `fc`. */
-  reading?: { cya: number; fc: number; status: Status };
+  /** The latest values in ppm, and the status and off-scale mark of `fc`. */
+  reading?: { cya: number; fc: number } & Pick<TestReading, 'status' | 'offScale'>;
 }
 
 function formatLevels({ pool, reading }: ChlorineCurveProps, format: Formatter): string {
@@ -43,7 +44,7 @@ function formatLevels({ pool, reading }: ChlorineCurveProps, format: Formatter):
   const variant = reading.cya > MAX_MANAGEABLE_CYA ? 'withoutShock' : 'withShock';
   return format.t(`graphs.curve.levels.${variant}`, {
     cya: format.formatReadingWithUnit('cya', reading.cya),
-    fc: format.formatReadingWithUnit('fc', reading.fc),
+    fc: formatTestReadingWithUnit({ ...reading, parameter: 'fc', value: reading.fc }, format),
     minimum: format.formatBound('fc', range.min),
     ideal: format.formatBound('fc', range.ideal),
     slam: format.formatBound('fc', getShockFc('slam', reading.cya)),

@@ -34,7 +34,9 @@ export function SanitizerChart({ snapshot }: { snapshot: DashboardSnapshot }): R
       <Text variant="label">{format.t('dashboard.quality.chlorine')}</Text>
       <ChlorineCurve
         pool={pool}
-        reading={fc && cya && { cya: cya.value, fc: fc.value, status: fc.status }}
+        reading={
+          fc && cya && { cya: cya.value, fc: fc.value, status: fc.status, offScale: fc.offScale }
+        }
       />
     </Stack>
   );
