@@ -76,7 +76,11 @@ export function useBackupActions({ directoryUri, lastFailure }: BackupState): Ba
   async function shareBackup(): Promise<void> {
     const result = await backup.shareBackup();
     checkResult(result);
-    if (result.status === 'done') showToast({ message: t(`exporting.result.${result.value}`) });
+    if (result.status !== 'done') return;
+    showToast({
+      message: t(`exporting.result.${result.value}`),
+      isError: result.value === 'unavailable',
+    });
   }
 
   return {
