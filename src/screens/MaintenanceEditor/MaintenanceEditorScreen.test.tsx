@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUserData } from '../../../test/builders';
 import { openRoute } from '../../../test/openRoute';
 import { pressButton, pressControl, readAppData, renderApp } from '../../../test/renderApp';
+import { i18n } from '../../services/i18n/translations';
 import { ReportScreen } from '../Report/ReportScreen';
 
 async function openVisit() {
@@ -34,4 +35,11 @@ test('a visit without tasks continues to the report', async () => {
   await openVisit();
   await pressButton('Skip to report');
   await expectReportScreen();
+});
+
+test('a prefilled task that the pool does not offer does not count as a selection', async () => {
+  await renderApp(buildUserData());
+  await openRoute('MaintenanceEditor', { poolId: 'pool-1', prefill: { itemIds: ['purge-pipes'] } });
+  await pressButton('Save');
+  expect(await screen.findByText(i18n.t('maintenance.empty'))).toBeVisible();
 });

@@ -47,7 +47,7 @@ export function MaintenanceEditorScreen({
   const [event] = useState(() =>
     eventId ? events.findLast(({ id }) => id === eventId) : undefined,
   );
-  const [initialValues] = useState(() => getInitialValues(route.params, event, format));
+  const [initialValues] = useState(() => getInitialValues(route.params, poolItems, event, format));
   const [lastItems] = useState(() =>
     initialValues.itemIds.length === 0 ? listLastRoutineItems(poolItems, events) : [],
   );

@@ -11,7 +11,7 @@ const REPLACEMENT = { itemId: 'replace-water', name: 'Replace water' };
 const CUSTOM_ITEM = { itemId: 'custom-1', name: 'Oil the gate' };
 
 function parseForm(edits, event?) {
-  const values = { ...getInitialValues({ poolId: 'pool-1' }, event, format), ...edits };
+  const values = { ...getInitialValues({ poolId: 'pool-1' }, [], event, format), ...edits };
   return createMaintenanceFormSchema(values, event, format).safeParse(values);
 }
 
@@ -39,7 +39,14 @@ test.each([100 / 3, undefined])('an unedited percentage of %s is kept', (replace
 
 test('a prefill sets the tasks and the percentage', () => {
   const prefill = { itemIds: ['replace-water'], replacedPct: 25 };
-  expect(getInitialValues({ poolId: 'pool-1', prefill }, undefined, format)).toMatchObject({
+  expect(
+    getInitialValues(
+      { poolId: 'pool-1', prefill },
+      [{ itemId: 'replace-water' }],
+      undefined,
+      format,
+    ),
+  ).toMatchObject({
     itemIds: ['replace-water'],
     replacedPct: '25',
   });

@@ -34,11 +34,13 @@ function formatReplacedPctInput(replacedPct: number | undefined, format: Formatt
 
 export function getInitialValues(
   { poolId, prefill }: StackParams['MaintenanceEditor'],
+  poolItems: readonly ItemReference[],
   event: MaintenanceEvent | undefined,
   format: Formatter,
 ): MaintenanceFormValues {
+  const prefilledItems = poolItems.filter(({ itemId }) => prefill?.itemIds.includes(itemId));
   return {
-    itemIds: event?.items.map(({ itemId }) => itemId) ?? prefill?.itemIds ?? [],
+    itemIds: (event?.items ?? prefilledItems).map(({ itemId }) => itemId),
     replacedPct: formatReplacedPctInput((event ?? prefill)?.replacedPct, format),
     details: getEntryDetails(poolId, event),
   };
