@@ -11,7 +11,6 @@ const FORBIDDEN_TEXTS = {
     'common.screenError.title',
     'common.saveFailed',
     'backup.restore.failed',
-    'backup.automatic.failed',
     'exporting.result.failed',
   ),
 };
@@ -33,6 +32,13 @@ export function findScreenFaults({ text, controls, routeName, isDialogOpen }: Sn
     faults.push(`no route is rendered: ${text.slice(0, 300)}`);
   }
   return faults;
+}
+
+/** 'fewerEntries' is intended: after most entries are deleted, a backup needs confirmation. */
+export function findBackupFaults({ records }: Snapshot) {
+  return records
+    .filter(({ backupFailure }) => backupFailure && backupFailure !== 'fewerEntries')
+    .map(({ backupFailure }) => `backup failed: ${backupFailure}`);
 }
 
 function subtractRecords(records: StoredRecord[], otherRecords: StoredRecord[]) {

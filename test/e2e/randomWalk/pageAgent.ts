@@ -11,6 +11,8 @@ export interface StoredRecord {
   table: string;
   id: string;
   poolId?: string;
+  /** Set on the deviceState row while the last backup attempt has failed. */
+  backupFailure?: string | null;
 }
 
 export interface Snapshot {
@@ -89,7 +91,12 @@ async function readStoredRecords(): Promise<StoredRecord[]> {
   return chunks.flatMap(({ key, value }) => {
     const [table, chunkType] = key.split('.');
     if (chunkType !== 'chunk' || table === 'local_storage') return [];
-    return JSON.parse(value).map((row) => ({ table, id: row.id, poolId: row.pool_id }));
+    return JSON.parse(value).map((row) => ({
+      table,
+      id: row.id,
+      poolId: row.pool_id,
+      backupFailure: row.id === 'deviceState' ? JSON.parse(row.json).backup.lastFailure : null,
+    }));
   });
 }
 

@@ -4,7 +4,13 @@ import type { UserData } from '../../../src/services/storage/actions';
 import { NOW } from '../../builders';
 import { getText, openApp } from '../support/app';
 import { type Action, createActionPicker, describeAction } from './actions';
-import { diffRecords, findLostRecords, findOrphanedRecords, findScreenFaults } from './invariants';
+import {
+  diffRecords,
+  findBackupFaults,
+  findLostRecords,
+  findOrphanedRecords,
+  findScreenFaults,
+} from './invariants';
 import { createLabelPattern } from './labels';
 import { installPageAgent, runPageStep } from './pageAgent';
 
@@ -78,6 +84,7 @@ export async function runWalk(page: Page, { seed, stepCount, data, fileContents 
       .flatMap((recent) => (recent.type === 'useControl' ? [recent.control] : []));
     faults.push(
       ...findScreenFaults(snapshot),
+      ...findBackupFaults(snapshot),
       ...findLostRecords(removed, recentControls),
       ...findOrphanedRecords(snapshot),
     );
