@@ -33,6 +33,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core CI machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
