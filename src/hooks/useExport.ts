@@ -2,6 +2,7 @@ import { useToast } from '../../components/toast/ToastProvider';
 import type { ExportRequest } from '../services/exchange/exchangeService';
 import { useFormat } from './useFormat';
 import { useServices } from './useServices';
+import { useShareResultToast } from './useShareResultToast';
 import { useTask } from './useTask';
 
 interface ExportControls {
@@ -17,6 +18,7 @@ export function useExport(): ExportControls {
   const { t } = format;
   const { exchange } = useServices();
   const { showToast } = useToast();
+  const showShareResult = useShareResultToast();
   const { progress, runTask, cancelTask } = useTask();
 
   const shareExport: ExportControls['shareExport'] = async (request) => {
@@ -24,8 +26,7 @@ export function useExport(): ExportControls {
       const result = await runTask((options) =>
         exchange.exportLog({ ...request, format }, options),
       );
-      if (!result) return;
-      showToast({ message: t(`exporting.result.${result}`), isError: result === 'unavailable' });
+      if (result) showShareResult(result);
     } catch {
       showToast({ message: t('exporting.result.failed'), isError: true });
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/toast/ToastProvider';
 import { useServices } from '../../hooks/useServices';
+import { useShareResultToast } from '../../hooks/useShareResultToast';
 import { useExclusiveWrite } from '../../hooks/useWrite';
 import type { BackupResult } from '../../services/backup/backupResult';
 import type { BackupState } from '../../services/logbook/records/backupState';
@@ -24,6 +25,7 @@ export function useBackupActions({ directoryUri, lastFailure }: BackupState): Ba
   const { backup } = useServices();
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const showShareResult = useShareResultToast();
   const requestConfirmation = useConfirm();
   const { runWrite, isWriting } = useExclusiveWrite();
   const [lastTask, setLastTask] = useState<BackupTask | null>(null);
@@ -76,11 +78,7 @@ export function useBackupActions({ directoryUri, lastFailure }: BackupState): Ba
   async function shareBackup(): Promise<void> {
     const result = await backup.shareBackup();
     checkResult(result);
-    if (result.status !== 'done') return;
-    showToast({
-      message: t(`exporting.result.${result.value}`),
-      isError: result.value === 'unavailable',
-    });
+    if (result.status === 'done') showShareResult(result.value);
   }
 
   return {
