@@ -9,10 +9,12 @@ const DEBYE_HUCKEL_B = 0.3285;
 
 // Ion sizes in ångströms and linear coefficients, from WATEQ4F.
 const CARBONATE_SIZE = 5.4;
-const BORATE_SIZE = 2.5;
 const CALCIUM_SIZE = 5;
 const CALCIUM_LINEAR_COEFFICIENT = 0.165;
 const NEUTRAL_LINEAR_COEFFICIENT = 0.1;
+
+/** In ångströms. Model-recalled, and verified only by its fit to the reference tables. */
+const BORATE_SIZE = 2.5;
 
 /** Everything that speciation needs and that does not depend on pH. */
 export interface Solution {
