@@ -2,10 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-
-import { migrations } from '../../src/services/storage/migrations';
-import { schema } from '../../src/services/storage/schema';
+import { openSqliteAdapter } from '../../src/services/storage/sqliteAdapter';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'limpid-test-'));
 let databaseCount = 0;
@@ -22,8 +19,7 @@ export function createSqliteDatabase() {
 
     async openAdapter(generation = 0) {
       const dbName = generation === 0 ? database.filePath : `${database.filePath}.${generation}`;
-      const adapter = new SQLiteAdapter({ dbName, schema, migrations });
-      await adapter.initializingPromise;
+      const adapter = await openSqliteAdapter(dbName);
       const runBatch = adapter.batch.bind(adapter);
       adapter.batch = (operations, callback) => {
         const { writeError, writeDelayMs } = database;

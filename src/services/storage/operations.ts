@@ -1,4 +1,5 @@
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
+import type { RawRecord } from '@nozbe/watermelondb/RawRecord';
 
 import { type Collection, COLLECTIONS, type RecordTypes } from '../logbook/records/recordSet';
 import { mapInSlices } from '../scheduling/timeSlicing';
@@ -9,26 +10,28 @@ import { TABLE_NAMES } from './schema';
 
 const SETTINGS_ROW_IDS: SettingsRowId[] = ['settings', 'deviceState'];
 
-interface Row {
-  id: string;
+interface Row extends RawRecord {
   json: string;
   pool_id?: string;
   at?: number;
 }
 
-function createRow(record: RecordTypes[Collection]): Row {
-  const json = JSON.stringify(record);
-  return 'poolId' in record
-    ? { id: record.id, json, pool_id: record.poolId, at: record.at }
-    : { id: record.id, json };
+function createRow(id: string, value: object): Row {
+  // WatermelonDB requires its sync columns on every row.
+  return { id, _status: 'created', _changed: '', json: JSON.stringify(value) };
+}
+
+function createRecordRow(record: RecordTypes[Collection]): Row {
+  const row = createRow(record.id, record);
+  if ('poolId' in record) {
+    row.pool_id = record.poolId;
+    row.at = record.at;
+  }
+  return row;
 }
 
 function createPutOperation(tableName: string, row: Row, rowIndex: RowIndex): BatchOperation {
-  // WatermelonDB requires its sync columns on every row.
-  const rawRecord = { ...row, _status: 'created' as const, _changed: '' };
-  return rowIndex.getIds(tableName).has(row.id)
-    ? ['update', tableName, rawRecord]
-    : ['create', tableName, rawRecord];
+  return [rowIndex.getIds(tableName).has(row.id) ? 'update' : 'create', tableName, row];
 }
 
 async function createCollectionOperations(
@@ -41,7 +44,7 @@ async function createCollectionOperations(
   const removedIds = new Set(changes.remove?.[collection]);
   const operations = await mapInSlices(records, (record) => {
     removedIds.delete(record.id);
-    return createPutOperation(tableName, createRow(record), rowIndex);
+    return createPutOperation(tableName, createRecordRow(record), rowIndex);
   });
   const storedIds = rowIndex.getIds(tableName);
   for (const id of removedIds) {
@@ -64,7 +67,7 @@ export async function createOperations(
   }
   for (const id of SETTINGS_ROW_IDS) {
     if (!changes[id]) continue;
-    const row = { id, json: JSON.stringify(changes[id]) };
+    const row = createRow(id, changes[id]);
     operations.push(createPutOperation(TABLE_NAMES.settings, row, rowIndex));
   }
   return operations;

@@ -7,8 +7,11 @@ export class RowIndex {
   private readonly idsByTable = new Map<string, Set<string>>();
 
   getIds(tableName: string): Set<string> {
-    const ids = this.idsByTable.get(tableName) ?? new Set<string>();
-    this.idsByTable.set(tableName, ids);
+    let ids = this.idsByTable.get(tableName);
+    if (!ids) {
+      ids = new Set();
+      this.idsByTable.set(tableName, ids);
+    }
     return ids;
   }
 

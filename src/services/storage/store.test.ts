@@ -101,6 +101,15 @@ describe('validation', () => {
     ).rejects.toThrow('unknown poolId other');
   });
 
+  test('stores none of a long write whose last record repeats an id', async () => {
+    const { actions, readRecords } = await openServices();
+    const tests = buildLongHistory();
+    await expect(actions.saveRecords({ tests: [...tests, tests[0]] })).rejects.toMatchObject({
+      message: expect.stringContaining('UNIQUE constraint'),
+    });
+    expect((await readRecords()).tests).toEqual([]);
+  });
+
   test('rejects a sixth pool', async () => {
     const pools = [1, 2, 3, 4, 5].map((index) => buildPool({ id: `pool-${index}` }));
     const { actions } = await openServices({ pools });
