@@ -31,7 +31,9 @@ export async function mapInSlices<Item, Result>(
   let sliceStart = performance.now();
   for (let index = 0; index < items.length; index += 1) {
     results.push(transform(items[index] as Item, index));
-    if (index % ITEMS_PER_CLOCK_READ === 0 && performance.now() - sliceStart > SLICE_MS) {
+    // A short list may hold slow items.
+    const isClockDue = index < ITEMS_PER_CLOCK_READ || index % ITEMS_PER_CLOCK_READ === 0;
+    if (isClockDue && performance.now() - sliceStart > SLICE_MS) {
       onProgress?.(index / items.length);
       await yieldToEventLoop(signal);
       sliceStart = performance.now();

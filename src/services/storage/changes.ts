@@ -18,24 +18,35 @@ export interface Changes {
   deviceState?: DeviceState;
 }
 
-function parseRecords<Key extends Collection>(
+/** The lists that parseRecords returned. Lists and records are immutable, so they stay valid. */
+const collectionsByParsedList = new WeakMap<readonly unknown[], Collection>();
+
+/** Rejects with a ZodError for an invalid record. Its own result is not parsed a second time. */
+export async function parseRecords<Key extends Collection>(
   collection: Key,
-  changes: Changes,
-): Promise<RecordTypes[Key][]> {
-  const records: readonly unknown[] = changes.put?.[collection] ?? [];
-  return mapInSlices(records, (record) => RECORD_SCHEMAS[collection].parse(record));
+  rawRecords: readonly unknown[] = [],
+  signal?: AbortSignal,
+): Promise<readonly RecordTypes[Key][]> {
+  if (collectionsByParsedList.get(rawRecords) === collection) {
+    return rawRecords as readonly RecordTypes[Key][];
+  }
+  const schema = RECORD_SCHEMAS[collection];
+  const records = await mapInSlices(rawRecords, (record) => schema.parse(record), { signal });
+  collectionsByParsedList.set(records, collection);
+  return records;
 }
 
 /** Throws a ZodError for any record that a restore would reject, so none is ever stored. */
 export async function parseChanges(changes: Changes): Promise<Changes> {
+  const { put = {} } = changes;
   return {
     put: {
-      pools: await parseRecords('pools', changes),
-      chemicals: await parseRecords('chemicals', changes),
-      maintenanceItems: await parseRecords('maintenanceItems', changes),
-      tests: await parseRecords('tests', changes),
-      additions: await parseRecords('additions', changes),
-      maintenanceEvents: await parseRecords('maintenanceEvents', changes),
+      pools: await parseRecords('pools', put.pools),
+      chemicals: await parseRecords('chemicals', put.chemicals),
+      maintenanceItems: await parseRecords('maintenanceItems', put.maintenanceItems),
+      tests: await parseRecords('tests', put.tests),
+      additions: await parseRecords('additions', put.additions),
+      maintenanceEvents: await parseRecords('maintenanceEvents', put.maintenanceEvents),
     },
     remove: changes.remove,
     settings: changes.settings && settingsSchema.parse(changes.settings),

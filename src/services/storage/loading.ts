@@ -113,10 +113,17 @@ export async function loadHistory(
   if (!activePool) return;
   const otherPools = pools.filter((pool) => pool !== activePool);
 
+  /** A reader waits for the current writer, which derives its state over several time slices. */
+  function publishEntries(poolId: string, entries: PoolLog): Promise<void> {
+    return connection.database.read(async () =>
+      memory.setState((state) => addEntries(state, poolId, entries)),
+    );
+  }
+
   for (const { id } of otherPools) {
     await yieldToEventLoop();
     const entries = await connection.database.read(() => loadRecentEntries(connection, id));
-    memory.setState((state) => addEntries(state, id, entries));
+    await publishEntries(id, entries);
   }
   for (const { id } of [activePool, ...otherPools]) {
     const entries = {
@@ -124,6 +131,6 @@ export async function loadHistory(
       additions: await loadRemainingEntries(connection, 'additions', id),
       maintenanceEvents: await loadRemainingEntries(connection, 'maintenanceEvents', id),
     };
-    memory.setState((state) => addEntries(state, id, entries));
+    await publishEntries(id, entries);
   }
 }

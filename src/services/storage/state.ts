@@ -9,6 +9,7 @@ import type {
   RecordTypes,
 } from '../logbook/records/recordSet';
 import type { Settings } from '../logbook/records/settings';
+import { mapInSlices } from '../scheduling/timeSlicing';
 import type { Changes } from './changes';
 import type { RowIndex } from './rowIndex';
 import { TABLE_NAMES } from './schema';
@@ -74,11 +75,11 @@ export function compareIds(left: { id: string }, right: { id: string }): number 
 }
 
 /** `changedRows` omits new ids, so that saving a new entry does not scan the logs. */
-export function applyChanges(
+export async function applyChanges(
   state: StoreState,
   changes: Changes,
   changedRows: RowIndex,
-): StoreState {
+): Promise<Omit<StoreState, 'historyStatus'>> {
   const pools = applyToRecords(
     state.pools,
     getCollectionChanges(changes, 'pools', changedRows),
@@ -89,7 +90,7 @@ export function applyChanges(
   const eventChanges = getCollectionChanges(changes, 'maintenanceEvents', changedRows);
 
   const logs: Record<string, PoolLog> = {};
-  for (const { id } of pools) {
+  await mapInSlices(pools, ({ id }) => {
     const log = state.logs[id] ?? EMPTY_POOL_LOG;
     const tests = applyToEntries(log.tests, testChanges, id);
     const additions = applyToEntries(log.additions, additionChanges, id);
@@ -99,12 +100,11 @@ export function applyChanges(
       additions === log.additions &&
       maintenanceEvents === log.maintenanceEvents;
     logs[id] = isUnchanged ? log : { tests, additions, maintenanceEvents };
-  }
+  });
 
   const chemicalChanges = getCollectionChanges(changes, 'chemicals', changedRows);
   const itemChanges = getCollectionChanges(changes, 'maintenanceItems', changedRows);
   return {
-    ...state,
     pools,
     logs: shallow(logs, state.logs) ? state.logs : logs,
     chemicals: applyToRecords(state.chemicals, chemicalChanges, compareIds),

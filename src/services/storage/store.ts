@@ -60,7 +60,7 @@ export async function openStore(
       const operations = await createOperations(changes, rowIndex);
       await database.adapter.batch(operations);
       const changedRows = await rowIndex.applyOperations(operations);
-      memory.setState((state) => applyChanges(state, changes, changedRows));
+      memory.setState(await applyChanges(memory.getState(), changes, changedRows));
     });
   }
 

@@ -13,10 +13,11 @@ import { headerSchema, MAX_SNAPSHOT_RECORD_COUNT, sumCounts } from './snapshotFo
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 const RECORD_SEPARATOR = ',\n';
+const RECORDS_PER_CHUNK = 32;
 
 /** ASCII survives a change of text encoding, and its length equals its size in bytes. */
-function stringifyAsAscii(value: unknown): string {
-  return JSON.stringify(value).replace(
+function escapeNonAscii(json: string): string {
+  return json.replace(
     NON_ASCII_PATTERN,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
@@ -26,21 +27,39 @@ function getOpeningLine(collection: Collection): string {
   return `,"${collection}":[`;
 }
 
+/** Passes the lines of `records` to `write` in chunks, which join much faster than single lines. */
+async function writeLines(
+  records: readonly unknown[],
+  write: (chunk: string) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  function stringifyChunk(chunkIndex: number): string {
+    const endIndex = (chunkIndex + 1) * RECORDS_PER_CHUNK;
+    const lines = records
+      .slice(endIndex - RECORDS_PER_CHUNK, endIndex)
+      .map((record) => JSON.stringify(record));
+    return (
+      escapeNonAscii(lines.join(RECORD_SEPARATOR)) +
+      (endIndex < records.length ? RECORD_SEPARATOR : '\n')
+    );
+  }
+
+  const slots = new Array<undefined>(Math.ceil(records.length / RECORDS_PER_CHUNK));
+  await mapInSlices(slots, (_, index) => write(stringifyChunk(index)), { signal });
+}
+
 export async function stringifyDocument(
   header: object,
   records: RecordSet,
   signal?: AbortSignal,
 ): Promise<string> {
-  const sections = [stringifyAsAscii(header).slice(0, -1)];
+  const parts = [escapeNonAscii(JSON.stringify(header)).slice(0, -1), '\n'];
   for (const collection of COLLECTIONS) {
-    const lines = await mapInSlices<unknown, string>(records[collection], stringifyAsAscii, {
-      signal,
-    });
-    sections.push(getOpeningLine(collection));
-    if (lines.length > 0) sections.push(lines.join(RECORD_SEPARATOR));
-    sections.push(']');
+    parts.push(getOpeningLine(collection), '\n');
+    await writeLines(records[collection], (chunk) => parts.push(chunk), signal);
+    parts.push(']\n');
   }
-  return [...sections, '}\n'].join('\n');
+  return [...parts, '}\n'].join('');
 }
 
 /** The size of the lines that stringifyDocument writes for `records`. */
@@ -49,13 +68,8 @@ export async function measureRecordBytes(
   signal?: AbortSignal,
 ): Promise<number> {
   let sizeBytes = 0;
-
-  function addRecord(record: unknown): void {
-    sizeBytes += stringifyAsAscii(record).length + RECORD_SEPARATOR.length;
-  }
-
   for (const collection of COLLECTIONS) {
-    await mapInSlices<unknown, void>(records[collection], addRecord, { signal });
+    await writeLines(records[collection], (chunk) => (sizeBytes += chunk.length), signal);
   }
   return sizeBytes;
 }

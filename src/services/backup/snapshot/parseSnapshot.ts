@@ -4,12 +4,12 @@ import { MAX_POOL_COUNT } from '../../logbook/records/pool';
 import {
   type Collection,
   COLLECTIONS,
-  RECORD_SCHEMAS,
   type RecordSet,
   type RecordTypes,
 } from '../../logbook/records/recordSet';
 import { settingsSchema } from '../../logbook/records/settings';
 import { mapInSlices, TaskCancelledError } from '../../scheduling/timeSlicing';
+import { parseRecords } from '../../storage/changes';
 import { computeChecksum } from './checksum';
 import { parseDocument } from './lineLayout';
 import {
@@ -51,26 +51,26 @@ function getRawRecords(root: Record<string, unknown>, counts: RecordCounts): Raw
   return root as RawRecords;
 }
 
-async function parseRecords(rawRecords: RawRecords, signal?: AbortSignal): Promise<RecordSet> {
+async function parseRecordSet(rawRecords: RawRecords, signal?: AbortSignal): Promise<RecordSet> {
   if (rawRecords.pools.length > MAX_POOL_COUNT) {
     throw new RangeError(`${rawRecords.pools.length} pools exceed MAX_POOL_COUNT`);
   }
   const poolIds = new Set<string>();
 
-  function parseCollection<Key extends Collection>(
+  async function parseCollection<Key extends Collection>(
     collection: Key,
     ids = new Set<string>(),
-  ): Promise<RecordTypes[Key][]> {
-    function parseRecord(rawRecord: unknown): RecordTypes[Key] {
-      const record = RECORD_SCHEMAS[collection].parse(rawRecord);
+  ): Promise<readonly RecordTypes[Key][]> {
+    function checkIds(record: RecordTypes[Key]): void {
       if (ids.has(record.id)) throw new RangeError(`Duplicate id ${record.id} in ${collection}`);
       if ('poolId' in record && !poolIds.has(record.poolId)) {
         throw new RangeError(`Unknown poolId ${record.poolId} in ${collection}`);
       }
       ids.add(record.id);
-      return record;
     }
-    return mapInSlices(rawRecords[collection], parseRecord, { signal });
+    const records = await parseRecords(collection, rawRecords[collection], signal);
+    await mapInSlices(records, checkIds, { signal });
+    return records;
   }
 
   return {
@@ -95,7 +95,7 @@ export async function parseSnapshot(text: string, signal?: AbortSignal): Promise
     return {
       createdAt,
       settings: settingsSchema.parse(root.settings),
-      records: await parseRecords(records, signal),
+      records: await parseRecordSet(records, signal),
     };
   } catch (error) {
     if (error instanceof SnapshotError || error instanceof TaskCancelledError) throw error;

@@ -45,7 +45,7 @@ export async function selectNewEntries(
 
   async function selectFrom<Key extends EntryCollection>(
     collection: Key,
-  ): Promise<RecordTypes[Key][]> {
+  ): Promise<readonly RecordTypes[Key][]> {
     const incomingEntries = incoming[collection] as readonly RecordTypes[Key][];
     const storedEntries = stored[collection] as readonly RecordTypes[Key][];
     const newEntries: RecordTypes[Key][] = [];
@@ -78,14 +78,16 @@ export async function selectNewEntries(
     function addIncomingEntry(sourceEntry: RecordTypes[Key]): void {
       const poolId = destinationIds.get(sourceEntry.poolId);
       if (!poolId) return;
-      const entry = { ...sourceEntry, poolId };
+      const entry = poolId === sourceEntry.poolId ? sourceEntry : { ...sourceEntry, poolId };
       if (consumeDuplicate(entry)) duplicateCount += 1;
       else newEntries.push(entry);
     }
 
     if (incomingEntries.length > 0) await mapInSlices(storedEntries, indexStoredEntry, { signal });
     await mapInSlices(incomingEntries, addIncomingEntry, { signal });
-    return newEntries;
+    // The store does not validate a snapshot's own list again.
+    const isUnchanged = incomingEntries.every((entry, index) => entry === newEntries[index]);
+    return isUnchanged ? incomingEntries : newEntries;
   }
 
   const entries = {
