@@ -2,7 +2,10 @@
 export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
   const results = new Map<Key, Result>();
   return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key) as Result;
+    const cachedResult = results.get(key);
+    if (cachedResult !== undefined || results.has(key)) return cachedResult as Result;
+    const result = compute(key);
+    results.set(key, result);
+    return result;
   };
 }

@@ -15,7 +15,7 @@ import { getLocalTimeMs } from '../../logbook/time';
 import { getSnapshotValue, type TestSnapshot } from '../../logbook/water/testSnapshots';
 import { memoize } from '../memoize';
 import { getPoolLabel } from '../poolLabels';
-import { escapeCellText, joinNames } from '../spreadsheetText';
+import { joinNames } from '../spreadsheetText';
 
 export interface CsvRow {
   pool: Pool;
@@ -34,6 +34,8 @@ export interface CsvStyle {
 
 interface CsvColumn {
   title: string;
+  /** Text may need escaping and quoting. Numbers and dates never do. */
+  isText?: boolean;
   formatCell: (row: CsvRow) => string;
 }
 
@@ -87,7 +89,8 @@ function createIndexColumn(
 }
 
 function listWorkColumns(format: Formatter, formatNumber: NumberFormatter): CsvColumn[] {
-  const { t, formatUnit } = format;
+  const { t } = format;
+  const formatUnit = memoize(format.formatUnit);
   // '' for a custom chemical, whose name is stored with each addition.
   const getBuiltInName = memoize((chemicalId: string) =>
     formatAdditionName({ chemicalId, name: '' }, format),
@@ -97,8 +100,9 @@ function listWorkColumns(format: Formatter, formatNumber: NumberFormatter): CsvC
   return [
     {
       title: t('exporting.column.chemical'),
+      isText: true,
       formatCell: ({ addition }) =>
-        addition ? escapeCellText(getBuiltInName(addition.chemicalId) || addition.name) : '',
+        addition ? getBuiltInName(addition.chemicalId) || addition.name : '',
     },
     {
       title: t('exporting.column.strength'),
@@ -110,12 +114,14 @@ function listWorkColumns(format: Formatter, formatNumber: NumberFormatter): CsvC
     },
     {
       title: t('exporting.column.unit'),
+      isText: true,
       formatCell: ({ addition }) => (addition ? formatUnit(addition.unit) : ''),
     },
     { title: t('exporting.column.cost'), formatCell: (row) => formatNumber(row.addition?.cost) },
     {
       title: t('exporting.column.maintenance'),
-      formatCell: ({ event }) => (event ? escapeCellText(formatItems(event)) : ''),
+      isText: true,
+      formatCell: ({ event }) => (event ? formatItems(event) : ''),
     },
     {
       title: t('exporting.column.replacedPct'),
@@ -125,8 +131,7 @@ function listWorkColumns(format: Formatter, formatNumber: NumberFormatter): CsvC
 }
 
 function formatItemIds({ addition, event }: CsvRow): string {
-  const ids = addition?.chemicalId ?? event?.items.map(({ itemId }) => itemId).join(' ');
-  return escapeCellText(ids ?? '');
+  return addition?.chemicalId ?? event?.items.map(({ itemId }) => itemId).join(' ') ?? '';
 }
 
 /** `parameters` are the measured ones that get a column. */
@@ -141,22 +146,26 @@ export function listCsvColumns(
       ? ''
       : format.formatNumberInput(value).replace(format.decimalMark, decimalMark),
   );
-  const formatPool = memoize((pool: Pool) => escapeCellText(getPoolLabel(pool, allPools)));
+  const formatPool = memoize((pool: Pool) => getPoolLabel(pool, allPools));
   const formatType = memoize((collection: EntryCollection) =>
     t(`exporting.entryType.${collection}`),
   );
   return [
     { title: t('exporting.column.date'), formatCell: ({ entry }) => formatLocalTime(entry) },
-    { title: t('exporting.column.pool'), formatCell: ({ pool }) => formatPool(pool) },
-    { title: t('exporting.column.entryType'), formatCell: (row) => formatType(row.collection) },
+    { title: t('exporting.column.pool'), isText: true, formatCell: ({ pool }) => formatPool(pool) },
+    {
+      title: t('exporting.column.entryType'),
+      isText: true,
+      formatCell: (row) => formatType(row.collection),
+    },
     ...parameters.map((parameter) => createReadingColumn(parameter, format, formatNumber)),
     ...DERIVED_PARAMETERS.map((parameter) => createIndexColumn(parameter, format, formatNumber)),
     ...listWorkColumns(format, formatNumber),
-    { title: t('exporting.column.note'), formatCell: ({ entry }) => escapeCellText(entry.note) },
+    { title: t('exporting.column.note'), isText: true, formatCell: ({ entry }) => entry.note },
     {
       title: t('exporting.column.utcOffset'),
       formatCell: ({ entry }) => formatNumber(entry.utcOffsetMinutes / 60),
     },
-    { title: t('exporting.column.itemId'), formatCell: formatItemIds },
+    { title: t('exporting.column.itemId'), isText: true, formatCell: formatItemIds },
   ];
 }

@@ -7,6 +7,8 @@ import { ENTRY_COLLECTIONS } from '../../logbook/records/recordSet';
 import { listTestSnapshots } from '../../logbook/water/testSnapshots';
 import { mapInSlices, type TaskOptions } from '../../scheduling/timeSlicing';
 import type { StoreState } from '../../storage/state';
+import { memoize } from '../memoize';
+import { escapeCellText } from '../spreadsheetText';
 import { type CsvRow, type CsvStyle, listCsvColumns } from './csvColumns';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
@@ -71,24 +73,34 @@ export async function writeCsv(
   style: CsvStyle,
   options: TaskOptions,
 ): Promise<string> {
+  const { signal } = options;
   const getLog = (pool: Pool): PoolLog => state.logs[pool.id] ?? EMPTY_POOL_LOG;
   const testedParameters = new Set<string>();
-  await mapInSlices(
-    pools.flatMap((pool) => getLog(pool).tests),
-    ({ values }) => Object.keys(values).forEach((parameter) => testedParameters.add(parameter)),
-    { signal: options.signal },
-  );
+  for (const pool of pools) {
+    await mapInSlices(
+      getLog(pool).tests,
+      ({ values }) => Object.keys(values).forEach((parameter) => testedParameters.add(parameter)),
+      { signal },
+    );
+  }
   const parameters = MEASURED_PARAMETERS.filter((parameter) => testedParameters.has(parameter));
   const columns = listCsvColumns(parameters, state.pools, style);
 
   // Where the decimal mark is a comma, Excel splits on semicolons.
-  const config = { delimiter: style.decimalMark === ',' ? ';' : ',', newline: NEWLINE };
-  const formatRow = (row: CsvRow): string[] => columns.map((column) => column.formatCell(row));
+  const delimiter = style.decimalMark === ',' ? ';' : ',';
+  const encodeText = memoize((text: string) =>
+    Papa.unparse([[escapeCellText(text)]], { delimiter }),
+  );
+  const formatRow = (row: CsvRow): string =>
+    columns
+      .map(({ isText, formatCell }) => (isText ? encodeText(formatCell(row)) : formatCell(row)))
+      .join(delimiter);
+  const batches = await mapInSlices(pools, (pool) => listBatches(pool, getLog(pool)), { signal });
   const sections = await mapInSlices(
-    pools.flatMap((pool) => listBatches(pool, getLog(pool))),
-    (batch) => Papa.unparse(listRows(batch).map(formatRow), config),
+    batches.flat(),
+    (batch) => listRows(batch).map(formatRow).join(NEWLINE),
     options,
   );
-  const header = Papa.unparse([columns.map(({ title }) => title)], config);
+  const header = Papa.unparse([columns.map(({ title }) => title)], { delimiter });
   return [BYTE_ORDER_MARK + header, ...sections, ''].join(NEWLINE);
 }

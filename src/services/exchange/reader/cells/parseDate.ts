@@ -1,5 +1,4 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { parse } from 'date-fns/parse';
+import { isExists } from 'date-fns/isExists';
 
 import type { DateFormat } from '../../../logbook/records/settings';
 import { DAY_MS } from '../../../logbook/time';
@@ -17,12 +16,12 @@ export interface ParsedDate {
 
 /** A leap year, so that 29 February is valid. */
 const PLACEHOLDER_YEAR = '2024';
-/** date-fns reads a two-digit year as the one within 50 years of this date. */
-const REFERENCE_DATE = new UTCDateMini(Date.UTC(2030, 0));
 const MAX_DATE_LENGTH = 60;
-const EARLIEST_DAY = Date.UTC(1980, 0);
+const EARLIEST_YEAR = 1980;
+const EARLIEST_DAY = Date.UTC(EARLIEST_YEAR, 0);
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
+const DAY_OR_MONTH_PATTERN = /^\d\d?$/;
 const SERIAL_PATTERN = /^(\d{5})(?:[.,](\d+))?$/;
 const EPOCH_PATTERN = /^(\d{10})(?:(\d{3})|\.\d+)?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
@@ -64,10 +63,22 @@ function splitFields(text: string): string[] {
   return startsWithTuesday ? otherFields : fields;
 }
 
-function parseDay(fields: string[], pattern: string): number | undefined {
-  const numbers = fields.map((field) => findMonthIndex(field) + 1 || field);
-  const day = parse(numbers.join(' '), pattern, REFERENCE_DATE).getTime();
-  return day >= EARLIEST_DAY ? day : undefined;
+/** A two-digit year is the first such year from EARLIEST_YEAR on. */
+function parseYear(field: string): number {
+  if (/^\d{4}$/.test(field)) return Number(field);
+  if (!/^\d\d$/.test(field)) return NaN;
+  const year = 1900 + Number(field);
+  return year < EARLIEST_YEAR ? year + 100 : year;
+}
+
+function parseDay(yearField: string, monthField: string, dayField: string): number | undefined {
+  const year = parseYear(yearField);
+  const monthIndex = DAY_OR_MONTH_PATTERN.test(monthField)
+    ? Number(monthField) - 1
+    : findMonthIndex(monthField);
+  const day = DAY_OR_MONTH_PATTERN.test(dayField) ? Number(dayField) : NaN;
+  const isValid = year >= EARLIEST_YEAR && isExists(year, monthIndex, day);
+  return isValid ? Date.UTC(year, monthIndex, day) : undefined;
 }
 
 function createFixedDays(day: number | undefined): ParsedDate['days'] {
@@ -76,15 +87,13 @@ function createFixedDays(day: number | undefined): ParsedDate['days'] {
 
 function parseFields(fields: string[]): ParsedDate['days'] {
   const [first = '', second = '', last = ''] = fields;
-  if (/^\d{4}$/.test(first)) return createFixedDays(parseDay(fields, 'yyyy M d'));
-  if (!/^(\d\d){1,2}$/.test(last)) return {};
-  const year = 'y'.repeat(last.length);
-  if (findMonthIndex(first) >= 0) return createFixedDays(parseDay(fields, `M d ${year}`));
-  if (findMonthIndex(second) >= 0) return createFixedDays(parseDay(fields, `d M ${year}`));
+  if (/^\d{4}$/.test(first)) return createFixedDays(parseDay(first, second, last));
+  if (findMonthIndex(first) >= 0) return createFixedDays(parseDay(last, first, second));
+  if (findMonthIndex(second) >= 0) return createFixedDays(parseDay(last, second, first));
   return {
-    mdy: parseDay(fields, `M d ${year}`),
-    dmy: parseDay(fields, `d M ${year}`),
-    ymd: first.length === 2 && last.length === 2 ? parseDay(fields, 'yy M d') : undefined,
+    mdy: parseDay(last, first, second),
+    dmy: parseDay(last, second, first),
+    ymd: last.length === 2 ? parseDay(first, second, last) : undefined,
   };
 }
 

@@ -35,7 +35,7 @@ function getSpan(days: readonly number[]): number {
 }
 
 function hasDifferentDays({ days }: ParsedDate, orders: readonly DateFormat[]): boolean {
-  return new Set(orders.map((order) => days[order])).size > 1;
+  return orders.some((order) => days[order] !== days[orders[0] ?? order]);
 }
 
 /** A date that only one order can read settles it, unless another date contradicts that. */

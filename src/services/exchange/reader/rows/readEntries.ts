@@ -97,7 +97,7 @@ export async function readEntries(
     const hasTest = rowTests.length > 0;
 
     tests.push(...rowTests);
-    if (addition) additions.push({ ...entry, ...addition });
+    if (addition) additions.push(Object.assign({}, entry, addition));
     if (maintenance) {
       const note = hasTest ? '' : entry.note;
       maintenanceEvents.push(createMaintenanceEvent({ ...entry, note }, maintenance, format));

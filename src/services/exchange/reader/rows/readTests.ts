@@ -11,7 +11,9 @@ import type { ReportSkip } from './skippedCell';
 type TestReader = (row: Row, entry: Entry) => WaterTest[];
 
 function createTest(entry: Entry, readings: readonly Reading[]): WaterTest {
-  const test: WaterTest = { ...entry, values: {} };
+  const { id, poolId, at, utcOffsetMinutes, note, updatedAt } = entry;
+  // A literal is several times faster than a spread that adds properties.
+  const test: WaterTest = { id, poolId, at, utcOffsetMinutes, note, updatedAt, values: {} };
   for (const { parameter, value, offScale } of readings) {
     test.values[parameter] = value;
     if (offScale) test.offScale = { ...test.offScale, [parameter]: offScale };
@@ -29,16 +31,16 @@ function createSingleTestReader(
   allColumns: readonly Column[],
   testIndex: number,
   reportSkip: ReportSkip,
-): TestReader {
+): (row: Row, entry: Entry) => WaterTest | undefined {
   const columns = allColumns.filter((column) => column.testIndex === testIndex);
   const readReadings = createReadingsReader(columns, reportSkip);
   const timeColumn = findColumn(columns, 'time');
   return (row, entry) => {
     const readings = readReadings(row);
-    if (readings.length === 0) return [];
-    if (testIndex === 0) return [createTest(entry, readings)];
+    if (readings.length === 0) return undefined;
+    if (testIndex === 0) return createTest(entry, readings);
     const at = getInstantOnSameDay(entry, getTimeText(row, timeColumn));
-    return [createTest({ ...entry, id: `${entry.id}${testIndex}`, at }, readings)];
+    return createTest({ ...entry, id: `${entry.id}${testIndex}`, at }, readings);
   };
 }
 
@@ -47,8 +49,12 @@ export function createTestReader(columns: readonly Column[], reportSkip: ReportS
   const readers = [...new Set(columns.map(({ testIndex }) => testIndex))].map((testIndex) =>
     createSingleTestReader(columns, testIndex, reportSkip),
   );
-  return (row, entry) =>
-    readers
-      .flatMap((readTest) => readTest(row, entry))
-      .map((test, index) => (index === 0 ? test : { ...test, note: '' }));
+  return (row, entry) => {
+    const tests: WaterTest[] = [];
+    for (const readTest of readers) {
+      const test = readTest(row, tests.length === 0 ? entry : { ...entry, note: '' });
+      if (test) tests.push(test);
+    }
+    return tests;
+  };
 }

@@ -31,6 +31,10 @@ const YES_PATTERN =
   /^(true|t|yes|y|x|1|ok|done|s[ií]|verdadero|hecho|oui|vrai|fait|[✓✔✅☑]\ufe0f?)$/i;
 const NO_PATTERN = /^(false|f|no|n|0|falso|non|faux)$/i;
 
+const ADDITION_ROLES: ColumnRole[] = ['itemId', 'chemical', 'strength', 'amount', 'unit', 'cost'];
+/** No cell holds it: see trimCell. */
+const CELL_SEPARATOR = '\0';
+
 const additionFieldsSchema = additionSchema.pick({
   chemicalId: true,
   name: true,
@@ -57,17 +61,26 @@ export function createWorkReader(columns: readonly Column[], reportSkip: ReportS
     return unescapeCellText(getCell(row, indexByRole.get(role)));
   }
 
+  const additionIndexes = ADDITION_ROLES.map((role) => indexByRole.get(role));
+  const parseAddition = memoize((joinedCells: string) => {
+    const [chemicalId, name, strength = '', amount = '', unit = '', cost = ''] = joinedCells
+      .split(CELL_SEPARATOR)
+      .map(unescapeCellText);
+    return additionFieldsSchema.safeParse({
+      chemicalId,
+      name,
+      strengthPct: getNumber(strength),
+      amount: getNumber(amount),
+      unit: getUnit(unit),
+      cost: getNumber(cost),
+    }).data;
+  });
+
   function readAddition(row: Row): AdditionFields | undefined {
     const name = getText(row, 'chemical');
     if (name === '' && getText(row, 'amount') === '') return undefined;
-    const { data } = additionFieldsSchema.safeParse({
-      chemicalId: getText(row, 'itemId'),
-      name,
-      strengthPct: getNumber(getText(row, 'strength')),
-      amount: getNumber(getText(row, 'amount')),
-      unit: getUnit(getText(row, 'unit')),
-      cost: getNumber(getText(row, 'cost')),
-    });
+    const cells = additionIndexes.map((index) => getCell(row, index));
+    const data = parseAddition(cells.join(CELL_SEPARATOR));
     if (!data) reportSkip(row, 'incompleteAddition', name);
     return data;
   }

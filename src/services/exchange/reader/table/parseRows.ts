@@ -10,6 +10,7 @@ const LEADING_ROW_COUNT = 60;
 
 /** Whitespace, and the NUL padding of fixed-width exports. */
 function trimCell(cell: string): string {
+  if (cell === '') return cell;
   return (cell.includes('\0') ? cell.replaceAll('\0', '') : cell).trim();
 }
 

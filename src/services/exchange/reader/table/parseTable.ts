@@ -1,4 +1,4 @@
-import type { TaskOptions } from '../../../scheduling/timeSlicing';
+import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { IMPORT_LIMITS, ImportError } from '../../importError';
 import { findHeaderRow, HEADER_SCORES, splitAtHeader } from './findHeader';
 import { parseLeadingRows, parseRows } from './parseRows';
@@ -44,9 +44,11 @@ function detectLayout(text: string, delimiter: string): Layout {
  */
 export async function parseTable(text: string, options: TaskOptions): Promise<Table> {
   if (!/\S/.test(text)) throw new ImportError({ kind: 'empty' });
-  const { headerRow, delimiter, isTransposed } = DELIMITERS.map((candidate) =>
-    detectLayout(text, candidate),
-  ).reduce((best, layout) => (layout.score > best.score ? layout : best));
+  const { signal } = options;
+  const layouts = await mapInSlices(DELIMITERS, (item) => detectLayout(text, item), { signal });
+  const { headerRow, delimiter, isTransposed } = layouts.reduce((best, layout) =>
+    layout.score > best.score ? layout : best,
+  );
   if (!headerRow) throw new ImportError({ kind: 'noHeader' });
 
   const rows = await parseRows(text, delimiter, options);
