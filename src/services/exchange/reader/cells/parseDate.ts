@@ -49,7 +49,7 @@ const MONTH_PATTERNS = [
 const IGNORED_WORD_PATTERN =
   /^((mon|tue|wed|thu|fri|sat|sun|lun|mard|mart|mer|mie|jeu|jue|ven|vie|sam|sab|dim|dom)[a-z]*|st|nd|rd|th|er|of|the|at|a|de|del|le|las?|deg)$/;
 
-function findMonthIndex(word: string): number {
+export function findMonthIndex(word: string): number {
   return MONTH_PATTERNS.findIndex((pattern) => pattern.test(word));
 }
 
@@ -122,6 +122,13 @@ export function parseDate(text: string): ParsedDate | undefined {
   const hasYear = fields.length === 3;
   const days = parseFields(hasYear ? fields : [...fields, PLACEHOLDER_YEAR]);
   return (days.mdy ?? days.dmy ?? days.ymd) === undefined ? undefined : { days, hasYear };
+}
+
+/** Reads a day of the month with no month: "4", "4th", "Thu 4" and "mar. 4", a Tuesday. */
+export function parseDayNumber(text: string): number | undefined {
+  if (text.length > MAX_DATE_LENGTH) return undefined;
+  const [field = '', otherField] = splitFields(text.replace(/^mar\b/i, ''));
+  return DAY_OR_MONTH_PATTERN.test(field) && !otherField ? Number(field) : undefined;
 }
 
 export function splitDateTime(cell: string): { dateText: string; timeText: string } {

@@ -2,6 +2,7 @@ import { parseDate, type ParsedDate, splitDateTime } from '../cells/parseDate';
 import { isBlankCell } from '../cells/words';
 import { type Column, findColumn } from '../columns/column';
 import { getCell, type Row } from '../table/row';
+import { createMonthAppender } from './missingMonths';
 
 export interface DateCells {
   row: Row;
@@ -43,13 +44,14 @@ function createDatePartJoiner(columns: readonly Column[]): (row: Row, dayText: s
 
 /** Parses each row's date, and adds each distinct one to `datesByText`. */
 export function createDateCellReader(
+  preamble: string,
   columns: readonly Column[],
   datesByText: Map<string, ParsedDate>,
 ): (row: Row) => DateCells {
   const dateIndex = findColumn(columns, 'date')?.index;
   const timeColumn = findColumn(columns, 'time');
   const parameterIndex = findColumn(columns, 'parameter')?.index;
-  const joinDateParts = createDatePartJoiner(columns);
+  const joinDateParts = createMonthAppender(preamble, columns) ?? createDatePartJoiner(columns);
   let previousDateCell = '';
   return (row) => {
     // Sheets name a day once, above its further times or parameters.

@@ -1,8 +1,10 @@
 import { DAY_MS } from '../../../logbook/time';
+import { parseDayNumber } from '../cells/parseDate';
+import { parseUnit } from '../cells/sourceUnits';
 import { isBlankCell, splitWords } from '../cells/words';
 import { type Column, findColumn, isDataColumn } from '../columns/column';
-import { HEADER_SCORES, scoreHeader } from '../table/findHeader';
-import { getCell, type Row, type Table } from '../table/row';
+import { HEADER_SCORES, isUnitRow, scoreHeader } from '../table/findHeader';
+import { getCell, hasSameCells, type Row, type Table } from '../table/row';
 import type { DatedRow } from './readTimestamps';
 import type { ReportSkip, SkipReason } from './skippedCell';
 
@@ -15,8 +17,9 @@ function isSummaryRow(row: Row, dateCell: string): boolean {
   return SUMMARY_WORD_PATTERN.test(splitWords(label)[0] ?? '');
 }
 
-function hasSameCells(left: Row, right: Row): boolean {
-  return left.cells.join().toLowerCase() === right.cells.join().toLowerCase();
+function getUndatedReason(dateCell: string): SkipReason {
+  if (dateCell === '') return 'missingDate';
+  return parseDayNumber(dateCell) === undefined ? 'unreadableDate' : 'missingMonth';
 }
 
 /**
@@ -47,6 +50,7 @@ export function createRowFilter(
   );
   const dataColumns = columns.filter(isDataColumn);
   let isInOtherTable = false;
+  let repeatedHeaderNumber: number | undefined;
 
   function hasData(row: Row): boolean {
     return (
@@ -54,20 +58,27 @@ export function createRowFilter(
     );
   }
 
+  function hasOtherUnits({ cells }: Row): boolean {
+    return cells.some((cell, index) => parseUnit(cell) && !titleParts[index]?.includes(cell));
+  }
+
   function inspectUndatedRow(row: Row): void {
     const dateCell = getCell(row, dateIndex);
     if (hasSameCells(row, headerRow)) {
       isInOtherTable = false;
+      repeatedHeaderNumber = row.number;
+    } else if (row.number - 1 === repeatedHeaderNumber && isUnitRow(row)) {
+      isInOtherTable = hasOtherUnits(row);
     } else if (scoreHeader(row) >= HEADER_SCORES.dateAndOtherName) {
       isInOtherTable = true;
     } else if (hasData(row) && !isSummaryRow(row, dateCell)) {
-      reportSkip(row, dateCell === '' ? 'missingDate' : 'unreadableDate', dateCell);
+      reportSkip(row, getUndatedReason(dateCell), dateCell);
     }
   }
 
   function findSkipReason(row: Row, at: number): SkipReason | undefined {
     if (isInOtherTable) return 'otherTable';
-    if (hasShiftedCells(row, columnCount, endsWithNote)) return 'extraCells';
+    if (row.hasExtraCells || hasShiftedCells(row, columnCount, endsWithNote)) return 'extraCells';
     // A day's margin covers today's rows without a time, and other time zones.
     return at > now + DAY_MS ? 'futureDate' : undefined;
   }

@@ -3,17 +3,8 @@ import { DAY_MS } from '../../../logbook/time';
 /** A shorter step against the log's direction is a row out of order, not another year. */
 const MIN_ROLLOVER_MS = 90 * DAY_MS;
 
-/** A year that is not part of a full date. */
-const YEAR_PATTERN = /(?<![\d/.-])20\d\d(?![\d/.-])/g;
-
-/** The year in a title such as "Pool log 2026", if it names exactly one. */
-export function findTitleYear(preamble: string): number | undefined {
-  const [year, otherYear] = new Set(preamble.match(YEAR_PATTERN));
-  return year === undefined || otherYear !== undefined ? undefined : Number(year);
-}
-
 /** 1 if most steps between `days` go forward, and -1 if most go backward. */
-function getDirection(days: readonly number[]): number {
+export function getDirection(days: readonly number[]): number {
   const signSum = days.reduce(
     (sum, day, index) => sum + Math.sign(day - (days[index - 1] ?? day)),
     0,

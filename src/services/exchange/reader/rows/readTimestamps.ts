@@ -3,6 +3,7 @@ import { createTimestamp, MINUTE_MS, type Timestamp } from '../../../logbook/tim
 import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { memoize } from '../../memoize';
 import { createPhaseOptions } from '../../taskPhase';
+import { findTitleYear } from '../cells/parseCaption';
 import { type ParsedDate, splitDateTime } from '../cells/parseDate';
 import { parseUngroupedNumber } from '../cells/parseQuantity';
 import { MAX_OFFSET_MINUTES, NOON, parseTime, type TimeOfDay } from '../cells/parseTime';
@@ -10,7 +11,7 @@ import { type Column, findColumn } from '../columns/column';
 import { getCell, type Row, type Table } from '../table/row';
 import { createDateCellReader, type DateCells } from './dateCells';
 import { type DateOrder, resolveDateOrder } from './dateOrder';
-import { createYearAssigner, findTitleYear } from './missingYears';
+import { createYearAssigner } from './missingYears';
 
 export interface DateChoices {
   dateOrder?: DateFormat;
@@ -69,7 +70,7 @@ export async function readTimestamps(
   options: TaskOptions,
 ): Promise<{ dateSettings: DateSettings; datedRows: DatedRow[] }> {
   const datesByText = new Map<string, ParsedDate>();
-  const readDateCells = createDateCellReader(columns, datesByText);
+  const readDateCells = createDateCellReader(table.preamble, columns, datesByText);
   const rows = await mapInSlices(table.rows, readDateCells, createPhaseOptions(options, 0, 0.5));
 
   const detectedOrder = resolveDateOrder(datesByText, columns);

@@ -10,6 +10,7 @@ export type SkipReason =
   | 'incompleteAddition'
   | 'incompleteMaintenance'
   | 'missingDate'
+  | 'missingMonth'
   | 'unreadableDate'
   | 'futureDate'
   | 'unreadableTime'

@@ -1,3 +1,4 @@
+import { parseCaption } from '../cells/parseCaption';
 import { parseUnit } from '../cells/sourceUnits';
 import { isBlankCell } from '../cells/words';
 import { isParameterRole } from '../columns/column';
@@ -51,11 +52,19 @@ function isGroupRow(row: Row): boolean {
   return hasLaterCells && hasOnlyLabels(row) && !/[:=#]/.test(getCell(row, 0));
 }
 
+export function isUnitRow(row: Row): boolean {
+  return hasOnlyLabels(row) && row.cells.some((cell) => parseUnit(cell));
+}
+
+function isMonthCaption({ cells }: Row): boolean {
+  const { monthIndexes, otherWords } = parseCaption(cells.join('\n'));
+  return monthIndexes.length > 0 && otherWords.length === 0;
+}
+
 /** More names or units directly under the header, or units under a row of targets. */
 function findSubheaderRow([first, second]: readonly Row[]): Row | undefined {
-  if (first && hasOnlyLabels(first)) return first;
-  const hasUnits = second && hasOnlyLabels(second) && second.cells.some((cell) => parseUnit(cell));
-  return hasUnits ? second : undefined;
+  if (first && hasOnlyLabels(first) && !isMonthCaption(first)) return first;
+  return second && isUnitRow(second) ? second : undefined;
 }
 
 /** A merged cell is saved in its first column only, so it extends over the names under it. */
@@ -84,9 +93,9 @@ export function splitAtHeader(rows: Row[], headerRow: Row): Omit<Table, 'isTrans
   const startIndex = hasGroupRow ? headerIndex - 1 : headerIndex;
   return {
     preamble: rows
-      .slice(0, startIndex)
+      .slice(0, headerIndex)
       .flatMap((row) => row.cells)
-      .join(' '),
+      .join('\n'),
     headerRow,
     titleParts: listTitleParts(rows.slice(startIndex, headerIndex + 1).concat(subheaderRow ?? [])),
     rows: laterRows.filter((row) => row !== subheaderRow),

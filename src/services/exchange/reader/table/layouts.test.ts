@@ -57,9 +57,50 @@ test('keeps a final note with unquoted commas', async () => {
   expect(tests).toMatchObject([{ note: 'cloudy, added acid' }]);
 });
 
-test('does not read a second table under the first header', async () => {
-  const result = await readCsv([HEADER, ROW, 'Date,FC,pH', '2026-06-15,3,7.4']);
-  expect(result).toMatchObject({ values: [{ ph: 7.4 }], skipReasons: ['otherTable'] });
+describe('a second table', () => {
+  test.each([
+    ['English', [HEADER, ROW, '', 'July', 'fc,Date,PH', '2,2026-06-15,7.6']],
+    ['Spanish', ['Fecha;pH;Cloro', '14/06/2026;7,4;3', 'Fecha;Cloro;pH', '15/06/2026;2;7,6']],
+    ['French', ['Date;pH;Chlore', '14/06/2026;7,4;3', 'Chlore;pH;Date', '2;7,6;15/06/2026']],
+    ['untitled dates', [',pH,FC', ROW, ',FC,pH', '2026-06-15,2,7.6']],
+    ['a row of units', [HEADER, ',,ppm', ROW, 'Date,FC,pH', ',ppm,', '2026-06-15,2,7.6']],
+    ['a column fewer', [`${HEADER},TA`, ROW, 'Date,FC,pH,', '2026-06-15,2,7.6,']],
+    [
+      'a third table',
+      [HEADER, '2026-06-13,,', 'Date,FC,pH', '2026-06-14,3,7.4', HEADER, '2026-06-15,7.6,2'],
+    ],
+  ])('is read in its own column order: %s', async (_, lines) => {
+    const { values, skipReasons } = await readCsv(lines);
+    expect({ values, skipReasons }).toEqual({
+      values: [
+        { ph: 7.4, fc: 3 },
+        { ph: 7.6, fc: 2 },
+      ],
+      skipReasons: [],
+    });
+  });
+
+  test.each([
+    ['a new column', [HEADER, ROW, 'Date,CYA,pH', '2026-06-15,8,7.6'], 'otherTable'],
+    [
+      'a new column after a reordered table',
+      [HEADER, ROW, 'Date,FC', 'Date,CYA,pH', '2026-06-15,8,7.6'],
+      'otherTable',
+    ],
+    ['a duplicate name', [HEADER, ROW, 'Date,pH,pH', '2026-06-15,7,7.6'], 'otherTable'],
+    [
+      'other units',
+      ['Date,pH,TA', ',,ppm', ROW, 'Date,TA,pH', ',°dH,', '2026-06-15,5,7.6'],
+      'otherTable',
+    ],
+    [
+      'an unquoted decimal comma',
+      ['Date,pH,Note', ROW, 'Date,Note,pH', '2026-06-15,dull,7,6'],
+      'extraCells',
+    ],
+  ])('is skipped if it has %s', async (_, lines, reason) => {
+    expect(await readCsv(lines)).toMatchObject({ values: [{ ph: 7.4 }], skipReasons: [reason] });
+  });
 });
 
 test('orders one day’s rows from the bottom when the newest come first', async () => {

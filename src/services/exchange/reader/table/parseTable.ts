@@ -1,5 +1,6 @@
 import { mapInSlices, type TaskOptions } from '../../../scheduling/timeSlicing';
 import { IMPORT_LIMITS, ImportError } from '../../importError';
+import { alignTables } from './alignTables';
 import { findHeaderRow, HEADER_SCORES, splitAtHeader } from './findHeader';
 import { parseLeadingRows, parseRows } from './parseRows';
 import { getCell, type Row, type Table } from './row';
@@ -54,5 +55,5 @@ export async function parseTable(text: string, options: TaskOptions): Promise<Ta
   const rows = await parseRows(text, delimiter, options);
   const table = splitAtHeader(isTransposed ? transposeRows(rows) : rows, headerRow);
   if (table.rows.length === 0) throw new ImportError({ kind: 'noRows' });
-  return { ...table, isTransposed };
+  return { ...table, rows: await alignTables(table, signal), isTransposed };
 }

@@ -3,10 +3,12 @@ export interface Row {
   number: number;
   /** Trimmed. */
   cells: string[];
+  /** True for a row of a later table with cells under none of that table's names. */
+  hasExtraCells?: boolean;
 }
 
 export interface Table {
-  /** The text above the header. */
+  /** The cells above `headerRow`, one on each line. */
   preamble: string;
   /** The row that names the columns. */
   headerRow: Row;
@@ -16,6 +18,10 @@ export interface Table {
   rows: Row[];
   /** True if the file has one test per column, so that `rows` are its columns. */
   isTransposed: boolean;
+}
+
+export function hasSameCells(left: Row, right: Row): boolean {
+  return left.cells.join().toLowerCase() === right.cells.join().toLowerCase();
 }
 
 /** '' for a missing column or cell. */

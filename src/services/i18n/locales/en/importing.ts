@@ -119,6 +119,8 @@ export const importing = {
     incompleteMaintenance:
       '“{{text}}” lacks its Limpid ID, or its share of water is not between 0 and 100.',
     missingDate: 'This row has no date.',
+    missingMonth:
+      'The month of day {{text}} is not clear. Write one month and its year, such as “June 2026”, in a row of its own above these days.',
     unreadableDate: '“{{text}}” is not a date, so the row is left out.',
     futureDate: '{{text}} is in the future, so the row is left out.',
     unreadableTime: '“{{text}}” is not a time, so the row comes in at noon.',

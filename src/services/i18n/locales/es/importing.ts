@@ -123,6 +123,8 @@ export const importing: typeof english = {
     incompleteMaintenance:
       'A «{{text}}» le falta su ID de Limpid, o su porcentaje de agua no está entre 0 y 100.',
     missingDate: 'Esta fila no tiene fecha.',
+    missingMonth:
+      'No está claro a qué mes pertenece el día {{text}}. Escribe un mes y su año, como «junio 2026», en una fila aparte encima de estos días.',
     unreadableDate: '«{{text}}» no es una fecha, así que se omite la fila.',
     futureDate: '{{text}} es una fecha futura, así que se omite la fila.',
     unreadableTime: '«{{text}}» no es una hora, así que la fila se anota a mediodía.',

@@ -126,6 +126,8 @@ export const importing: typeof english = {
     incompleteMaintenance:
       '«\u00a0{{text}}\u00a0» n’a pas d’ID Limpid, ou sa part d’eau n’est pas comprise entre 0 et 100.',
     missingDate: 'Cette ligne n’a pas de date.',
+    missingMonth:
+      'Le mois du jour {{text}} n’est pas clair. Indiquez un mois et son année, comme «\u00a0juin 2026\u00a0», sur une ligne à part au-dessus de ces jours.',
     unreadableDate: '«\u00a0{{text}}\u00a0» n’est pas une date\u00a0: la ligne est ignorée.',
     futureDate: '{{text}} est dans le futur\u00a0: la ligne est ignorée.',
     unreadableTime: '«\u00a0{{text}}\u00a0» n’est pas une heure\u00a0: la ligne est datée de midi.',
