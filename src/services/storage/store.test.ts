@@ -53,6 +53,16 @@ describe('writing', () => {
     expect((await readRecords()).additions).toEqual([addition]);
   });
 
+  test('replacing the data keeps equal entries, and edits, removes and adds the others', async () => {
+    const [equal, original, removed, added] = [7, 7.2, 7.4, 7.6].map((ph) => buildTest({ ph }));
+    const { actions, getTests, readRecords } = await openServices({
+      tests: [equal, original, removed],
+    });
+    const tests = [equal, { ...original, values: { ph: 8 } }, added];
+    await actions.replaceUserData(buildUserData({ tests }));
+    expect([getTests(), (await readRecords()).tests]).toEqual([tests, tests]);
+  });
+
   test('concurrent updates of one pool both apply', async () => {
     const { actions, readRecords } = await openServices();
     await Promise.all([

@@ -7,6 +7,7 @@ import type { Settings } from '../logbook/records/settings';
 import { type Changes, parseChanges } from './changes';
 import { createDatabase } from './database';
 import { loadHistory, loadInitialState } from './loading';
+import { omitUnchangedEntries } from './omitUnchangedEntries';
 import { createOperations } from './operations';
 import { RowIndex } from './rowIndex';
 import { applyChanges, type StoreState } from './state';
@@ -55,12 +56,14 @@ export async function openStore(
 
   function commitChanges(buildChanges: (state: StoreState) => Changes): Promise<void> {
     return database.write(async () => {
-      const changes = await parseChanges(buildChanges(memory.getState()));
-      assertConsistent(memory.getState(), changes);
+      const state = memory.getState();
+      const parsedChanges = await parseChanges(buildChanges(state));
+      assertConsistent(state, parsedChanges);
+      const changes = await omitUnchangedEntries(state, parsedChanges);
       const operations = await createOperations(changes, rowIndex);
       await database.adapter.batch(operations);
       const changedRows = await rowIndex.applyOperations(operations);
-      memory.setState(await applyChanges(memory.getState(), changes, changedRows));
+      memory.setState(await applyChanges(state, changes, changedRows));
     });
   }
 
