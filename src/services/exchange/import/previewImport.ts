@@ -3,7 +3,7 @@ import type { Entry } from '../../logbook/records/entries';
 import type { Pool } from '../../logbook/records/pool';
 import { ENTRY_COLLECTIONS, type RecordSet } from '../../logbook/records/recordSet';
 import type { Timestamp } from '../../logbook/time';
-import type { TaskOptions } from '../../scheduling/timeSlicing';
+import { mapInSlices, type TaskOptions } from '../../scheduling/timeSlicing';
 import { type LogChoices, type LogQuestion, type LogResult, readLog } from '../reader/readLog';
 import type { ReadContext } from '../reader/rows/readEntries';
 import { createPhaseOptions } from '../taskPhase';
@@ -47,8 +47,9 @@ function listEntries(log: PoolLog): Entry[] {
   return ([] as Entry[]).concat(...ENTRY_COLLECTIONS.map((collection) => log[collection]));
 }
 
-function listNamedPools(entries: PoolLog): SourcePool[] {
-  const names = new Set(listEntries(entries).map((entry) => entry.poolId));
+async function listNamedPools(entries: PoolLog, signal?: AbortSignal): Promise<SourcePool[]> {
+  const names = new Set<string>();
+  await mapInSlices(listEntries(entries), ({ poolId }) => names.add(poolId), { signal });
   return [...names].map((name) => ({ key: name, name }));
 }
 
@@ -130,6 +131,7 @@ export async function previewImport(
     createPhaseOptions(options, 0, 0.9),
   );
   const records = { ...entries, chemicals: [], maintenanceItems: [] };
-  const preview = await previewRecords(records, listNamedPools(entries), choices, context, options);
+  const pools = await listNamedPools(entries, options.signal);
+  const preview = await previewRecords(records, pools, choices, context, options);
   return { ...preview, ...log, question: log.question ?? preview.question };
 }

@@ -62,7 +62,8 @@ export function createDateCellReader(
     const { dateText: dayText, timeText } = splitDateTime(dateCell);
     const dateText = joinDateParts(row, dayText);
     const date = datesByText.get(dateText) ?? parseDate(dateText);
-    if (date) datesByText.set(dateText, date);
+    // A serial or epoch number with a time is unique to its row, and raises no question.
+    if (date && !date.time) datesByText.set(dateText, date);
     return { row, date, timeText: getTimeText(row, timeColumn) || timeText };
   };
 }
