@@ -2,6 +2,7 @@ import { DILUTED_PARAMETERS } from '../../chemistry/dosing/adjustments';
 import { type Replacement, solveReplacement } from '../../chemistry/dosing/replacement';
 import { getFillValue, replaceWater } from '../../chemistry/model/replaceWater';
 import { isInRange, type MeasuredParameter } from '../../chemistry/parameters';
+import { MIN_ESTIMATED_EXCESS } from '../water/parameterStates';
 import { MAX_SWIMMING_COPPER } from '../water/swimWarnings';
 import { isSkipped } from './choices';
 import { getMargin, getPlannedStatus } from './needs';
@@ -15,9 +16,6 @@ const GOAL_FRACTIONS = [0.5, 0.3, 0.1];
 
 /** Almost every product adds salt, so it needs more headroom. */
 const SALT_GOAL_FRACTIONS = [1, 0.6];
-
-/** An estimate this little over the maximum is within a kit's error, so it awaits a retest. */
-const MIN_ESTIMATED_EXCESS = 1.03;
 
 function getPlannedRise(state: PlanState, parameter: MeasuredParameter): number {
   return parameter === 'salt' ? getPlannedSaltRise(state) : 0;

@@ -92,6 +92,14 @@ describe('readings', () => {
   });
 });
 
+it('advises no replacement for the 8 ppm of salt that chlorine adds at the maximum', () => {
+  const scenario = {
+    ...buildScenario({ fc: 2, cya: 70, salt: 3_600 }, { sanitizer: 'salt' }),
+    additions: [buildAddition(CHLORINE_DOSE)],
+  };
+  expect(listReadingGuidance(scenario)).toEqual(['fc retestAfterDose']);
+});
+
 it('asks for a retest when the scale ends under the FC minimum', () => {
   const tests = [buildTest({ fc: 5, ph: 7.5, cya: 80 }, { offScale: { fc: 'above' } })];
   expect(listReadingGuidance({ pool: { sanitizer: 'salt' }, tests })).toEqual([

@@ -1,3 +1,4 @@
+import { isDilutedParameter } from '../../chemistry/dosing/adjustments';
 import { REQUIRED_INDEX_INPUTS, type SaturationIndex } from '../../chemistry/model/saturationIndex';
 import {
   type DerivedParameter,
@@ -40,6 +41,9 @@ export type ParameterStates = Record<Parameter, ParameterState>;
 const MIN_RELATIVE_CHANGE = 0.05;
 const MIN_INDEX_CHANGE = 0.05;
 
+/** An estimate this little over the maximum is within a kit's error, and no reason to drain. */
+export const MIN_ESTIMATED_EXCESS = 1.03;
+
 function createExpectedValue(
   { parameter, target, measured, pendingRetest }: ParameterState,
   estimate: number | undefined,
@@ -52,7 +56,12 @@ function createExpectedValue(
   const value = roundToDecimals(estimate, decimals);
   const status = getStatus(parameter, value, target);
   const isMinor = unit === 'ppm' && change < MIN_RELATIVE_CHANGE * measured.value;
-  return isMinor && status === measured.status && !pendingRetest ? undefined : { value, status };
+  const isSlightExcess =
+    isDilutedParameter(parameter) &&
+    status === 'high' &&
+    estimate <= MIN_ESTIMATED_EXCESS * target.max;
+  const keepsStatus = status === measured.status || isSlightExcess;
+  return isMinor && keepsStatus && !pendingRetest ? undefined : { value, status };
 }
 
 export function createReadingState(
