@@ -18,6 +18,14 @@ export const STRIP_VALUES: Partial<Record<MeasuredParameter, readonly number[]>>
   phosphate: [0, 0.1, 0.2, 0.25, 0.3, 0.5, 1, 2.5],
 };
 
+export type KitResolutions = Record<'ph' | 'ta' | 'ch', number>;
+
+/** The step of the phenol red comparator in a drop kit. */
+const COMPARATOR_PH_RESOLUTION = 0.2;
+
+/** The gap between two pads of a single brand: pH 7.2 and 7.8, TA 80 and 120, CH 250 and 500. */
+const STRIP_RESOLUTIONS: KitResolutions = { ph: 0.6, ta: 40, ch: 250 };
+
 interface Titration {
   /** Free and combined chlorine are titrated in the same sample. */
   sample: 'sanitizer' | 'ta' | 'ch' | 'salt';
@@ -38,6 +46,22 @@ export function getPpmPerDrop(parameter: MeasuredParameter, sampleSizeMl: Sample
   const titration = TITRATIONS[parameter];
   if (!titration) throw new RangeError(`Parameter ${parameter} has no titration`);
   return titration.microgramsPerDrop / sampleSizeMl;
+}
+
+interface KitSettings {
+  method: string;
+  sampleSizesMl: Record<'ta' | 'ch', SampleSizeMl>;
+}
+
+/** The gap between two values that the kit can show. 0 for typed numbers, whose kit is unknown. */
+export function getKitResolutions({ method, sampleSizesMl }: KitSettings): KitResolutions {
+  if (method === 'strip') return STRIP_RESOLUTIONS;
+  if (method !== 'drops') return { ph: 0, ta: 0, ch: 0 };
+  return {
+    ph: COMPARATOR_PH_RESOLUTION,
+    ta: getPpmPerDrop('ta', sampleSizesMl.ta),
+    ch: getPpmPerDrop('ch', sampleSizesMl.ch),
+  };
 }
 
 export const OFF_SCALE_SIDES = ['below', 'above'] as const;

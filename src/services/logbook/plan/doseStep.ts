@@ -28,6 +28,11 @@ export const CORRECTED_PH_RANGE: NumberRange = { min: 7.45, max: 7.8 };
 /** Two significant figures round up by at most 5%. */
 const MAX_ROUNDING_FACTOR = 1.05;
 
+/** Raising a low pH would leave a base less room, so only a high pH postpones it. */
+function needsPhCorrection({ readings: { ph } }: Water, { hazardClass }: Product): boolean {
+  return hazardClass === 'base' ? ph > CORRECTED_PH_RANGE.max : !isInRange(ph, CORRECTED_PH_RANGE);
+}
+
 function calculateDose(
   state: PlanState,
   product: Product,
@@ -40,10 +45,9 @@ function calculateDose(
   const partialMgPerL = neededMgPerL * getPartialFraction(product, isFirstDose);
   const cap = getDoseCap(state.water, product);
   const upperBound = Math.min(partialMgPerL * MAX_ROUNDING_FACTOR, cap);
-  const maxMgPerL = limitDoseByPh(state, product, upperBound);
+  const maxMgPerL = limitDoseByPh(state, product, parameter, upperBound);
 
-  const canWaitForPh =
-    parameter !== 'ph' && !isInRange(state.water.readings.ph, CORRECTED_PH_RANGE);
+  const canWaitForPh = parameter !== 'ph' && needsPhCorrection(state.water, product);
   if (maxMgPerL <= (canWaitForPh ? MIN_PH_LIMITED_FRACTION * upperBound : 0)) return undefined;
 
   const dose = roundDose(product, Math.min(partialMgPerL, maxMgPerL), state, maxMgPerL);

@@ -6,10 +6,14 @@ import {
 import type { Adjustment } from '../../chemistry/products/product';
 import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import { getStatus, type Status } from '../../chemistry/targets/targetRange';
+import { getKitResolutions } from '../../chemistry/testKits';
 import { roundToDecimals } from '../../chemistry/units';
+import { canBePreferredFor, listProductsFor } from '../products/productSelection';
 import { getCurrentValue, isInconclusive, type MeasuredValue } from '../water/parameterStates';
 import { isSkipped } from './choices';
 import { isAwaitingRetest, type PlanState } from './planState';
+
+const RAISE_TA: Adjustment = { parameter: 'ta', direction: 'up' };
 
 const MODEL_MARGINS: Partial<Record<MeasuredParameter, number>> = {
   ph: 0.05,
@@ -85,10 +89,36 @@ export function isNeeded(state: PlanState, { parameter, direction }: Adjustment)
   );
 }
 
+/** False when the kit's next value is over the maximum, so that any rise may be read as high. */
+export function hasKitHeadroom(
+  { pool, water, targets }: PlanState,
+  parameter: 'ta' | 'ch',
+): boolean {
+  const resolution = getKitResolutions(pool.testEntry)[parameter];
+  return Math.round(water.readings[parameter]) + resolution <= targets[parameter].max;
+}
+
+/**
+ * True when a dose needs TA that no offered product supplies. Stabilizer's effect on pH is
+ * unpredictable at a low TA, and a pH dose sized for a strip's TA of 0 does not move a true 15.
+ */
+function isBlockedByAlkalinity(state: PlanState, parameter: MeasuredParameter): boolean {
+  const { catalog, pool, water } = state;
+  const isRoundedToZero =
+    getKitResolutions(pool.testEntry).ta > 0 && water.readings.ta < getMargin('ta');
+  const needsAlkalinity = parameter === 'cya' || (parameter === 'ph' && isRoundedToZero);
+  return (
+    needsAlkalinity &&
+    isNeeded(state, RAISE_TA) &&
+    !listProductsFor(catalog, RAISE_TA).some((product) => canBePreferredFor(product, RAISE_TA))
+  );
+}
+
 export function canDose(state: PlanState, { parameter, direction }: Adjustment): boolean {
   return (
     isPlannable(state, parameter) &&
     !isAwaitingRetest(state, parameter) &&
+    !isBlockedByAlkalinity(state, parameter) &&
     !isSkipped(state.choices, { kind: 'dose', parameter, direction })
   );
 }

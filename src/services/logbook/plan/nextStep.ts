@@ -5,6 +5,7 @@ import {
   planAlkalinityReduction,
   planFinalAeration,
   planPhCorrection,
+  planPhRiseForMinerals,
   planPhRiseForStabilizer,
 } from './phSteps';
 import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
@@ -34,6 +35,7 @@ const BALANCING_RULES: Rule[] = [
   planCalcium,
   planSalt,
   (state) => planCorrection(state, { parameter: 'borate', direction: 'up' }),
+  planPhRiseForMinerals,
   (state) => planCorrection(state, { parameter: 'phosphate', direction: 'down' }),
   planAlkalinityReduction,
   planFinalAeration,

@@ -1,3 +1,4 @@
+import { RESTORED_PH } from '../../chemistry/dosing/splitDose';
 import { computeCsi } from '../../chemistry/model/csi';
 import { getIndexValue } from '../../chemistry/model/saturationIndex';
 import { clampToRange, type NumberRange } from '../../chemistry/parameters';
@@ -10,6 +11,14 @@ const CSI_INSET = 0.1;
 /** The pH values that a step may aim at: the ideal, and the range without its edges. */
 export function getPhGoalRange({ targets: { ph } }: PlanState): NumberRange {
   return { min: Math.min(ph.min + PH_INSET, ph.ideal), max: Math.max(ph.max - PH_INSET, ph.ideal) };
+}
+
+/**
+ * The pH to restore before an acidic dose. It has no inset, because a comparator can read 7.5 as
+ * 7.4 and a strip as 7.2, at which the dose would be postponed after every retest.
+ */
+export function getRestoredPh({ targets }: PlanState): number {
+  return Math.min(RESTORED_PH, targets.ph.max);
 }
 
 /** The simulated water's CSI, or undefined where the plan does not aim at it. */

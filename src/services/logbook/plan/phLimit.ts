@@ -1,9 +1,10 @@
 import { SAFE_PH_RANGE } from '../../chemistry/dosing/doseLimit';
 import { solveDose } from '../../chemistry/dosing/solveDose';
-import type { Water } from '../../chemistry/model/water';
-import type { NumberRange } from '../../chemistry/parameters';
+import { createWater, type Water } from '../../chemistry/model/water';
+import type { MeasuredParameter, NumberRange } from '../../chemistry/parameters';
 import { applyDose } from '../../chemistry/products/applyProduct';
-import type { Product } from '../../chemistry/products/product';
+import { canAdjust, type Product } from '../../chemistry/products/product';
+import { getKitResolutions, type KitResolutions } from '../../chemistry/testKits';
 import { NEGLIGIBLE_CHANGE } from './needs';
 import type { PlanState } from './planState';
 
@@ -28,6 +29,20 @@ function limitPhRise(water: Water, product: Product, mgPerL: number): number {
   return ph >= maxPh ? 0 : (solveDose(water, product, 'ph', maxPh) ?? 0);
 }
 
+/** The water that a base raises furthest among those that the kit reads the same. */
+function createLeastBufferedWater({ readings }: Water, resolutions: KitResolutions): Water {
+  const ta = Math.max(readings.ta - resolutions.ta / 2, 0);
+  return createWater({ ...readings, ph: readings.ph + resolutions.ph / 2, ta });
+}
+
+/**
+ * Buffering is weakest near pH 8.2, so a pH increaser multiplies the error of a reading. Borax for
+ * borate is exempt: at a strip's pH of 7.8, its doses would be too small ever to finish.
+ */
+function needsKitMargin(product: Product, parameter: MeasuredParameter): boolean {
+  return canAdjust(product, { parameter: 'ph', direction: 'up' }) && parameter !== 'borate';
+}
+
 function limitPhFall(water: Water, product: Product, mgPerL: number): number {
   const { ph } = water.readings;
   const minPh = PLANNED_PH_RANGE.min;
@@ -40,9 +55,17 @@ function limitPhFall(water: Water, product: Product, mgPerL: number): number {
  * The largest part of `mgPerL` that keeps pH in PLANNED_PH_RANGE. pH is highest while recent
  * chlorine is fresh and lowest once it is consumed. Sanitizer is never reduced.
  */
-export function limitDoseByPh(state: PlanState, product: Product, mgPerL: number): number {
+export function limitDoseByPh(
+  state: PlanState,
+  product: Product,
+  parameter: MeasuredParameter,
+  mgPerL: number,
+): number {
   if (product.hazardClass === 'oxidizer') return mgPerL;
-  return product.hazardClass === 'base'
-    ? limitPhRise(state.freshWater, product, mgPerL)
-    : limitPhFall(state.water, product, mgPerL);
+  if (product.hazardClass !== 'base') return limitPhFall(state.water, product, mgPerL);
+  const limitedMgPerL = limitPhRise(state.freshWater, product, mgPerL);
+  const resolutions = getKitResolutions(state.pool.testEntry);
+  if (resolutions.ph === 0 || !needsKitMargin(product, parameter)) return limitedMgPerL;
+  const leastBufferedWater = createLeastBufferedWater(state.freshWater, resolutions);
+  return limitPhRise(leastBufferedWater, product, limitedMgPerL);
 }

@@ -1,11 +1,19 @@
 import { solveDose } from '../../chemistry/dosing/solveDose';
 import { RESTORED_PH } from '../../chemistry/dosing/splitDose';
 import { aerateWater, computePhCeiling } from '../../chemistry/model/aeration';
+import { createWater } from '../../chemistry/model/water';
 import type { Adjustment } from '../../chemistry/products/product';
 import { isSkipped } from './choices';
-import { CORRECTED_PH_RANGE, planDose } from './doseStep';
-import { canDose, getMargin, getPlannedStatus, isNeeded, isPlannable } from './needs';
-import { getPhGoal, getPhGoalRange } from './phGoal';
+import { CORRECTED_PH_RANGE, planCorrection, planDose } from './doseStep';
+import {
+  canDose,
+  getMargin,
+  getPlannedStatus,
+  hasKitHeadroom,
+  isNeeded,
+  isPlannable,
+} from './needs';
+import { getPhGoal, getPhGoalRange, getRestoredPh } from './phGoal';
 import { isBelowSafePh } from './phLimit';
 import { isAwaitingRetest, type PlanState } from './planState';
 import type { AerationStep, DoseStep, Step } from './steps';
@@ -39,7 +47,9 @@ function planAeration(state: PlanState, goal: number): AerationStep | undefined 
 /** Under pH 7.0 speed matters, so a base is used as long as this one dose leaves TA in range. */
 function exceedsAlkalinity(state: PlanState, { product, dose }: DoseStep, goal: number): boolean {
   const { water, targets } = state;
-  const mgPerL = isBelowSafePh(water) ? dose.mgPerL : (solveDose(water, product, 'ph', goal) ?? 0);
+  const isUrgent = isBelowSafePh(water);
+  if (!isUrgent && !hasKitHeadroom(state, 'ta')) return true;
+  const mgPerL = isUrgent ? dose.mgPerL : (solveDose(water, product, 'ph', goal) ?? 0);
   const taAfter = water.readings.ta + mgPerL * (product.effect.yields.ta ?? 0);
   return taAfter > targets.ta.max - getMargin('ta');
 }
@@ -56,14 +66,25 @@ function isStabilizerDue(state: PlanState): boolean {
   return isNeeded(state, RAISE_CYA) && canDose(state, RAISE_CYA);
 }
 
+function getStabilizerPhGoal(state: PlanState): number {
+  return Math.max(getPhGoalRange(state).max, getRestoredPh(state));
+}
+
 /** Aims high when acidic stabilizer follows, and low when the same acid can lower a high TA. */
 export function planPhCorrection(state: PlanState): Step | undefined {
   const status = getPlannedStatus(state, 'ph');
   if (!status || status === 'ok' || isAwaitingRetest(state, 'ph')) return undefined;
   const { min, max } = getPhGoalRange(state);
-  if (status === 'low') return planPhRise(state, isStabilizerDue(state) ? max : getPhGoal(state));
+  if (status === 'low')
+    return planPhRise(
+      state,
+      isStabilizerDue(state) ? getStabilizerPhGoal(state) : getPhGoal(state),
+    );
 
   const isTaHigh = isNeeded(state, LOWER_TA);
+  // The forecast's margin must not undo a pH that was restored for the acidic dose that follows.
+  const isRestored = state.isForecast && state.water.readings.ph <= getRestoredPh(state);
+  if (isRestored && (isTaHigh || isStabilizerDue(state))) return undefined;
   if (isStabilizerDue(state))
     return planDose(state, LOWER_PH, isTaHigh ? Math.min(RESTORED_PH, max) : max);
   return planDose(state, LOWER_PH, isTaHigh ? min : getPhGoal(state));
@@ -73,8 +94,27 @@ export function planPhCorrection(state: PlanState): Step | undefined {
 export function planPhRiseForStabilizer(state: PlanState): Step | undefined {
   if (!isStabilizerDue(state) || state.water.readings.ph >= CORRECTED_PH_RANGE.min)
     return undefined;
-  const step = planPhRise(state, getPhGoalRange(state).max);
+  const step = planPhRise(state, getStabilizerPhGoal(state));
   return step && { ...step, motive: 'cya' };
+}
+
+/** True when a correction that is due cannot be made now, but could at `ph`. */
+function isBlockedBelowPh(state: PlanState, adjustment: Adjustment, ph: number): boolean {
+  const isDue = isNeeded(state, adjustment) && canDose(state, adjustment);
+  if (!isDue || planCorrection(state, adjustment)) return false;
+  const water = createWater({ ...state.water.readings, ph });
+  return planCorrection({ ...state, water }, adjustment) !== undefined;
+}
+
+/** Calcium, salt and boric acid lower pH slightly, so a pH of 7.0 blocks them even if in range. */
+export function planPhRiseForMinerals(state: PlanState): Step | undefined {
+  const { ideal } = state.targets.ph;
+  if (state.water.readings.ph >= ideal) return undefined;
+  const isBlocked = (['ch', 'salt', 'borate'] as const).some((parameter) =>
+    isBlockedBelowPh(state, { parameter, direction: 'up' }, ideal),
+  );
+  const step = isBlocked ? planPhRise(state, ideal) : undefined;
+  return step && { ...step, motive: 'minerals' };
 }
 
 /** Acid removes TA; aeration then restores the pH for the next round of acid. */
@@ -91,7 +131,7 @@ export function planAlkalinityReduction(state: PlanState): Step | undefined {
 
   const isAcidPending = isAwaitingRetest(state, 'ph') || isAwaitingRetest(state, 'ta');
   if (isAcidPending && getPlannedStatus(state, 'ph') !== 'low') return undefined;
-  return planAeration(state, Math.min(RESTORED_PH, getPhGoalRange(state).max));
+  return planAeration(state, getRestoredPh(state));
 }
 
 /** Restores the pH after the last round of acid, without waiting for its retest. */

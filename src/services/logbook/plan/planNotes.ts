@@ -6,12 +6,12 @@ import {
   type Parameter,
 } from '../../chemistry/parameters';
 import { getStatus } from '../../chemistry/targets/targetRange';
-import { getDefaultProduct } from '../products/productSelection';
 import type { Guidance, GuidanceKind } from '../water/guidanceKinds';
 import { isSkipped } from './choices';
 import { getMargin, isNeeded, isPlannable } from './needs';
 import { getCsiCorrection, getPlannedCsi } from './phGoal';
 import { isAwaitingRetest, isCleanupRunning, type PlanState } from './planState';
+import { getDefaultStepProduct } from './selectProduct';
 import { isPostponed } from './separation';
 
 /** Something that the plan leaves out of range or does not dose. */
@@ -41,7 +41,7 @@ const DOSED_PARAMETERS: readonly MeasuredParameter[] = [
 ];
 
 function explainFinalValue(state: PlanState, parameter: MeasuredParameter): PlanNote | undefined {
-  const { water, targets, choices, catalog, pool } = state;
+  const { water, targets, choices, pool } = state;
   const value = water.readings[parameter];
   if (value === undefined || !isPlannable(state, parameter)) return undefined;
   const { min, max } = targets[parameter];
@@ -58,7 +58,7 @@ function explainFinalValue(state: PlanState, parameter: MeasuredParameter): Plan
   }
   if (!DOSED_PARAMETERS.includes(parameter)) return undefined;
 
-  const product = getDefaultProduct(catalog, { parameter, direction }, water.readings);
+  const product = getDefaultStepProduct(state, { parameter, direction });
   if (product?.isRateUnconfirmed) return { kind: 'unconfirmedRate', chemicalId: product.id };
   return { kind: product || isDiluted ? 'unresolved' : 'noProduct', parameter };
 }

@@ -1,6 +1,6 @@
 import { isInRange } from '../../chemistry/parameters';
 import { planDose } from './doseStep';
-import { getPlannedStatus, isPlannable } from './needs';
+import { getPlannedStatus, hasKitHeadroom, isPlannable } from './needs';
 import { getCsiCorrection, getPhGoal, getPlannedCsi } from './phGoal';
 import { planPhRise } from './phSteps';
 import { isAwaitingRetest, type PlanState } from './planState';
@@ -12,10 +12,14 @@ const CSI_INPUTS = ['ph', 'ta', 'ch', 'cya', 'salt'] as const;
 /** About one step of a drop kit: a retest could not confirm a smaller change. */
 const MIN_CHANGES = { ph: 0.15, ta: 10, ch: 25 };
 
+/** After a smaller rise from 7.2, a strip reads either 7.2 again or 7.8, which can be high. */
+const MIN_STRIP_PH_CHANGE = 0.4;
+
 function planPhShift(state: PlanState, correction: number): Step | undefined {
   const goal = getPhGoal(state);
   const change = (goal - state.water.readings.ph) * Math.sign(correction);
-  if (change < MIN_CHANGES.ph) return undefined;
+  const minChange = state.pool.testEntry.method === 'strip' ? MIN_STRIP_PH_CHANGE : MIN_CHANGES.ph;
+  if (change < minChange) return undefined;
   return correction > 0
     ? planPhRise(state, goal)
     : planDose(state, { parameter: 'ph', direction: 'down' }, goal);
@@ -30,7 +34,7 @@ function planMineralRise(
   const value = state.water.readings[parameter];
   const { ideal, max } = state.targets[parameter];
   const goal = Math.min(value * 10 ** correction, (ideal + max) / 2);
-  if (goal - value < MIN_CHANGES[parameter]) return undefined;
+  if (goal - value < MIN_CHANGES[parameter] || !hasKitHeadroom(state, parameter)) return undefined;
   if (parameter === 'ch' && SALT_PER_CORRECTION * (goal - value) > getSaltHeadroom(state))
     return undefined;
   return planDose(state, { parameter, direction: 'up' }, goal);

@@ -5,7 +5,11 @@ import { applyDose } from '../../chemistry/products/applyProduct';
 import type { Adjustment, Product } from '../../chemistry/products/product';
 import { isAdvisedParameter } from '../../chemistry/targets/presets';
 import type { CatalogProduct, ProductCatalog } from '../products/productCatalog';
-import { getDefaultProduct, listProductsFor } from '../products/productSelection';
+import {
+  canBePreferredFor,
+  getDefaultProduct,
+  listProductsFor,
+} from '../products/productSelection';
 import { PLANNED_PH_RANGE } from './phLimit';
 import { isAwaitingRetest, type PlanState } from './planState';
 import type { DoseStep, ProductReason, SideEffectParameter } from './steps';
@@ -20,6 +24,21 @@ export function listStepProducts(
 ): CatalogProduct[] {
   return listProductsFor(catalog, adjustment).filter(
     (product) => product.method !== 'feeder' && !product.isRateUnconfirmed,
+  );
+}
+
+/**
+ * The pool's default product, but never a pH increaser for TA: it adds a few ppm before pH is
+ * high, and the acid that follows removes half of them.
+ */
+export function getDefaultStepProduct(
+  { catalog, water }: PlanState,
+  adjustment: Adjustment,
+): CatalogProduct | undefined {
+  const product = getDefaultProduct(catalog, adjustment, water.readings);
+  if (!product || canBePreferredFor(product, adjustment)) return product;
+  return listStepProducts(catalog, adjustment).find((other) =>
+    canBePreferredFor(other, adjustment),
   );
 }
 
@@ -64,13 +83,13 @@ export function selectProduct(
   adjustment: Adjustment,
   goal: number,
 ): Pick<DoseStep, 'product' | 'productReason'> | undefined {
-  const { catalog, choices, water } = state;
+  const { catalog, choices } = state;
   const chosenId = choices.doses[adjustment.parameter]?.chemicalId;
   const chosenProduct =
     chosenId && listStepProducts(catalog, adjustment).find(({ id }) => id === chosenId);
   if (chosenProduct) return { product: chosenProduct, productReason: { kind: 'chosen' } };
 
-  const defaultProduct = getDefaultProduct(catalog, adjustment, water.readings);
+  const defaultProduct = getDefaultStepProduct(state, adjustment);
   if (!defaultProduct || defaultProduct.isRateUnconfirmed) return undefined;
   const parameter = findHarmfulSideEffect(state, defaultProduct, adjustment, goal);
   const alternative =

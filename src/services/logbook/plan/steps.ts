@@ -14,7 +14,7 @@ interface StepBase extends Adjustment {
   waterBefore: Water;
   waterAfter: Water;
   /** Set when the parameter is in range and is adjusted to correct another. */
-  motive?: 'csi' | 'cya';
+  motive?: 'csi' | 'cya' | 'minerals';
 }
 
 export interface DoseStep extends StepBase {

@@ -41,6 +41,7 @@ export const plan = {
   motive: {
     csi: 'This reading is in range. The step is for the calcite index, to prevent scale or etching.',
     cya: 'Stabilizer is acidic, so pH has to rise first.',
+    minerals: 'Calcium, salt and boric acid lower pH a little, so it has to rise first.',
   },
   precedesDrain: 'This protects the water until you drain it. Skip it if you drain right away.',
   wait: {
@@ -107,7 +108,7 @@ export const plan = {
       'Calcium goes in a day apart from any pH or alkalinity increaser, because together they cloud the water.',
     stale: 'Too old to dose from: {{names}}. Retest to complete the plan.',
     fillWaterTooHigh: 'This plan cannot fix {{name}}: your fill water has too much of it as well.',
-    noProduct: 'This plan cannot fix {{name}}: every chemical for it is hidden.',
+    noProduct: 'This plan cannot fix {{name}}: every suitable chemical is hidden.',
     unresolved: 'This plan cannot bring {{name}} into range yet. Retest for the next steps.',
     saturation: {
       low: 'The water will still tend to etch plaster and grout. Your ranges leave little room to correct that at this temperature.',

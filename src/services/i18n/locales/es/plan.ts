@@ -43,6 +43,8 @@ export const plan: typeof english = {
   motive: {
     csi: 'Esta lectura está en rango. El paso corrige el índice de calcita, para evitar cal o corrosión.',
     cya: 'El estabilizante es ácido, así que antes hay que subir el pH.',
+    minerals:
+      'El calcio, la sal y el ácido bórico bajan un poco el pH, así que antes hay que subirlo.',
   },
   precedesDrain: 'Protege el agua hasta que la vacíes. Omítelo si vas a vaciar ahora mismo.',
   wait: {

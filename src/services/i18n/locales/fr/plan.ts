@@ -43,6 +43,8 @@ export const plan: typeof english = {
   motive: {
     csi: 'Cette mesure est dans la cible. L’étape corrige l’indice de calcite, contre le tartre ou la corrosion.',
     cya: 'Le stabilisant est acide\u00a0: il faut d’abord monter le pH.',
+    minerals:
+      'Le calcium, le sel et l’acide borique baissent un peu le pH\u00a0: il faut d’abord le monter.',
   },
   precedesDrain:
     'Cette étape protège l’eau jusqu’à la vidange. Sautez-la si vous videz tout de suite.',
