@@ -124,10 +124,10 @@ export function parseDate(text: string): ParsedDate | undefined {
   return (days.mdy ?? days.dmy ?? days.ymd) === undefined ? undefined : { days, hasYear };
 }
 
-/** Reads a day of the month with no month: "4", "4th", "Thu 4" and "mar. 4", a Tuesday. */
+/** Reads a day of the month with no month: "4", "4.0", "4th", "Thu 4" and "mar. 4", a Tuesday. */
 export function parseDayNumber(text: string): number | undefined {
   if (text.length > MAX_DATE_LENGTH) return undefined;
-  const [field = '', otherField] = splitFields(text.replace(/^mar\b/i, ''));
+  const [field = '', otherField] = splitFields(text.replace(/^mar\b|[.,]0+$/gi, ''));
   return DAY_OR_MONTH_PATTERN.test(field) && !otherField ? Number(field) : undefined;
 }
 

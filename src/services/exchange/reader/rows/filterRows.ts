@@ -4,7 +4,7 @@ import { parseUnit } from '../cells/sourceUnits';
 import { isBlankCell, splitWords } from '../cells/words';
 import { type Column, findColumn, isDataColumn } from '../columns/column';
 import { HEADER_SCORES, isUnitRow, scoreHeader } from '../table/findHeader';
-import { getCell, hasSameCells, type Row, type Table } from '../table/row';
+import { getCell, normalizeName, type Row, type Table } from '../table/row';
 import type { DatedRow } from './readTimestamps';
 import type { ReportSkip, SkipReason } from './skippedCell';
 
@@ -49,6 +49,7 @@ export function createRowFilter(
     ({ role, index }) => role === 'note' && index === columnCount - 1,
   );
   const dataColumns = columns.filter(isDataColumn);
+  const names = headerRow.cells.map(normalizeName);
   let isInOtherTable = false;
   let repeatedHeaderNumber: number | undefined;
 
@@ -58,18 +59,25 @@ export function createRowFilter(
     );
   }
 
+  function isOtherHeader(row: Row): boolean {
+    const movedNames = row.cells
+      .map(normalizeName)
+      .filter((name, index) => name !== '' && name !== names[index] && names.includes(name));
+    return movedNames.length >= 2 || scoreHeader(row) >= HEADER_SCORES.dateAndOtherName;
+  }
+
   function hasOtherUnits({ cells }: Row): boolean {
     return cells.some((cell, index) => parseUnit(cell) && !titleParts[index]?.includes(cell));
   }
 
   function inspectUndatedRow(row: Row): void {
     const dateCell = getCell(row, dateIndex);
-    if (hasSameCells(row, headerRow)) {
+    if (row.cells.join() === headerRow.cells.join()) {
       isInOtherTable = false;
       repeatedHeaderNumber = row.number;
     } else if (row.number - 1 === repeatedHeaderNumber && isUnitRow(row)) {
       isInOtherTable = hasOtherUnits(row);
-    } else if (scoreHeader(row) >= HEADER_SCORES.dateAndOtherName) {
+    } else if (isOtherHeader(row)) {
       isInOtherTable = true;
     } else if (hasData(row) && !isSummaryRow(row, dateCell)) {
       reportSkip(row, getUndatedReason(dateCell), dateCell);

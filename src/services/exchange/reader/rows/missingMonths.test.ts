@@ -12,7 +12,7 @@ test.each([
   ['Janet’s deck, pool 2 – Jun 2025', 'Date;pH', '3rd'],
   ['Month:;June;Year:;2025', HEADER, 'Tue 3'],
   ['June 2025;Printed 2 July 2026', HEADER, '03'],
-  ['2025-06', HEADER, '3'],
+  ['2025-06', HEADER, '3.0'],
   ['Hotel del Mar: junio de 2025', 'Día;pH', 'mar 3'],
   ['Mes: 06/2025', 'Fecha;pH', '3'],
   ['Relevés du mois de JUIN 2025', 'Jour;pH', 'mar. 3'],

@@ -1,20 +1,23 @@
 import { mapInSlices } from '../../../scheduling/timeSlicing';
-import { getCell, hasSameCells, type Row, type Table } from './row';
+import { getCell, normalizeName, type Row, type Table } from './row';
 
-/**
- * The index in `row` of each of `names`, or -1. A column without a name keeps its index. Undefined
- * if `row` has fewer than two names, or one that does not identify a single column.
- */
-function listSourceIndexes(row: Row, names: readonly string[]): number[] | undefined {
-  const rowNames = row.cells.map((cell) => cell.toLowerCase());
-  const nameCount = rowNames.filter(Boolean).length;
-  const uniqueNameCount = new Set(
-    rowNames.filter((name) => name !== '' && names.indexOf(name) === names.lastIndexOf(name)),
-  ).size;
-  if (nameCount < 2 || uniqueNameCount < nameCount) return undefined;
+/** The row's normalized cells, if two or more are among `names` and the others are empty. */
+function findRepeatedNames(row: Row, names: readonly string[]): string[] | undefined {
+  if (row.cells.some((cell) => cell !== '' && !names.includes(normalizeName(cell))))
+    return undefined;
+  const rowNames = row.cells.map(normalizeName);
+  return rowNames.filter(Boolean).length >= 2 ? rowNames : undefined;
+}
+
+function isDuplicate(name: string, names: readonly string[]): boolean {
+  return name !== '' && names.indexOf(name) !== names.lastIndexOf(name);
+}
+
+/** The index in `rowNames` of each of `names`, or -1. A column without a name keeps its index. */
+function listSourceIndexes(rowNames: readonly string[], names: readonly string[]): number[] {
   return names.map((name, index) => {
     if (name !== '') return rowNames.indexOf(name);
-    return getCell(row, index) === '' ? index : -1;
+    return rowNames[index] ? -1 : index;
   });
 }
 
@@ -32,20 +35,19 @@ export function alignTables(
   { headerRow, titleParts, rows }: Omit<Table, 'isTransposed'>,
   signal?: AbortSignal,
 ): Promise<Row[]> {
-  const names = titleParts.map((_, index) => getCell(headerRow, index).toLowerCase());
+  const names = titleParts.map((_, index) => normalizeName(getCell(headerRow, index)));
   let sourceIndexes: number[] | undefined;
 
   function alignRow(row: Row): Row {
-    const hasOnlyNames = row.cells.every(
-      (cell) => cell === '' || names.includes(cell.toLowerCase()),
+    const rowNames = findRepeatedNames(row, names);
+    if (!rowNames) return sourceIndexes ? reorderCells(row, sourceIndexes) : row;
+    const isReordered = rowNames.some((name, index) => name !== '' && name !== names[index]);
+    const hasDuplicates = rowNames.some(
+      (name) => isDuplicate(name, rowNames) || isDuplicate(name, names),
     );
-    if (hasOnlyNames && hasSameCells(row, headerRow)) {
-      sourceIndexes = undefined;
-      return row;
-    }
-    const headerIndexes = hasOnlyNames ? listSourceIndexes(row, names) : undefined;
-    if (!headerIndexes) return sourceIndexes ? reorderCells(row, sourceIndexes) : row;
-    sourceIndexes = headerIndexes;
+    sourceIndexes = isReordered && !hasDuplicates ? listSourceIndexes(rowNames, names) : undefined;
+    // A header that is left as it is makes createRowFilter skip its table.
+    if (isReordered && hasDuplicates) return row;
     return { ...headerRow, number: row.number };
   }
 

@@ -62,6 +62,8 @@ describe('a second table', () => {
     ['English', [HEADER, ROW, '', 'July', 'fc,Date,PH', '2,2026-06-15,7.6']],
     ['Spanish', ['Fecha;pH;Cloro', '14/06/2026;7,4;3', 'Fecha;Cloro;pH', '15/06/2026;2;7,6']],
     ['French', ['Date;pH;Chlore', '14/06/2026;7,4;3', 'Chlore;pH;Date', '2;7,6;15/06/2026']],
+    ['other spacing', ['Date,pH,Free_Cl', ROW, 'Date,Free\u00a0Cl,pH', '2026-06-15,2,7.6']],
+    ['no title over the dates', [HEADER, ROW, ',pH,FC', '2026-06-15,7.6,2']],
     ['untitled dates', [',pH,FC', ROW, ',FC,pH', '2026-06-15,2,7.6']],
     ['a row of units', [HEADER, ',,ppm', ROW, 'Date,FC,pH', ',ppm,', '2026-06-15,2,7.6']],
     ['a column fewer', [`${HEADER},TA`, ROW, 'Date,FC,pH,', '2026-06-15,2,7.6,']],
@@ -87,6 +89,7 @@ describe('a second table', () => {
       [HEADER, ROW, 'Date,FC', 'Date,CYA,pH', '2026-06-15,8,7.6'],
       'otherTable',
     ],
+    ['an unknown date title', [HEADER, ROW, 'Spa,FC,pH', '2026-06-15,7,7.6'], 'otherTable'],
     ['a duplicate name', [HEADER, ROW, 'Date,pH,pH', '2026-06-15,7,7.6'], 'otherTable'],
     [
       'other units',

@@ -20,8 +20,9 @@ export interface Table {
   isTransposed: boolean;
 }
 
-export function hasSameCells(left: Row, right: Row): boolean {
-  return left.cells.join().toLowerCase() === right.cells.join().toLowerCase();
+/** For comparing the cells of two headers, whatever their letter case and spacing. */
+export function normalizeName(cell: string): string {
+  return cell.toLowerCase().replace(/[\s_]+/g, '');
 }
 
 /** '' for a missing column or cell. */
