@@ -13,13 +13,13 @@ export type ButtonVariant = 'action' | 'primary' | 'outline' | 'text' | 'danger'
 
 export const BUTTON_COLORS: Record<
   ButtonVariant,
-  { text: ColorToken; fill?: ColorToken; border?: ColorToken }
+  { text: ColorToken; fill?: ColorToken; outline?: ColorToken }
 > = {
-  action: { text: 'onAction', fill: 'action', border: 'onAction' },
-  primary: { text: 'onPrimary', fill: 'primary', border: 'primary' },
-  outline: { text: 'primary', border: 'primary' },
+  action: { text: 'onAction', fill: 'action', outline: 'onAction' },
+  primary: { text: 'onPrimary', fill: 'primary', outline: 'primary' },
+  outline: { text: 'primary', outline: 'primary' },
   text: { text: 'primary' },
-  danger: { text: 'danger', border: 'danger' },
+  danger: { text: 'danger', outline: 'danger' },
 };
 
 interface ButtonProps {
@@ -47,8 +47,8 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
-  const { text, fill, border } = BUTTON_COLORS[variant];
+  const { colors, background, border } = useTheme();
+  const { text, fill, outline } = BUTTON_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -58,10 +58,8 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        {
-          backgroundColor: fill && colors[fill],
-          borderColor: border ? colors[border] : 'transparent',
-        },
+        fill && background[fill],
+        outline && border[outline],
         style,
       ]}
     >
@@ -87,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
     borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
   },
   compact: { paddingHorizontal: SPACING.sm },
 });

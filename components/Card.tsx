@@ -5,13 +5,8 @@ import { useTheme } from './theme/ThemeProvider';
 import { RADIUS, SPACING } from './theme/tokens';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
-  const { colors, tintBorder } = useTheme();
-  return (
-    <View
-      style={[styles.card, tintBorder, { backgroundColor: colors.surface }, style]}
-      {...props}
-    />
-  );
+  const { background, tintBorder } = useTheme();
+  return <View style={[styles.card, tintBorder, background.surface, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

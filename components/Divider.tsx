@@ -4,6 +4,6 @@ import { View } from 'react-native';
 import { useTheme } from './theme/ThemeProvider';
 
 export const Divider = memo(function Divider(): ReactNode {
-  const { divider } = useTheme();
-  return <View style={{ height: divider.width, backgroundColor: divider.color }} />;
+  const { bottomDivider } = useTheme();
+  return <View style={bottomDivider} />;
 });

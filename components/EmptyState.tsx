@@ -18,10 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
-  const { colors, tintBorder } = useTheme();
+  const { background, tintBorder } = useTheme();
   return (
     <Stack gap="md" padding="xl">
-      <View style={[styles.illustration, tintBorder, { backgroundColor: colors.hero }]}>
+      <View style={[styles.illustration, tintBorder, background.hero]}>
         <View style={styles.icon}>
           <Icon source={icon} color="onHero" size={36} />
         </View>

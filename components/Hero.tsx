@@ -6,9 +6,9 @@ import { TileStrip } from './TileStrip';
 
 /** The header surface with its tile strip. Text on it uses `onHero` or `onHeroMuted`. */
 export function Hero({ children }: { children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { background } = useTheme();
   return (
-    <View style={{ backgroundColor: colors.hero }}>
+    <View style={background.hero}>
       {children}
       <TileStrip />
     </View>

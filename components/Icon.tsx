@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from './theme/palettes';
 import { useTheme } from './theme/ThemeProvider';
@@ -21,8 +21,8 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Source color={colors[color]} size={size} strokeWidth={2.25} />
-    </View>
+    <Source aria-hidden color={colors[color]} size={size} strokeWidth={2.25} style={styles.icon} />
   );
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

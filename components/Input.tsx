@@ -44,16 +44,17 @@ export function Input({
   onBlur,
   ...props
 }: InputProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors, foreground, background, border, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.outline;
-  const borderColor = isInvalid ? colors.danger : validBorderColor;
+  const validBorderColor = isFocused ? 'primary' : 'outline';
+  const borderColor = isInvalid ? 'danger' : validBorderColor;
   return (
     <View
       style={[
         styles.box,
-        isFocused && styles.focused,
-        { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
+        background.surface,
+        border[borderColor],
+        isFocused && [styles.focused, { outlineColor: colors[borderColor] }],
         style,
       ]}
     >
@@ -74,7 +75,7 @@ export function Input({
           Boolean(unit) && styles.beforeUnit,
           isCentered && styles.centered,
           props.multiline ? styles.multiline : styles.singleLine,
-          { color: colors.text },
+          foreground.text,
         ]}
         onFocus={(event) => {
           setIsFocused(true);

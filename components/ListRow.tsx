@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+import { LIST_ROW_STYLE, ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends ListRowContentProps {
@@ -12,9 +13,15 @@ interface ListRowProps extends ListRowContentProps {
 }
 
 export function ListRow({ onPress, isDisabled, ...content }: ListRowProps): ReactNode {
-  if (!onPress) return <ListRowContent {...content} />;
+  if (!onPress) {
+    return (
+      <View style={LIST_ROW_STYLE}>
+        <ListRowContent {...content} />
+      </View>
+    );
+  }
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()}>
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={LIST_ROW_STYLE}>
       <ListRowContent
         trailing={<Icon source={ChevronRight} color="textMuted" size={20} />}
         {...content}

@@ -16,7 +16,7 @@ export interface ListRowContentProps {
   children?: ReactNode;
 }
 
-/** The layout shared by ListRow, SwitchRow and OptionRow. */
+/** The content of ListRow, SwitchRow and OptionRow. Its parent needs LIST_ROW_STYLE. */
 export function ListRowContent({
   title,
   description,
@@ -25,14 +25,19 @@ export function ListRowContent({
   trailing,
   children,
 }: ListRowContentProps): ReactNode {
+  const titleText = <Text variant="label">{title}</Text>;
   return (
-    <View style={styles.row}>
+    <>
       {icon && <Icon source={icon} color="primary" />}
       <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <Text variant="label">{title}</Text>
-          {value !== undefined && <Text color="textMuted">{value}</Text>}
-        </View>
+        {value === undefined ? (
+          titleText
+        ) : (
+          <View style={styles.titleLine}>
+            {titleText}
+            <Text color="textMuted">{value}</Text>
+          </View>
+        )}
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
             {description}
@@ -41,7 +46,7 @@ export function ListRowContent({
         {children}
       </View>
       {trailing}
-    </View>
+    </>
   );
 }
 
@@ -62,3 +67,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
 });
+
+export const LIST_ROW_STYLE = styles.row;

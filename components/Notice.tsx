@@ -34,12 +34,12 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'info', title, message, children }: NoticeProps): ReactNode {
-  const { colors, tintBorder } = useTheme();
+  const { background, tintBorder } = useTheme();
   const { icon, fill, accent, text } = TONES[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, tintBorder, { backgroundColor: colors[fill] }]}
+      style={[styles.notice, tintBorder, background[fill]]}
     >
       <Row align="flex-start">
         <Icon source={icon} color={accent} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+import { LIST_ROW_STYLE, ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { useTheme } from './theme/ThemeProvider';
 import { BORDER_WIDTH } from './theme/tokens';
 import { Touchable } from './Touchable';
@@ -17,17 +17,20 @@ interface OptionRowProps extends Omit<ListRowContentProps, 'trailing'> {
 }
 
 export function OptionRow({ role, isChecked, onPress, ...content }: OptionRowProps): ReactNode {
-  const { colors } = useTheme();
-  const indicatorColors = isChecked
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.outline };
+  const { background, border } = useTheme();
+  const indicatorColors = isChecked ? [background.primary, border.primary] : border.outline;
   const indicator = (
     <View style={[styles.indicator, styles[role], indicatorColors]}>
       {isChecked && <Icon source={Check} color="onPrimary" size={20} />}
     </View>
   );
   return (
-    <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={LIST_ROW_STYLE}
+    >
       <ListRowContent {...content} trailing={indicator} />
     </Touchable>
   );

@@ -22,8 +22,8 @@ export function PickerField({
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactNode {
-  const { colors } = useTheme();
-  const borderColor = fieldProps.error === undefined ? colors.outline : colors.danger;
+  const { background, border } = useTheme();
+  const borderColor = fieldProps.error === undefined ? 'outline' : 'danger';
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -32,7 +32,7 @@ export function PickerField({
           Keyboard.dismiss();
           onPress();
         }}
-        style={[styles.box, { backgroundColor: colors.surface, borderColor }]}
+        style={[styles.box, background.surface, border[borderColor]]}
       >
         <Text>{valueText}</Text>
         <Icon source={icon} color="primary" />

@@ -10,7 +10,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -20,9 +20,9 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.sunken, borderColor: colors.outline }]}
+      style={[styles.track, background.sunken, border.outline]}
     >
-      <View style={{ width: `${percent}%`, backgroundColor: colors.primary }} />
+      <View style={[background.primary, { width: `${percent}%` }]} />
     </View>
   );
 }

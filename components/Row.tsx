@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { SPACING, type SpacingToken } from './theme/tokens';
+import { GAP_STYLES } from './theme/spacingStyles';
+import type { SpacingToken } from './theme/tokens';
 
 interface RowProps extends ViewProps {
   gap?: SpacingToken;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   wrap?: boolean;
 }
 
@@ -18,13 +19,35 @@ export function Row({
   style,
   ...props
 }: RowProps): ReactNode {
-  const layout: ViewStyle = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap: SPACING[gap],
-    alignItems: align,
-    justifyContent: justify,
-    maxWidth: '100%',
-  };
-  return <View style={[layout, style]} {...props} />;
+  return (
+    <View
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        GAP_STYLES[gap],
+        alignStyles[align],
+        justify && justifyStyles[justify],
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
+});
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});

@@ -33,18 +33,15 @@ export function Screen({
   layout = 'padded',
   children,
 }: ScreenProps): ReactNode {
-  const { colors, divider } = useTheme();
+  const { background, topDivider } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const footerColor = footer ? colors.surface : colors.bg;
+  const footerColor = footer ? 'surface' : 'bg';
   return (
     <View
-      style={[
-        styles.fill,
-        { backgroundColor: colors.bg, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
+      style={[styles.fill, background.bg, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={{ height: insets.top, backgroundColor: colors.hero }} />
+      <View style={[background.hero, { height: insets.top }]} />
       {header}
       {layout === 'fixed' ? (
         <View style={styles.fill}>{children}</View>
@@ -60,24 +57,13 @@ export function Screen({
       )}
       <ToastOutlet />
       {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              backgroundColor: footerColor,
-              borderTopColor: divider.color,
-              borderTopWidth: divider.width,
-            },
-          ]}
-        >
-          {footer}
-        </View>
+        <View style={[styles.footer, background.surface, topDivider]}>{footer}</View>
       ) : null}
       {keypad}
       {!isAboveTabBar && (
         <View
           testID="bottom-inset"
-          style={{ height: insets.bottom, backgroundColor: keypad ? colors.sunken : footerColor }}
+          style={[background[keypad ? 'sunken' : footerColor], { height: insets.bottom }]}
         />
       )}
     </View>

@@ -15,7 +15,7 @@ interface SectionProps {
 
 /** An edge-to-edge surface with a divider between its children. Empty, it renders nothing. */
 export function Section({ title, footnote, children }: SectionProps): ReactNode {
-  const { colors } = useTheme();
+  const { background } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
   return (
@@ -26,7 +26,7 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
           <Divider />
         </>
       )}
-      <View style={{ backgroundColor: colors.surface }}>
+      <View style={background.surface}>
         {rows.map((row) => (
           <Fragment key={row.key}>
             {row}

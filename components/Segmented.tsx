@@ -39,9 +39,9 @@ export function Segmented<Value extends string | number>({
   isCompact,
   isGrid,
 }: SegmentedProps<Value>): ReactNode {
-  const { colors } = useTheme();
-  const selectedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
-  const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.outline };
+  const { background, border } = useTheme();
+  const selectedColors = [background.primary, border.primary];
+  const unselectedColors = [background.surface, border.outline];
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label={label}>
       {options.map((option) => {

@@ -21,7 +21,7 @@ export interface SheetProps {
 
 /** A bottom sheet, open while it is mounted. iOS presents one modal at a time: never nest two. */
 export function Sheet({ title, closeLabel, onClose, actions, children }: SheetProps): ReactNode {
-  const { colors, tintBorder } = useTheme();
+  const { background, tintBorder } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -37,11 +37,7 @@ export function Sheet({ title, closeLabel, onClose, actions, children }: SheetPr
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
         <View
-          style={[
-            styles.sheet,
-            tintBorder,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-          ]}
+          style={[styles.sheet, tintBorder, background.surface, { paddingBottom: insets.bottom }]}
         >
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.content}>
             <Text role="heading" variant="title" style={styles.title}>

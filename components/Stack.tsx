@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { SPACING, type SpacingToken } from './theme/tokens';
+import { GAP_STYLES, PADDING_STYLES } from './theme/spacingStyles';
+import type { SpacingToken } from './theme/tokens';
 
 interface StackProps extends ViewProps {
   gap?: SpacingToken;
@@ -10,9 +11,6 @@ interface StackProps extends ViewProps {
 
 export function Stack({ gap, padding, style, ...props }: StackProps): ReactNode {
   return (
-    <View
-      style={[{ gap: gap && SPACING[gap], padding: padding && SPACING[padding] }, style]}
-      {...props}
-    />
+    <View style={[gap && GAP_STYLES[gap], padding && PADDING_STYLES[padding], style]} {...props} />
   );
 }

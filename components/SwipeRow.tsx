@@ -96,27 +96,21 @@ interface SwipeRowProps {
  */
 export function SwipeRow(props: SwipeRowProps): ReactNode {
   const { itemId, label, deleteLabel, revealLabel, onPress, onDelete, children } = props;
-  const { colors, divider } = useTheme();
+  const { background, bottomDivider } = useTheme();
   const { isOpen, offset, gesture, snapRow } = useSwipe(itemId);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={[styles.row, { borderBottomColor: divider.color, borderBottomWidth: divider.width }]}
-      >
+      <View collapsable={false} style={[styles.row, bottomDivider]}>
         {isOpen && (
-          <Touchable
-            onPress={() => onDelete()}
-            style={[styles.action, { backgroundColor: colors.danger }]}
-          >
+          <Touchable onPress={() => onDelete()} style={[styles.action, background.danger]}>
             <Text variant="captionBold" color="surface" align="center">
               {deleteLabel}
             </Text>
           </Touchable>
         )}
-        <Animated.View style={[styles.front, { backgroundColor: colors.surface }, animatedStyle]}>
+        <Animated.View style={[styles.front, background.surface, animatedStyle]}>
           <Touchable
             aria-label={label}
             accessibilityActions={[{ name: 'delete', label: deleteLabel }]}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+import { LIST_ROW_STYLE, ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { useTheme } from './theme/ThemeProvider';
 import { BORDER_WIDTH } from './theme/tokens';
 import { Touchable } from './Touchable';
@@ -16,13 +16,13 @@ interface SwitchRowProps extends Pick<ListRowContentProps, 'title' | 'descriptio
 
 /** The whole row is the control. The native switch is too small and too faint for use outdoors. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   const trackColors = isOn
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.sunken, borderColor: colors.outline };
+    ? [background.primary, border.primary]
+    : [background.sunken, border.outline];
   const indicator = (
     <View style={[styles.track, isOn && styles.trackOn, trackColors]}>
-      <View style={[styles.thumb, { backgroundColor: isOn ? colors.onPrimary : colors.outline }]}>
+      <View style={[styles.thumb, isOn ? background.onPrimary : background.outline]}>
         {isOn && <Icon source={Check} color="primary" size={16} />}
       </View>
     </View>
@@ -33,6 +33,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
+      style={LIST_ROW_STYLE}
     >
       <ListRowContent {...content} trailing={indicator} />
     </Touchable>

@@ -17,14 +17,10 @@ export function TabStrip<Value extends string>({
   value,
   onChange,
 }: OptionGroupProps<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   return (
     <View>
-      <View
-        role="tablist"
-        aria-label={label}
-        style={[styles.strip, { backgroundColor: colors.surface }]}
-      >
+      <View role="tablist" aria-label={label} style={[styles.strip, background.surface]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -33,10 +29,7 @@ export function TabStrip<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              style={[
-                styles.tab,
-                { borderBottomColor: isSelected ? colors.primary : 'transparent' },
-              ]}
+              style={[styles.tab, isSelected && border.primary]}
             >
               <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} align="center">
                 {option.label}
@@ -60,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: INDICATOR_HEIGHT,
     borderBottomWidth: INDICATOR_HEIGHT,
+    borderColor: 'transparent',
   },
 });

@@ -18,11 +18,11 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const { foreground } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[styles.text, TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, TEXT_STYLES[variant], foreground[color], align && styles[align], style]}
       {...props}
     />
   );
@@ -31,4 +31,6 @@ export const Text = memo(function Text({
 const styles = StyleSheet.create({
   // In a row, native text overflows instead of wrapping unless it can shrink.
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

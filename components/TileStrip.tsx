@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { Divider } from './Divider';
 import { useTheme } from './theme/ThemeProvider';
 import { TILE_OPACITIES } from './theme/tokens';
 
@@ -23,9 +23,8 @@ export const TileStrip = memo(function TileStrip({
 }: {
   tileCount?: number;
 }): ReactNode {
-  const { colors, divider, isHighContrast } = useTheme();
-  if (isHighContrast)
-    return <View style={{ height: divider.width, backgroundColor: divider.color }} />;
+  const { colors, isHighContrast } = useTheme();
+  if (isHighContrast) return <Divider />;
   return (
     <Svg
       aria-hidden

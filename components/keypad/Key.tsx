@@ -8,7 +8,7 @@ import { BORDER_WIDTH, RADIUS } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { KeyLabel } from './KeyLabel';
 
-const PLAIN_COLORS = { text: 'text', fill: 'surface', border: 'outline' } as const;
+const PLAIN_COLORS = { text: 'text', fill: 'surface', outline: 'outline' } as const;
 
 const KEY_COLORS = {
   numeral: PLAIN_COLORS,
@@ -36,8 +36,8 @@ export function Key({
   isDisabled,
   onPress,
 }: KeyProps): ReactNode {
-  const { colors, divider } = useTheme();
-  const { text, fill, border } = KEY_COLORS[variant];
+  const { background, border, isHighContrast } = useTheme();
+  const { text, fill, outline } = KEY_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -47,11 +47,9 @@ export function Key({
       onPress={() => onPress()}
       style={[
         styles.key,
-        {
-          backgroundColor: fill && colors[fill],
-          borderColor: border && colors[border],
-          borderWidth: variant === 'action' ? BORDER_WIDTH : divider.width,
-        },
+        (variant === 'action' || isHighContrast) && styles.thickBorder,
+        fill && background[fill],
+        outline && border[outline],
       ]}
     >
       {icon ? (
@@ -66,5 +64,12 @@ export function Key({
 }
 
 const styles = StyleSheet.create({
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+  thickBorder: { borderWidth: BORDER_WIDTH },
 });

@@ -32,7 +32,7 @@ export function Keypad({
   bottomKey,
   children,
 }: KeypadProps): ReactNode {
-  const { colors, divider } = useTheme();
+  const { background, topDivider } = useTheme();
 
   useEffect(() => {
     // Android keeps an open keyboard when focus moves to an input that does not request one.
@@ -40,17 +40,7 @@ export function Keypad({
   }, []);
 
   return (
-    <View
-      testID="keypad"
-      style={[
-        styles.keypad,
-        {
-          backgroundColor: colors.sunken,
-          borderTopColor: divider.color,
-          borderTopWidth: divider.width,
-        },
-      ]}
-    >
+    <View testID="keypad" style={[styles.keypad, background.sunken, topDivider]}>
       <View style={styles.mainColumn}>
         <View style={styles.toolbarCell}>{tabs}</View>
         {children}

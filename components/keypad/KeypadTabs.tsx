@@ -14,7 +14,7 @@ export function KeypadTabs<Value extends string>({
   value,
   onChange,
 }: OptionGroupProps<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { background } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.tabs}>
       {options.map((option) => {
@@ -31,9 +31,7 @@ export function KeypadTabs<Value extends string>({
             <View
               style={[
                 styles.underline,
-                isSelected
-                  ? { height: 4, backgroundColor: colors.primary }
-                  : { height: 1, backgroundColor: colors.outline },
+                isSelected ? [styles.thickUnderline, background.primary] : background.outline,
               ]}
             />
           </Touchable>
@@ -46,5 +44,6 @@ export function KeypadTabs<Value extends string>({
 const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row' },
   tab: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center', paddingBottom: 4 },
-  underline: { position: 'absolute', left: 0, right: 0, bottom: 7 },
+  underline: { position: 'absolute', left: 0, right: 0, bottom: 7, height: 1 },
+  thickUnderline: { height: 4 },
 });

@@ -1,34 +1,9 @@
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { type Palette, PALETTES } from './palettes';
-import { BORDER_WIDTH } from './tokens';
+import { type Theme, THEMES } from './themes';
 
-export interface Theme {
-  colors: Palette;
-  isDark: boolean;
-  isHighContrast: boolean;
-  /** The line between rows. */
-  divider: { color: string; width: number };
-  /** High contrast has no tints, so a tinted box gets this border instead. */
-  tintBorder: { borderColor: string; borderWidth: number };
-}
-
-function createTheme(isDark: boolean, isHighContrast: boolean): Theme {
-  const scheme = isDark ? 'dark' : 'light';
-  const colors = isHighContrast ? PALETTES[`${scheme}HighContrast`] : PALETTES[scheme];
-  return {
-    colors,
-    isDark,
-    isHighContrast,
-    divider: isHighContrast
-      ? { color: colors.outline, width: BORDER_WIDTH }
-      : { color: colors.sunken, width: 1 },
-    tintBorder: { borderColor: colors.outline, borderWidth: isHighContrast ? BORDER_WIDTH : 0 },
-  };
-}
-
-const ThemeContext = createContext<Theme>(createTheme(false, false));
+export const ThemeContext = createContext<Theme>(THEMES.light);
 
 interface ThemeProviderProps {
   mode?: 'system' | 'light' | 'dark';
@@ -43,7 +18,8 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, isHighContrast), [isDark, isHighContrast]);
+  const scheme = isDark ? 'dark' : 'light';
+  const theme = isHighContrast ? THEMES[`${scheme}HighContrast`] : THEMES[scheme];
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -12,13 +12,13 @@ import { CurrentToastContext, type Toast, useToast } from './ToastProvider';
 const FADE_IN = FadeIn.duration(150);
 
 function ToastBar({ toast: { message, isError, action } }: { toast: Toast }): ReactNode {
-  const { colors } = useTheme();
+  const { background } = useTheme();
   const { hideToast } = useToast();
   return (
     <Animated.View
       role="status"
       entering={FADE_IN}
-      style={[styles.bar, { backgroundColor: isError ? colors.danger : colors.text }]}
+      style={[styles.bar, isError ? background.danger : background.text]}
     >
       <Text color="surface" style={styles.message}>
         {message}

@@ -16,6 +16,7 @@
         max-width: 414px;
         margin: 0 auto;
         overflow: hidden;
+        user-select: none;
         transform: translateZ(0);
       }
       #root {

@@ -19,9 +19,9 @@ interface PoolBarProps {
 /** The top line of every tab: the active pool's name and volume. It opens the switcher. */
 export function PoolBar({ pool, onPress }: PoolBarProps): ReactNode {
   const { t, formatPoolLabel, formatVolume } = useFormat();
-  const { colors } = useTheme();
+  const { background } = useTheme();
   return (
-    <View style={{ backgroundColor: colors.hero }}>
+    <View style={background.hero}>
       <Touchable
         aria-label={t('more.switchPool', { name: formatPoolLabel(pool) })}
         onPress={() => onPress()}

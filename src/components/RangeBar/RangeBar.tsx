@@ -71,7 +71,7 @@ function arePropsEqual(
 export const RangeBar = memo(function RangeBar(props: RangeBarProps): ReactNode {
   const { parameter, range, value, offScale, expectedValue } = props;
   const format = useFormat();
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   const hasLowSide = range.min > PARAMETER_DEFINITIONS[parameter].possibleRange.min;
 
   function renderMarker(markerValue: number, isHollow: boolean): ReactNode {
@@ -93,14 +93,16 @@ export const RangeBar = memo(function RangeBar(props: RangeBarProps): ReactNode 
           style={[
             styles.track,
             !hasLowSide && styles.trackWithoutLowSide,
-            { backgroundColor: colors.sunken, borderColor: colors.outline },
+            background.sunken,
+            border.outline,
           ]}
         />
-        <View style={[styles.band, { backgroundColor: colors.okTint, borderColor: colors.ok }]} />
+        <View style={[styles.band, background.okTint, border.ok]} />
         <View
           style={[
             styles.idealTick,
-            { backgroundColor: colors.ok, left: toPercent(getBarPosition(range.ideal, range)) },
+            background.ok,
+            { left: toPercent(getBarPosition(range.ideal, range)) },
           ]}
         />
         {expectedValue !== undefined && renderMarker(expectedValue, true)}

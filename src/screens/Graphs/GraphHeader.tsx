@@ -38,7 +38,7 @@ export function GraphHeader(props: GraphHeaderProps): ReactNode {
   const { pool, parameter, series, onChangeParameter } = props;
   const format = useFormat();
   const { t } = format;
-  const { colors } = useTheme();
+  const { border } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = t(`parameters.name.${parameter}`);
   const unit = format.formatParameterUnit(parameter);
@@ -50,7 +50,7 @@ export function GraphHeader(props: GraphHeaderProps): ReactNode {
         <Touchable
           aria-label={`${t('graphs.chooseParameter')}, ${name}`}
           onPress={() => setIsPickerOpen(true)}
-          style={[styles.picker, { borderColor: colors.onHeroMuted }]}
+          style={[styles.picker, border.onHeroMuted]}
         >
           <Row wrap align="baseline" style={styles.pickerText}>
             <Text variant="title" color="onHero">

@@ -32,7 +32,7 @@ function LegendItem(props: { swatchStyle: StyleProp<ViewStyle>; label: string })
 
 export function TrendLegend({ parameter, marks }: TrendLegendProps): ReactNode {
   const { t } = useFormat();
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   const name = t(`parameters.abbreviation.${parameter}`);
   const markStyles = ADDITION_MARK_STYLES.filter(({ kind }) =>
     marks.some((mark) => mark.kind === kind),
@@ -40,13 +40,13 @@ export function TrendLegend({ parameter, marks }: TrendLegendProps): ReactNode {
   return (
     <Row wrap justify="center" style={styles.legend}>
       <LegendItem
-        swatchStyle={[styles.band, { backgroundColor: colors.okTint, borderColor: colors.ok }]}
+        swatchStyle={[styles.band, background.okTint, border.ok]}
         label={t('graphs.legend.target')}
       />
       {markStyles.map(({ kind, size, color }) => (
         <LegendItem
           key={kind}
-          swatchStyle={[styles.mark, { height: size, backgroundColor: colors[color] }]}
+          swatchStyle={[styles.mark, background[color], { height: size }]}
           label={t(`graphs.legend.${kind}`, { name })}
         />
       ))}

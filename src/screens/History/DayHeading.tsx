@@ -11,19 +11,10 @@ import type { Timestamp } from '../../services/logbook/time';
 
 export const DayHeading = memo(function DayHeading({ day }: { day: Timestamp }): ReactNode {
   const { formatDay, formatWeekday } = useFormat();
-  const { divider } = useTheme();
+  const { bottomDivider } = useTheme();
   const now = useNow();
   return (
-    <Row
-      accessible
-      role="heading"
-      wrap
-      align="baseline"
-      style={[
-        styles.heading,
-        { borderBottomColor: divider.color, borderBottomWidth: divider.width },
-      ]}
-    >
+    <Row accessible role="heading" wrap align="baseline" style={[styles.heading, bottomDivider]}>
       <Text variant="label">{formatDay(day, now)}</Text>
       <Text variant="caption" color="textMuted">
         {formatWeekday(day)}

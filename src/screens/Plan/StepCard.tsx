@@ -55,13 +55,13 @@ export function StepCard(props: StepCardProps): ReactNode {
   const { step, stepNumber, isCurrent, isOffScale, precedesDrain, pool, actions } = props;
   const format = useFormat();
   const { t } = format;
-  const { colors } = useTheme();
+  const { border } = useTheme();
   const [isEditingAmount, setIsEditingAmount] = useState(false);
   const title = t('plan.stepTitle', { stepNumber, purpose: formatPurpose(step, format) });
   const skipLabel = t(step.kind === 'decay' ? 'plan.decay.skip' : 'plan.skip');
 
   return (
-    <Card style={[styles.card, isCurrent && [styles.current, { borderColor: colors.primary }]]}>
+    <Card style={[styles.card, isCurrent && [styles.current, border.primary]]}>
       <Text role="heading" variant="captionBold" color="textMuted">
         {title}
       </Text>

@@ -26,11 +26,8 @@ interface PoolRowProps {
 
 export function PoolRow({ pool, isActive, onSelect, onEdit }: PoolRowProps): ReactNode {
   const { t, formatVolume } = useFormat();
-  const { colors } = useTheme();
-  const rowColors = {
-    backgroundColor: colors.surface,
-    borderLeftColor: isActive ? colors.primary : colors.surface,
-  };
+  const { background, border } = useTheme();
+  const rowColors = [background.surface, isActive ? border.primary : border.surface];
   const details = [t(`pools.kind.${pool.kind}`), formatVolume(pool.volumeLitres)];
   return (
     <>

@@ -49,7 +49,7 @@ interface RowContentProps extends ReadingRowProps {
 const RowContent = memo(function RowContent(props: RowContentProps): ReactNode {
   const { editor, parameter, range, settings, isActive, input, submitError } = props;
   const format = useFormat();
-  const { colors } = useTheme();
+  const { background, border } = useTheme();
   const { fontScale } = useWindowDimensions();
 
   const feedback: ReadingFeedback = input.text === props.debouncedText ? props : {};
@@ -78,10 +78,8 @@ const RowContent = memo(function RowContent(props: RowContentProps): ReactNode {
       style={[
         styles.row,
         isActive && styles.activeRow,
-        {
-          backgroundColor: colors.surface,
-          borderColor: isActive ? colors.primary : colors.surface,
-        },
+        background.surface,
+        isActive ? border.primary : border.surface,
       ]}
     >
       <Row wrap justify="flex-end">

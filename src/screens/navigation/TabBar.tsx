@@ -47,7 +47,7 @@ function TabContent({ icon, label, color }: TabContentProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, divider } = useTheme();
+  const { background, border, divider } = useTheme();
   const stackNavigation = useNavigation();
   const pool = useActivePool();
 
@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={label}
         onPress={() => navigation.navigate(name, undefined, { merge: true })}
-        style={[styles.tab, isSelected && { borderTopColor: colors.primary }]}
+        style={[styles.tab, isSelected && border.primary]}
       >
         <TabContent
           icon={TAB_ICONS[name]}
@@ -77,12 +77,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       testID="tab-bar"
       style={[
         styles.bar,
-        {
-          backgroundColor: colors.surface,
-          borderTopColor: colors.outline,
-          borderTopWidth: divider.width,
-          paddingBottom: insets.bottom,
-        },
+        background.surface,
+        border.outline,
+        { borderTopWidth: divider.width, paddingBottom: insets.bottom },
       ]}
     >
       <View role="tablist" style={styles.tabGroup}>
@@ -92,10 +89,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <Touchable
         aria-label={t('common.newTest')}
         onPress={() => stackNavigation.navigate('TestEditor', { poolId: pool.id })}
-        style={[
-          styles.testButton,
-          { backgroundColor: colors.action, borderColor: colors.onAction },
-        ]}
+        style={[styles.testButton, background.action, border.onAction]}
       >
         <TabContent icon={Plus} label={t('common.testTab')} color="onAction" />
       </Touchable>
@@ -115,7 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderTopWidth: 3,
-    borderTopColor: 'transparent',
+    borderColor: 'transparent',
     paddingBottom: 3,
   },
   testButton: {
