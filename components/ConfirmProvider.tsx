@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
@@ -20,42 +20,50 @@ interface ConfirmRequest extends ConfirmOptions {
 }
 
 const ConfirmContext = createContext<RequestConfirmation | null>(null);
+const RequestContext = createContext<ConfirmRequest | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>((options) => {
+  function requestConfirmation(options: ConfirmOptions): Promise<boolean> {
     Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ ...options, resolve }));
-  }, []);
-
-  function resolveRequest(isConfirmed: boolean): void {
-    request?.resolve(isConfirmed);
-    setRequest(null);
+    return new Promise((resolve) => {
+      function resolveRequest(isConfirmed: boolean): void {
+        resolve(isConfirmed);
+        setRequest(null);
+      }
+      setRequest({ ...options, resolve: resolveRequest });
+    });
   }
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      {children}
-      {request && (
-        <Sheet
-          title={request.title}
-          closeLabel={request.cancelLabel}
-          onClose={() => resolveRequest(false)}
-          actions={
-            <Button
-              label={request.confirmLabel}
-              variant={request.isDestructive ? 'danger' : 'action'}
-              onPress={() => resolveRequest(true)}
-            />
-          }
-        >
-          <SheetBody>
-            <Text>{request.message}</Text>
-          </SheetBody>
-        </Sheet>
-      )}
+      <RequestContext value={request}>{children}</RequestContext>
     </ConfirmContext>
+  );
+}
+
+/** Draws the pending question. */
+export function ConfirmOutlet(): ReactNode {
+  const request = useContext(RequestContext);
+  if (!request) return null;
+  return (
+    <Sheet
+      title={request.title}
+      closeLabel={request.cancelLabel}
+      onClose={() => request.resolve(false)}
+      actions={
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'danger' : 'action'}
+          onPress={() => request.resolve(true)}
+        />
+      }
+    >
+      <SheetBody>
+        <Text>{request.message}</Text>
+      </SheetBody>
+    </Sheet>
   );
 }
 

@@ -8,7 +8,12 @@ export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }
 
+/** False in a component's first render, and true from a later, interruptible one. */
+export function useHasPainted(): boolean {
+  return useDeferredValue(true, false);
+}
+
 /** Mounts after the rest has painted, and then updates together with it. */
 export function DeferredMount({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useHasPainted() && children;
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,17 +22,34 @@ export interface ScreenProps {
    * `fixed` does not scroll, for content that has its own list.
    */
   layout?: 'padded' | 'flush' | 'fixed';
+  /** Required for text inputs outside a Sheet. Keyboard tracking slows the opening of a screen. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
+function ScreenBody({ layout = 'padded', avoidsKeyboard, children }: ScreenProps): ReactNode {
+  if (layout === 'fixed') return <View style={styles.fill}>{children}</View>;
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    style: styles.fill,
+  } as const;
+  if (!avoidsKeyboard) {
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={styles[layout]}>
+        {children}
+      </ScrollView>
+    );
+  }
+  return (
+    <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_BOTTOM_OFFSET}>
+      <View style={styles[layout]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
 /** Owns the safe area, scrolling, keyboard avoidance and the toast position. */
-export function Screen({
-  header,
-  footer,
-  keypad,
-  layout = 'padded',
-  children,
-}: ScreenProps): ReactNode {
+export function Screen({ header, footer, keypad, ...bodyProps }: ScreenProps): ReactNode {
   const { background, topDivider } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -43,18 +60,7 @@ export function Screen({
     >
       <View style={[background.hero, { height: insets.top }]} />
       {header}
-      {layout === 'fixed' ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_BOTTOM_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          style={styles.fill}
-        >
-          <View style={styles[layout]}>{children}</View>
-        </KeyboardAwareScrollView>
-      )}
+      <ScreenBody {...bodyProps} />
       <ToastOutlet />
       {footer ? (
         <View style={[styles.footer, background.surface, topDivider]}>{footer}</View>

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from './Divider';
@@ -10,13 +10,23 @@ import { SPACING } from './theme/tokens';
 interface SectionProps {
   title?: string;
   footnote?: string;
+  /** The rows after this many are below the initial viewport, and mount after the first paint. */
+  initialRowCount?: number;
   children: ReactNode;
 }
 
 /** An edge-to-edge surface with a divider between its children. Empty, it renders nothing. */
-export function Section({ title, footnote, children }: SectionProps): ReactNode {
+export function Section({ title, footnote, initialRowCount, children }: SectionProps): ReactNode {
   const { background } = useTheme();
-  const rows = Children.toArray(children).filter(isValidElement);
+  const hasPainted = useDeferredValue(true, initialRowCount === undefined ? undefined : false);
+  const rows = Children.toArray(children)
+    .filter(isValidElement)
+    .map((row) => (
+      <Fragment key={row.key}>
+        {row}
+        <Divider />
+      </Fragment>
+    ));
   if (rows.length === 0) return null;
   return (
     <View>
@@ -26,14 +36,7 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
           <Divider />
         </>
       )}
-      <View style={background.surface}>
-        {rows.map((row) => (
-          <Fragment key={row.key}>
-            {row}
-            <Divider />
-          </Fragment>
-        ))}
-      </View>
+      <View style={background.surface}>{hasPainted ? rows : rows.slice(0, initialRowCount)}</View>
       {footnote !== undefined && (
         <Text variant="caption" color="textMuted" style={styles.footnote}>
           {footnote}

@@ -1,5 +1,4 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback, useLayoutEffect, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
@@ -9,12 +8,12 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeProvider';
-import { MIN_TOUCH_TARGET, TOUCH_TARGET } from './theme/tokens';
+import { MIN_TOUCH_TARGET, SPACING, TOUCH_TARGET } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 /** Fits a one-word label at 200% text size. */
@@ -25,8 +24,22 @@ const DRAG_THRESHOLD = 14;
 const PROJECTION_SECONDS = 0.1;
 const TIMING = { duration: 160 };
 
-// One element for all rows, so that recycling a row does not render the icon again.
-const REVEAL_ICON = <Icon source={Trash} color="outline" size={20} />;
+/** One path, because every row has it. Lucide's trash icon has five, and each is a native view. */
+function TrashIcon(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg aria-hidden width={20} height={20} viewBox="0 0 24 24">
+      <Path
+        d="M3.5 6.5h17M9 6.5v-4h6v4M5.5 6.5l1 15h11l1-15M10 11v6M14 11v6"
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={2.25}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
 
 interface Swipe {
   /** True from the start of a drag until the row has closed again. */
@@ -128,7 +141,7 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
             onPress={() => snapRow(!isOpen)}
             style={styles.reveal}
           >
-            {REVEAL_ICON}
+            <TrashIcon />
           </Touchable>
           {isOpen && (
             <Pressable
@@ -155,6 +168,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   front: { minHeight: TOUCH_TARGET, flexDirection: 'row' },
-  content: { flex: 1, justifyContent: 'center' },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   reveal: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

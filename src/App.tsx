@@ -38,17 +38,11 @@ function ResettingNavigator(): ReactNode {
   return <RootNavigator key={useRestoreCount()} />;
 }
 
-function StoredSettingsProviders({
-  platform,
-  children,
-}: {
-  platform: Platform;
-  children: ReactNode;
-}): ReactNode {
+function RunningApp({ platform }: { platform: Platform }): ReactNode {
   const settings = useStoreState((state) => state.settings);
   return (
-    <UiProviders platform={platform} settings={settings}>
-      {children}
+    <UiProviders platform={platform} settings={settings} navigator={<ResettingNavigator />}>
+      <BackgroundTasks />
     </UiProviders>
   );
 }
@@ -76,10 +70,7 @@ function StartupGate({ platform, onReady }: AppProps): ReactNode {
   return (
     <ServicesContext value={startup.services}>
       <NowProvider>
-        <StoredSettingsProviders platform={platform}>
-          <ResettingNavigator />
-          <BackgroundTasks />
-        </StoredSettingsProviders>
+        <RunningApp platform={platform} />
       </NowProvider>
     </ServicesContext>
   );

@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ConfirmProvider } from '../components/ConfirmProvider';
+import { ConfirmOutlet, ConfirmProvider } from '../components/ConfirmProvider';
 import { KeyboardAccessory } from '../components/KeyboardAccessory';
-import { ThemeProvider, useTheme } from '../components/theme/ThemeProvider';
+import { useTheme } from '../components/theme/ThemeProvider';
 import { ToastProvider } from '../components/toast/ToastProvider';
 import { DateTimePickerContext } from './components/DateTimePickerContext';
-import { FormatContext } from './hooks/useFormat';
+import { DisplayContext, DisplayProvider } from './components/DisplayProvider';
 import { createFormatter } from './services/i18n/formatter';
 import { i18n } from './services/i18n/translations';
 import type { Settings } from './services/logbook/records/settings';
@@ -17,6 +16,8 @@ import type { Platform } from './services/platform/platform';
 interface UiProvidersProps {
   platform: Platform;
   settings: Settings;
+  /** Each screen has its own DisplayProvider. A shared one would re-render them all at once. */
+  navigator?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,8 +28,13 @@ function ThemedStatusBar(): ReactNode {
 }
 
 /** The providers that need no database, so that the start-up failure screen can use them too. */
-export function UiProviders({ platform, settings, children }: UiProvidersProps): ReactNode {
-  const { language, unitSystem, dateFormat } = settings;
+export function UiProviders({
+  platform,
+  settings,
+  navigator,
+  children,
+}: UiProvidersProps): ReactNode {
+  const { language, unitSystem, dateFormat, theme, highContrast } = settings;
   // Every settings write creates a new unitOverrides object, which would re-render every screen.
   const unitOverrides = useShallow((value: Settings['unitOverrides']) => value)(
     settings.unitOverrides,
@@ -38,19 +44,26 @@ export function UiProviders({ platform, settings, children }: UiProvidersProps):
     () => createFormatter({ language, unitSystem, unitOverrides, dateFormat }, platform.locale),
     [language, unitSystem, unitOverrides, dateFormat, platform],
   );
+  const display = { theme, highContrast, formatter, translations };
   return (
-    <I18nextProvider i18n={translations}>
-      <FormatContext value={formatter}>
-        <DateTimePickerContext value={platform.DateTimePicker}>
-          <ThemeProvider mode={settings.theme} isHighContrast={settings.highContrast}>
-            <ToastProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
-            </ToastProvider>
-            <KeyboardAccessory doneLabel={formatter.t('common.done')} />
-            <ThemedStatusBar />
-          </ThemeProvider>
-        </DateTimePickerContext>
-      </FormatContext>
-    </I18nextProvider>
+    <DisplayContext value={display}>
+      <DateTimePickerContext value={platform.DateTimePicker}>
+        <ToastProvider>
+          <ConfirmProvider>
+            {navigator}
+            <DisplayProvider display={display}>
+              {children}
+              <ConfirmOutlet />
+              <KeyboardAccessory
+                previousLabel={formatter.t('common.previousField')}
+                nextLabel={formatter.t('common.nextField')}
+                doneLabel={formatter.t('common.done')}
+              />
+              <ThemedStatusBar />
+            </DisplayProvider>
+          </ConfirmProvider>
+        </ToastProvider>
+      </DateTimePickerContext>
+    </DisplayContext>
   );
 }

@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 
 import { type Theme, THEMES } from './themes';
 
-export const ThemeContext = createContext<Theme>(THEMES.light);
+const ThemeContext = createContext<Theme>(THEMES.light);
 
 interface ThemeProviderProps {
   mode?: 'system' | 'light' | 'dark';

@@ -16,6 +16,7 @@
         max-width: 414px;
         margin: 0 auto;
         overflow: hidden;
+        /* As on a phone, only inputs and `selectable` text can be selected. */
         user-select: none;
         transform: translateZ(0);
       }
@@ -24,12 +25,13 @@
         height: 100%;
       }
       /*
-       * A covered screen keeps its layout on a phone. The browser's stack sets `display: none`,
-       * under which FlashList measures rows of no height and renders the whole log.
+       * A covered screen or tab keeps its layout on a phone. The browser's stack sets
+       * `display: none`, under which FlashList measures rows of no height and renders the whole log.
        */
-      [aria-hidden='true'][style*='display: none'] {
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] {
         display: flex !important;
-        content-visibility: hidden;
+        visibility: hidden;
       }
     </style>
   </head>

@@ -30,5 +30,5 @@ export function FormScreen({
       onPress={onSave}
     />
   );
-  return <StackScreen {...screenProps} footer={footer} />;
+  return <StackScreen avoidsKeyboard {...screenProps} footer={footer} />;
 }

@@ -17,17 +17,22 @@ const ReadingCell = memo(function ReadingCell(reading: ReadingCellProps): ReactN
   const name = format.t(`parameters.abbreviation.${parameter}`);
   const unit = getDisplayUnit(parameter, format.units);
   const isUnitImplied = unit === 'ppm' || unit === 'none';
+  const valueText = formatTestReading(reading, format);
   return (
     <View style={styles.cell}>
       <Text variant="caption" color="textMuted">
         {isUnitImplied ? name : `${name} ${format.formatUnit(unit)}`}
       </Text>
-      <View style={styles.value}>
-        <Text variant="title" color={status === 'ok' ? 'text' : status}>
-          {formatTestReading(reading, format)}
-        </Text>
-        {status !== 'ok' && <StatusMarker status={status} size={13} />}
-      </View>
+      {status === 'ok' ? (
+        <Text variant="title">{valueText}</Text>
+      ) : (
+        <View style={styles.value}>
+          <Text variant="title" color={status}>
+            {valueText}
+          </Text>
+          <StatusMarker status={status} size={13} />
+        </View>
+      )}
     </View>
   );
 });

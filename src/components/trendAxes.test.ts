@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildFormatter, buildLog, buildPool, buildTest } from '../../test/builders';
 import { MEASURED_PARAMETERS, PARAMETER_DEFINITIONS } from '../services/chemistry/parameters';
 import { ALL_TIME, expandToWholeDays } from '../services/logbook/series/periods';
-import { createReadingCache } from '../services/logbook/series/readingCache';
+import { getReadingCache } from '../services/logbook/series/readingCache';
 import { createSeries } from '../services/logbook/series/series';
 import { createTimeAxis, createValueAxis } from './trendAxes';
 
@@ -19,7 +19,7 @@ function buildValueAxis(parameter, values, [min, max], format) {
     targetOverrides: { [parameter]: { range: { min, ideal: min, max } } },
   };
   const log = buildLog({ tests: values.map((value) => buildTest({ [parameter]: value })) });
-  return createValueAxis(createSeries(createReadingCache(pool, log), parameter, ALL_TIME), format);
+  return createValueAxis(createSeries(getReadingCache(pool, log), parameter, ALL_TIME), format);
 }
 
 function listLabels({ ticks }) {

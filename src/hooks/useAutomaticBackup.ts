@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useToast } from '../../components/toast/ToastProvider';
+import { useFormat } from './useFormat';
 import { useServices } from './useServices';
 
 /** Defers the tasks until start-up has finished and any undo toast has expired. */
@@ -11,7 +11,7 @@ const IDLE_DELAY_MS = 15_000;
 /** Runs the automatic copy and backup once the data has been idle, and on backgrounding. */
 export function useAutomaticBackup(): void {
   const { backup } = useServices();
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { showToast } = useToast();
   const hasReportedFailureRef = useRef(false);
 

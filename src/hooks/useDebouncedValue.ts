@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Follows `value` once it has not changed for `delayMs`. */
-export function useDebouncedValue(value: string, delayMs: number): string {
+export function useDebouncedValue<T>(value: T, delayMs: number): T {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timeout = setTimeout(() => setDebouncedValue(value), delayMs);

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryCollection, RecordTypes } from '../services/logbook/records/recordSet';
 import { useActions } from './useActions';
+import { useFormat } from './useFormat';
 import { useUndoToast } from './useUndoToast';
 
 type DeleteEntry = <Key extends EntryCollection>(
@@ -12,7 +12,7 @@ type DeleteEntry = <Key extends EntryCollection>(
 
 /** Returns a function that deletes an entry and offers Undo. Like an action, it can reject. */
 export function useDeleteEntry(): DeleteEntry {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const actions = useActions();
   const showUndoToast = useUndoToast();
   return useCallback(

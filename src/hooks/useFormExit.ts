@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/ConfirmProvider';
+import { useFormat } from './useFormat';
 import { useExclusiveWrite } from './useWrite';
 
 interface FormExit {
@@ -13,7 +13,7 @@ interface FormExit {
 
 /** Handles saving and closing a form. Closing requires confirmation while `isDirty`. */
 export function useFormExit(isDirty: boolean, onDiscard?: () => void): FormExit {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const { runWrite, isWriting } = useExclusiveWrite();
@@ -37,10 +37,11 @@ export function useFormExit(isDirty: boolean, onDiscard?: () => void): FormExit 
 
   return {
     isSaving: isWriting,
-    async saveAndExit(write, exit = navigation.goBack) {
+    async saveAndExit(write, exit) {
       if (isSavedRef.current || !(await runWrite(write))) return;
       isSavedRef.current = true;
-      exit();
+      if (exit) exit();
+      else navigation.goBack();
     },
   };
 }

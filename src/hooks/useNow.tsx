@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useServices } from './useServices';
+import { SnapshotContext } from './useStoreState';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -33,6 +34,7 @@ export function NowProvider({ children }: { children: ReactNode }): ReactNode {
 /** The time for rendering, up to REFRESH_INTERVAL_MS old. Date new records by `clock` instead. */
 export function useNow(): number {
   const nowStore = useContext(NowContext);
+  const snapshot = useContext(SnapshotContext);
   if (!nowStore) throw new Error('useNow requires a NowProvider ancestor');
-  return useStore(nowStore);
+  return useStore(nowStore, (now) => snapshot?.now ?? now);
 }

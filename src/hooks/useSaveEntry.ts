@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { EntryCollection, RecordTypes } from '../services/logbook/records/recordSet';
 import { useActions } from './useActions';
+import { useFormat } from './useFormat';
 import { usePools } from './usePools';
 import { useUndoToast } from './useUndoToast';
 
@@ -13,7 +12,7 @@ type SaveEntry = <Key extends EntryCollection>(
 
 /** Returns a function that saves an entry, and offers Undo for a new or moved one. It can reject. */
 export function useSaveEntry(): SaveEntry {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const actions = useActions();
   const pools = usePools();
   const showUndoToast = useUndoToast();

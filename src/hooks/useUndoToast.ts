@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/toast/ToastProvider';
+import { useFormat } from './useFormat';
 import { useWrite } from './useWrite';
 
 /** Returns a function that shows `message` with an Undo button that runs `undoWrite`. */
 export function useUndoToast(): (message: string, undoWrite: () => Promise<unknown>) => void {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { showToast } = useToast();
   const runWrite = useWrite();
   return useCallback(

@@ -1,14 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/toast/ToastProvider';
+import { useFormat } from './useFormat';
 
 /** Resolves to true if the write was stored. Never rejects. */
 type RunWrite = (write: () => Promise<unknown>) => Promise<boolean>;
 
 /** Returns a function that runs a write and shows an error toast if it fails. */
 export function useWrite(): RunWrite {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { showToast } = useToast();
   return useCallback(
     async (write) => {

@@ -55,6 +55,7 @@ export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calcul
 
   return (
     <StackScreen
+      avoidsKeyboard
       title={t('calculator.title')}
       pool={pool}
       onBack={navigation.goBack}

@@ -22,9 +22,6 @@ import { groupProducts } from '../../services/logbook/products/productGroups';
 import { listOfferedProducts } from '../../services/logbook/products/productSelection';
 import type { StackScreenProps } from '../navigation/routes';
 
-/** The most sections that a phone shows without scrolling. */
-const UPPER_SECTION_COUNT = 2;
-
 export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemicals'>): ReactNode {
   const { poolId } = route.params;
   const format = useFormat();
@@ -32,11 +29,11 @@ export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemica
   const pool = usePool(poolId);
   const catalog = useProductCatalog(pool);
   const offeredProducts = listOfferedProducts(catalog);
+  const customProducts = offeredProducts.filter(({ customName }) => customName !== null);
+  // The first built-in group fills the screen.
+  const initialSectionCount = customProducts.length > 0 ? 2 : 1;
   const sections = [
-    {
-      title: t('chemicals.yourOwn'),
-      products: offeredProducts.filter(({ customName }) => customName !== null),
-    },
+    { title: t('chemicals.yourOwn'), products: customProducts },
     ...groupProducts(offeredProducts.filter(({ customName }) => customName === null)).map(
       ({ group, products }) => ({ title: t(`products.group.${group}`), products }),
     ),
@@ -78,7 +75,7 @@ export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemica
   }
 
   const sectionElements = sections.map(({ title, products }) => (
-    <Section key={title} title={title}>
+    <Section key={title} title={title} initialRowCount={6}>
       {products.map(renderProduct)}
     </Section>
   ));
@@ -97,8 +94,8 @@ export function ChemicalsScreen({ navigation, route }: StackScreenProps<'Chemica
         />
       }
     >
-      {sectionElements.slice(0, UPPER_SECTION_COUNT)}
-      <DeferredMount>{sectionElements.slice(UPPER_SECTION_COUNT)}</DeferredMount>
+      {sectionElements.slice(0, initialSectionCount)}
+      <DeferredMount>{sectionElements.slice(initialSectionCount)}</DeferredMount>
     </StackScreen>
   );
 }

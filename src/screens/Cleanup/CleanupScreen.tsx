@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { DeferredMount } from '../../../components/Deferred';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
@@ -72,14 +73,16 @@ export function CleanupScreen({ navigation, route }: StackScreenProps<'Cleanup'>
           />
         </Section>
       )}
-      {phase === 'slam' && (
-        <ExitConditionList conditions={progress.conditions} onChangeWaterClear={setWaterClear} />
-      )}
-      {step.kind !== 'finish' && (
-        <Stack padding="lg">
-          <Button variant="text" label={t('cleanup.stop.button')} onPress={abortCleanup} />
-        </Stack>
-      )}
+      <DeferredMount>
+        {phase === 'slam' && (
+          <ExitConditionList conditions={progress.conditions} onChangeWaterClear={setWaterClear} />
+        )}
+        {step.kind !== 'finish' && (
+          <Stack padding="lg">
+            <Button variant="text" label={t('cleanup.stop.button')} onPress={abortCleanup} />
+          </Stack>
+        )}
+      </DeferredMount>
     </StackScreen>
   );
 }

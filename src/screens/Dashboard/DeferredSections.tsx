@@ -23,10 +23,10 @@ export function DeferredSections({ snapshot }: { snapshot: DashboardSnapshot }):
   // One pool's values must never appear under another's name. Hiding is cheaper than unmounting.
   const isOtherPool = deferredSnapshot.pool.id !== snapshot.pool.id;
   return (
-    <View style={isOtherPool && styles.hidden}>
+    <View aria-hidden={isOtherPool} style={isOtherPool && styles.hidden}>
       <Sections snapshot={deferredSnapshot} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

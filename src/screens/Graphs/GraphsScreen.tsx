@@ -31,7 +31,7 @@ export function GraphsScreen({ navigation, route }: TabScreenProps<'Graphs'>): R
   const [period, setPeriod] = useState<GraphPeriod>('month');
   const parameter = route.params?.parameter ?? getSanitizerParameter(pool.sanitizer);
   const span = getPeriodSpan(period, useNow());
-  const series = useSeries(pool, log, parameter, span);
+  const series = useSeries(pool, parameter, span);
 
   function renderEmptyState(): ReactNode {
     const isIndex = isDerivedParameter(parameter);

@@ -13,7 +13,7 @@ import { SaturationGauge } from '../../components/SaturationGauge/SaturationGaug
 import { FormatContext } from '../../hooks/useFormat';
 import { MEASURED_PARAMETERS, PARAMETERS } from '../../services/chemistry/parameters';
 import { ALL_TIME } from '../../services/logbook/series/periods';
-import { createReadingCache } from '../../services/logbook/series/readingCache';
+import { getReadingCache } from '../../services/logbook/series/readingCache';
 import { createSeries } from '../../services/logbook/series/series';
 import { TrendChart } from './TrendChart';
 
@@ -68,7 +68,7 @@ test('a chart draws nothing at zero width', () => {
 test.each(PARAMETERS)('the %s graph draws a flat series with equal times', (parameter) => {
   const values = Object.fromEntries(MEASURED_PARAMETERS.map((name) => [name, 7]));
   const log = buildLog({ tests: [buildTest(values), buildTest(values)] });
-  const series = createSeries(createReadingCache(buildPool(), log), parameter, ALL_TIME);
+  const series = createSeries(getReadingCache(buildPool(), log), parameter, ALL_TIME);
   renderChart(
     <TrendChart
       series={series}

@@ -1,44 +1,69 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
+import { usePoolLog, usePools } from '../../hooks/usePools';
+import { useStoreState } from '../../hooks/useStoreState';
 import { DERIVED_PARAMETERS, type Parameter } from '../../services/chemistry/parameters';
-import type { PoolLog } from '../../services/logbook/poolLog';
+import { EMPTY_POOL_LOG } from '../../services/logbook/poolLog';
 import type { Pool } from '../../services/logbook/records/pool';
 import { ALL_TIME, type TimeSpan } from '../../services/logbook/series/periods';
-import { createReadingCache, type ReadingCache } from '../../services/logbook/series/readingCache';
+import { getReadingCache, type ReadingCache } from '../../services/logbook/series/readingCache';
 import { createSeries, type Series } from '../../services/logbook/series/series';
 
 /** Defers the computation until after the first paint. */
 const PRECOMPUTE_DELAY_MS = 250;
 
-/**
- * Ten years of indices take too long to compute on a tap, so they are computed beforehand, newest
- * first and one block for each turn of the event loop. Returns a function that cancels it.
- */
-function precomputeIndices(cache: ReadingCache): () => void {
-  const blockSpans = cache.listBlockSpans(ALL_TIME);
-  let timeout = setTimeout(computeNextBlock, PRECOMPUTE_DELAY_MS);
+type Task = () => unknown;
 
-  function computeNextBlock(): void {
-    const span = blockSpans.pop();
-    if (!span) return;
-    for (const parameter of DERIVED_PARAMETERS) cache.listReadings(parameter, span);
-    timeout = setTimeout(computeNextBlock, 0);
+/** One task for each block, newest first. */
+function listBlockTasks(cache: ReadingCache, parameters: readonly Parameter[]): Task[] {
+  return cache
+    .listBlockSpans(ALL_TIME)
+    .reverse()
+    .map((span) => () => parameters.map((parameter) => cache.listReadings(parameter, span)));
+}
+
+/** Runs one task for each turn of the event loop. Returns a function that cancels the rest. */
+function scheduleTasks(tasks: Task[]): () => void {
+  let timeout = setTimeout(runNextTask, PRECOMPUTE_DELAY_MS);
+
+  function runNextTask(): void {
+    tasks.shift()?.();
+    if (tasks.length > 0) timeout = setTimeout(runNextTask, 0);
   }
-
   return () => clearTimeout(timeout);
+}
+
+/** Ten years take too long to compute on a tap, so the graphs one tap away are precomputed. */
+function usePrecomputation(poolId: string, parameter: Parameter, isAllTime: boolean): void {
+  const pools = usePools();
+  const logs = useStoreState((state) => state.logs);
+
+  useFocusEffect(
+    useCallback(() => {
+      const tasks: Task[] = [];
+      for (const pool of pools) {
+        const cache = getReadingCache(pool, logs[pool.id] ?? EMPTY_POOL_LOG);
+        if (pool.id === poolId) {
+          tasks.unshift(...listBlockTasks(cache, [parameter, ...DERIVED_PARAMETERS]));
+        } else if (isAllTime) {
+          tasks.push(...listBlockTasks(cache, [parameter]));
+        }
+      }
+      return scheduleTasks(tasks);
+    }, [pools, logs, poolId, parameter, isAllTime]),
+  );
 }
 
 export function useSeries(
   pool: Pool,
-  log: PoolLog,
   parameter: Parameter,
   { startTime, endTime }: TimeSpan,
 ): Series | undefined {
-  const cache = useMemo(() => createReadingCache(pool, log), [pool, log]);
-  useFocusEffect(useCallback(() => precomputeIndices(cache), [cache]));
+  const log = usePoolLog(pool.id);
+  usePrecomputation(pool.id, parameter, startTime === ALL_TIME.startTime);
   return useMemo(
-    () => createSeries(cache, parameter, { startTime, endTime }),
-    [cache, parameter, startTime, endTime],
+    () => createSeries(getReadingCache(pool, log), parameter, { startTime, endTime }),
+    [pool, log, parameter, startTime, endTime],
   );
 }

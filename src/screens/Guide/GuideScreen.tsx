@@ -38,7 +38,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
           onPress={() => navigation.navigate('GuideArticle', { poolId, topic: 'safety' })}
         />
       </Section>
-      <Section title={t('guide.tracked')}>
+      <Section title={t('guide.tracked')} initialRowCount={8}>
         {PARAMETERS.filter((parameter) => targets[parameter].enabled).map(renderRow)}
       </Section>
       <DeferredMount>

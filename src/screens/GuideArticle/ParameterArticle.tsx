@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ArticleParagraph } from '../../../components/ArticleParagraph';
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -93,9 +94,11 @@ export function ParameterArticle({
           />
         ))}
       </Section>
-      {adjustments.map((adjustment) => (
-        <ProductSection key={adjustment.direction} catalog={catalog} adjustment={adjustment} />
-      ))}
+      <DeferredMount>
+        {adjustments.map((adjustment) => (
+          <ProductSection key={adjustment.direction} catalog={catalog} adjustment={adjustment} />
+        ))}
+      </DeferredMount>
     </StackScreen>
   );
 }

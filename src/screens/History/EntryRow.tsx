@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { Row } from '../../../components/Row';
 import { SwipeRow } from '../../../components/SwipeRow';
 import { Text } from '../../../components/Text';
-import { SPACING } from '../../../components/theme/tokens';
 import { TestReadingGrid } from '../../components/TestReadingGrid';
 import { useFormat } from '../../hooks/useFormat';
 import type { Formatter } from '../../services/i18n/formatter';
@@ -100,25 +99,22 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactNode 
       onPress={() => onEdit(entry)}
       onDelete={() => onDelete(entry)}
     >
-      <View style={styles.content}>
-        <Row wrap gap="md" style={styles.wrappingLine}>
-          <Text variant="captionBold" color="textMuted">
-            {time}
-          </Text>
-          {status}
-        </Row>
-        {body}
-        {note !== '' && (
-          <Text variant="caption" color="textMuted">
-            {note}
-          </Text>
-        )}
-      </View>
+      <Row wrap gap="md" style={styles.wrappingLine}>
+        <Text variant="captionBold" color="textMuted">
+          {time}
+        </Text>
+        {status}
+      </Row>
+      {body}
+      {note !== '' && (
+        <Text variant="caption" color="textMuted">
+          {note}
+        </Text>
+      )}
     </SwipeRow>
   );
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
   wrappingLine: { rowGap: 0 },
 });

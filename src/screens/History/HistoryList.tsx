@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { ListCell } from '../../../components/ListCell';
+import { List } from '../../../components/List';
 import { Spinner } from '../../../components/Spinner';
 import { Stack } from '../../../components/Stack';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -26,9 +26,6 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** In dp beyond the viewport. The first paint of the list or of a search has only the visible rows. */
 const DRAW_DISTANCE = 500;
-
-/** FlashList's default of two rows would take five layout passes to fill the screen. */
-const INITIAL_BATCH = { initialDrawBatchSize: 8 };
 
 /** One frame, so that a typed character paints before its results. */
 const SEARCH_DELAY_MS = 16;
@@ -55,10 +52,12 @@ function getItemKind({ kind }: HistoryItem): string {
 export function HistoryList(props: HistoryListProps): ReactNode {
   const { pool, log, collection, query, isLoading, header, onEdit } = props;
   const { t } = useTranslation();
-  // Not useDeferredValue: FlashList stores `data` while it renders, so it crashes if React then
-  // discards that render.
   const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const { items, loadMore } = useHistoryItems(log[collection], debouncedQuery);
+  // FlashList stores `data` while it renders, so it crashes if React then discards that render.
+  // An unfocused screen's renders can be discarded, so its items change in a later one that cannot.
+  const committedItems = useDebouncedValue(items, 0);
+  const isFocused = useIsFocused();
   const hasPaintedResults = useDeferredValue(debouncedQuery, null) === debouncedQuery;
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
@@ -84,15 +83,14 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   );
 
   return (
-    <FlashList
+    <List
       testID="history-list"
-      data={items}
+      data={isFocused ? items : committedItems}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
+
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       drawDistance={hasPaintedResults ? DRAW_DISTANCE : 0}
-      overrideProps={INITIAL_BATCH}
       onEndReached={loadMore}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

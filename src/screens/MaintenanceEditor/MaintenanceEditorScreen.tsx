@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { FieldError } from '../../../components/Field';
 import { Stack } from '../../../components/Stack';
 import { createDynamicResolver } from '../../components/form/createDynamicResolver';
@@ -96,6 +97,7 @@ export function MaintenanceEditorScreen({
 
   return (
     <StackScreen
+      avoidsKeyboard
       title={event ? t('maintenance.editTitle') : t('maintenance.newTitle')}
       pool={pool}
       layout="flush"
@@ -103,16 +105,18 @@ export function MaintenanceEditorScreen({
       footer={footer}
     >
       <TaskChecklist form={form} items={items} lastItems={lastItems} />
-      <Stack gap="lg" padding="lg">
-        <EntryFields control={control} now={now} pools={event && pools} />
-        {event && (
-          <Button
-            variant="danger"
-            label={t('maintenance.delete')}
-            onPress={() => saveAndExit(() => deleteEntry('maintenanceEvents', event))}
-          />
-        )}
-      </Stack>
+      <DeferredMount>
+        <Stack gap="lg" padding="lg">
+          <EntryFields control={control} now={now} pools={event && pools} />
+          {event && (
+            <Button
+              variant="danger"
+              label={t('maintenance.delete')}
+              onPress={() => saveAndExit(() => deleteEntry('maintenanceEvents', event))}
+            />
+          )}
+        </Stack>
+      </DeferredMount>
     </StackScreen>
   );
 }

@@ -68,7 +68,7 @@ export function TaskChecklist({ form, items, lastItems }: TaskChecklistProps): R
           <Divider />
         </>
       )}
-      <Section>
+      <Section initialRowCount={10}>
         {items.map((item) => {
           const isChecked = selectedIds.includes(item.itemId);
           return (

@@ -76,7 +76,7 @@ export function MaintenanceItemsScreen({
           <ListRow key={item.id} title={item.name} onPress={() => setSheet({ item })} />
         ))}
       </Section>
-      <Section title={t('maintenance.tasks.builtIn')}>
+      <Section title={t('maintenance.tasks.builtIn')} initialRowCount={5}>
         {builtInItems.map((item) => (
           <ListRow
             key={item.itemId}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Deferred } from '../../../components/Deferred';
+import { Deferred, useHasPainted } from '../../../components/Deferred';
 import { Stack } from '../../../components/Stack';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,10 +25,26 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
   const assessment = useWaterAssessment(pool);
   const plan = usePlan(pool, assessment);
   const actions = usePlanActions(pool.id, plan.choices.testId);
+  const hasPainted = useHasPainted();
   const { todaySteps, completedSteps } = plan;
   const drainIndex = todaySteps.findIndex(
     (step) => step.kind === 'replacement' && step.replacedPct === 100,
   );
+
+  const stepCards = todaySteps.map((step, index) => (
+    <Stack key={`${step.kind} ${step.parameter}`} gap="md">
+      {step.waitMinutes > 0 && <WaitRow minutes={step.waitMinutes} isCurrent={index === 0} />}
+      <StepCard
+        step={step}
+        stepNumber={completedSteps.length + index + 1}
+        isCurrent={index === 0 && step.waitMinutes === 0}
+        isOffScale={assessment.states[step.parameter].measured?.offScale !== undefined}
+        precedesDrain={index < drainIndex}
+        pool={pool}
+        actions={actions}
+      />
+    </Stack>
+  ));
 
   return (
     <StackScreen
@@ -42,20 +58,7 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
     >
       <Stack gap="md" padding="lg">
         {todaySteps.length === 0 && <NoSteps plan={plan} verdict={assessment.verdict} />}
-        {todaySteps.map((step, index) => (
-          <Stack key={`${step.kind} ${step.parameter}`} gap="md">
-            {step.waitMinutes > 0 && <WaitRow minutes={step.waitMinutes} isCurrent={index === 0} />}
-            <StepCard
-              step={step}
-              stepNumber={completedSteps.length + index + 1}
-              isCurrent={index === 0 && step.waitMinutes === 0}
-              isOffScale={assessment.states[step.parameter].measured?.offScale !== undefined}
-              precedesDrain={index < drainIndex}
-              pool={pool}
-              actions={actions}
-            />
-          </Stack>
-        ))}
+        {hasPainted ? stepCards : stepCards.slice(0, 1)}
         {plan.notes.map((note, index) => (
           <PlanNotice key={index} note={note} poolId={pool.id} states={assessment.states} />
         ))}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/Deferred';
 import { FieldRow } from '../../../components/FieldRow';
 import { SegmentedField } from '../../../components/Segmented';
 import { Stack } from '../../../components/Stack';
@@ -110,35 +111,37 @@ export function PoolFields({ form, isNewPool, onCalculateVolume }: PoolFieldsPro
         value={sanitizer}
         onChange={changeSanitizer}
       />
-      {sanitizer === 'salt' && (
-        <Stack gap="xs">
-          <FieldRow>
-            <FormNumberField {...saltFieldProps} name="salt.min" label={t('pools.saltMin')} />
-            <FormNumberField {...saltFieldProps} name="salt.max" label={t('pools.saltMax')} />
-          </FieldRow>
-          <Text variant="caption" color="textMuted">
-            {t('pools.saltHint')}
-          </Text>
-        </Stack>
-      )}
-      <FormSegmentedField
-        control={control}
-        name="presetId"
-        isGrid
-        label={t('pools.presetLabel')}
-        hint={t(`pools.presetDescription.${presetId}`)}
-        options={listPresetIds({ kind, sanitizer }).map((value) => ({
-          value,
-          label: t(`pools.preset.${value}`),
-        }))}
-      />
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('pools.notes')}
-        maxLength={MAX_NOTE_LENGTH}
-        multiline
-      />
+      <DeferredMount>
+        {sanitizer === 'salt' && (
+          <Stack gap="xs">
+            <FieldRow>
+              <FormNumberField {...saltFieldProps} name="salt.min" label={t('pools.saltMin')} />
+              <FormNumberField {...saltFieldProps} name="salt.max" label={t('pools.saltMax')} />
+            </FieldRow>
+            <Text variant="caption" color="textMuted">
+              {t('pools.saltHint')}
+            </Text>
+          </Stack>
+        )}
+        <FormSegmentedField
+          control={control}
+          name="presetId"
+          isGrid
+          label={t('pools.presetLabel')}
+          hint={t(`pools.presetDescription.${presetId}`)}
+          options={listPresetIds({ kind, sanitizer }).map((value) => ({
+            value,
+            label: t(`pools.preset.${value}`),
+          }))}
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('pools.notes')}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </DeferredMount>
     </>
   );
 }

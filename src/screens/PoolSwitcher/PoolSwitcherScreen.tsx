@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
-import { ListCell } from '../../../components/ListCell';
+import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -48,9 +47,9 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
       footer={footer}
       onClose={navigation.goBack}
     >
-      <FlashList
+      <List
         data={pools}
-        CellRendererComponent={ListCell}
+
         keyExtractor={(pool) => pool.id}
         renderItem={({ item: pool }) => (
           <PoolRow

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { DeferredMount } from '../../../components/Deferred';
 import { Hero } from '../../../components/Hero';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
@@ -82,23 +83,28 @@ function PagePreview({ report, options: { businessName } }: ReportPreviewProps):
           />
         </Stack>
       )}
-      <Section title={readings.title} footnote={readings.caption}>
+      <Section title={readings.title} footnote={readings.caption} initialRowCount={2}>
         {readings.items.map((reading) => (
           <ReadingRow key={reading.parameter} reading={reading} />
         ))}
       </Section>
-      <LineSection {...report.additions} />
-      <LineSection {...report.maintenance} />
-      <LineSection {...trends} items={trends.items.map((item) => createTrendLine(item, format))} />
-      <LineSection
-        {...notes}
-        items={notes.items.map(({ title, text }) => ({ title, description: text }))}
-      />
-      <Stack padding="lg">
-        <Text variant="caption" color="textMuted">
-          {report.footer}
-        </Text>
-      </Stack>
+      <DeferredMount>
+        <LineSection {...report.additions} />
+        <LineSection {...report.maintenance} />
+        <LineSection
+          {...trends}
+          items={trends.items.map((item) => createTrendLine(item, format))}
+        />
+        <LineSection
+          {...notes}
+          items={notes.items.map(({ title, text }) => ({ title, description: text }))}
+        />
+        <Stack padding="lg">
+          <Text variant="caption" color="textMuted">
+            {report.footer}
+          </Text>
+        </Stack>
+      </DeferredMount>
     </Card>
   );
 }

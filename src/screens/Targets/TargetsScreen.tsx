@@ -44,7 +44,13 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
         />
       ),
     );
-    return rows.length > 0 && <Section title={title}>{rows}</Section>;
+    return (
+      rows.length > 0 && (
+        <Section title={title} initialRowCount={7}>
+          {rows}
+        </Section>
+      )
+    );
   }
 
   const hasOverrides = Object.keys(targetOverrides).length > 0;

@@ -70,7 +70,8 @@ export function useDraftWriter(form: TestForm, poolId: string, isEnabled: boolea
     async saveTest(test) {
       isClosedRef.current = true;
       try {
-        await (isEnabled ? actions.saveDraftedTest(test) : actions.saveRecords({ tests: [test] }));
+        if (isEnabled) await actions.saveDraftedTest(test);
+        else await actions.saveRecords({ tests: [test] });
       } catch (error) {
         isClosedRef.current = false;
         throw error;

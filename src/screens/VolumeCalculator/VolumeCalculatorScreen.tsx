@@ -94,6 +94,7 @@ export function VolumeCalculatorScreen({
   );
   return (
     <StackScreen
+      avoidsKeyboard
       title={t('more.link.VolumeCalculator')}
       pool={pool}
       onClose={navigation.goBack}

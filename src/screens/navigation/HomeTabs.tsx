@@ -1,40 +1,41 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createContext, type ReactNode, useContext } from 'react';
-import { Freeze } from 'react-freeze';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { GraphsScreen } from '../Graphs/GraphsScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { MoreScreen } from '../More/MoreScreen';
 import type { TabParams } from './routes';
-import { renderWithErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const SelectedTabKeyContext = createContext<string | undefined>(undefined);
+/** Keeps the other tabs out of the launch. */
+const PRELOAD_DELAY_MS = 2_000;
 
-/**
- * A hidden tab keeps its state and does not render. Unlike `freezeOnBlur`, which waits for a timer
- * and needs native screens, this takes effect in the render that hides the tab.
- */
-function TabFreeze({ tabKey, children }: { tabKey: string; children: ReactNode }): ReactNode {
-  return <Freeze freeze={useContext(SelectedTabKeyContext) !== tabKey}>{children}</Freeze>;
+/** Mounts a tab ahead of its first use. Unlike `navigation.preload`, a touch interrupts it. */
+function TabPreloader({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  const [isMounted, setIsMounted] = useState(isFocused);
+  if (isFocused && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (isMounted) return undefined;
+    const timeout = setTimeout(() => startTransition(() => setIsMounted(true)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isMounted]);
+
+  return isMounted && children;
 }
 
 export function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator
-      layout={({ state, children }) => (
-        <SelectedTabKeyContext value={state.routes[state.index]?.key}>
-          {children}
-        </SelectedTabKeyContext>
-      )}
-      screenLayout={(props) => (
-        <TabFreeze tabKey={props.route.key}>{renderWithErrorBoundary(props)}</TabFreeze>
-      )}
+      screenLayout={(props) => <TabPreloader>{renderScreenLayout(props)}</TabPreloader>}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />

@@ -39,7 +39,7 @@ import { UsageScreen } from '../Usage/UsageScreen';
 import { VolumeCalculatorScreen } from '../VolumeCalculator/VolumeCalculatorScreen';
 import { HomeTabs } from './HomeTabs';
 import type { StackParams } from './routes';
-import { renderWithErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -65,10 +65,7 @@ export function RootNavigator(): ReactNode {
   );
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenLayout={renderWithErrorBoundary}
-        screenOptions={{ headerShown: false }}
-      >
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {hasPools ? (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />

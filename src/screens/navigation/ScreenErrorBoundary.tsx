@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { Button } from '../../../components/Button';
@@ -37,7 +37,7 @@ function ScreenError({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** A navigator's `screenLayout`: a render error replaces only the screen that threw it. */
-export function renderWithErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+/** A render error replaces only the screen that threw it. */
+export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
   return <ErrorBoundary FallbackComponent={ScreenError}>{children}</ErrorBoundary>;
 }

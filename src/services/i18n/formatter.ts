@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { TFunction, TOptions } from 'i18next';
 
 import { resolveUnitPreferences, type UnitPreferences } from '../chemistry/unitPreferences';
 import type { Pool } from '../logbook/records/pool';
@@ -26,15 +26,18 @@ export interface Formatter extends NumberFormat, QuantityFormat, TimeFormat {
   compareText: (left: string, right: string) => number;
 }
 
-/** An i18next lookup is slow without a JIT, and most texts have no variable, so those are cached. */
+/** An i18next lookup is slow without a JIT, so each key's template is looked up once. */
 function createTranslator(language: Language): TFunction {
-  const lookUpText = i18n.getFixedT(language) as (key: string, options?: object) => unknown;
-  const textsByKey = new Map<string, unknown>();
+  const lookUpText = i18n.getFixedT(language) as (key: string, options: object) => string;
+  const templatesByKey = new Map<string, string>();
 
-  function translateKey(key: string, options?: object): unknown {
-    if (options) return lookUpText(key, options);
-    if (!textsByKey.has(key)) textsByKey.set(key, lookUpText(key));
-    return textsByKey.get(key);
+  function translateKey(key: string, options?: TOptions): string {
+    // A plural's template depends on its count, and a group of texts has no template.
+    if (options?.count !== undefined || options?.returnObjects) return lookUpText(key, options);
+    const template = templatesByKey.get(key) ?? lookUpText(key, { skipInterpolation: true });
+    templatesByKey.set(key, template);
+    if (!options) return template;
+    return i18n.services.interpolator.interpolate(template, options, language, {});
   }
   return translateKey as TFunction;
 }

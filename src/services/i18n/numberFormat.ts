@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 
-import { trimFloatError } from '../chemistry/units';
+import { roundToDecimals, trimFloatError } from '../chemistry/units';
 import type { Language } from '../logbook/records/settings';
 import type { DeviceLocale } from '../platform/deviceLocale';
 import { parseNumber } from './parseNumber';
@@ -26,6 +26,12 @@ function getDecimalMark(language: Language, locale: DeviceLocale): '.' | ',' {
   return isDeviceSpanish && locale.decimalSeparator === '.' ? '.' : ',';
 }
 
+/** Plain decimal notation. decimal.js is slow, so it only expands an exponent. */
+function formatDigits(value: number): string {
+  const text = String(value);
+  return text.includes('e') ? new Decimal(text).toFixed() : text;
+}
+
 /** Intl.NumberFormat is not used: Hermes rounds ties differently on iOS and Android. */
 export function createNumberFormat(language: Language, locale: DeviceLocale): NumberFormat {
   const decimalMark = getDecimalMark(language, locale);
@@ -37,16 +43,16 @@ export function createNumberFormat(language: Language, locale: DeviceLocale): Nu
     maxDecimals = DEFAULT_MAX_DECIMALS,
     minDecimals = 0,
   ): string {
-    const rounded = new Decimal(trimFloatError(value)).toDecimalPlaces(maxDecimals);
-    const [integerDigits = '', fractionDigits = ''] = rounded.abs().toFixed().split('.');
+    const rounded = roundToDecimals(trimFloatError(value), maxDecimals);
+    const [integerDigits = '', fractionDigits = ''] = formatDigits(Math.abs(rounded)).split('.');
     const integerPart = integerDigits.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
     const fractionPart = fractionDigits.padEnd(minDecimals, '0');
-    const sign = rounded.lessThan(0) ? '−' : '';
+    const sign = rounded < 0 ? '−' : '';
     return fractionPart ? sign + integerPart + decimalMark + fractionPart : sign + integerPart;
   }
 
   function formatNumberInput(value: number): string {
-    const text = new Decimal(trimFloatError(value)).toFixed().replace('.', decimalMark);
+    const text = formatDigits(trimFloatError(value)).replace('.', decimalMark);
     // A fourth decimal keeps 1.125 from being read as 1125.
     return parseNumber(text).kind === 'ambiguous' ? `${text}0` : text;
   }

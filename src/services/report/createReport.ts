@@ -1,7 +1,7 @@
 import { type PoolLog, sliceByTime } from '../logbook/poolLog';
 import { ENTRY_COLLECTIONS } from '../logbook/records/recordSet';
 import { expandToWholeDays, type TimeSpan } from '../logbook/series/periods';
-import { createReadingCache } from '../logbook/series/readingCache';
+import { getReadingCache } from '../logbook/series/readingCache';
 import { createTimestamp } from '../logbook/time';
 import { findLastEntryTime } from '../logbook/visits';
 import { formatSpan } from './dateText';
@@ -36,7 +36,7 @@ export async function createReport(
   if (lastEntryTime === undefined || lastEntryTime < span.startTime) return null;
 
   const entries = sliceLog(log, span);
-  const cache = createReadingCache(pool, log);
+  const cache = getReadingCache(pool, log);
   return {
     format,
     poolName: pool.name,

@@ -1,5 +1,12 @@
 import type { Parameter } from '../../chemistry/parameters';
-import { findIndexAfter, findLatestEntry, type PoolLog, sliceByTime } from '../poolLog';
+import {
+  EMPTY_POOL_LOG,
+  findIndexAfter,
+  findLatestEntry,
+  type PoolLog,
+  sliceByTime,
+} from '../poolLog';
+import type { Entry } from '../records/entries';
 import type { Pool } from '../records/pool';
 import { getTestReading, type TestReading } from '../testReadings';
 import { DAY_MS } from '../time';
@@ -13,6 +20,10 @@ interface Block {
   snapshots: TestSnapshot[];
   readings: Partial<Record<Parameter, TestReading[]>>;
 }
+
+type BlocksByStartTime = Map<number, Block>;
+
+const latestBlocksByPool = new WeakMap<Pool, { log: PoolLog; blocks: BlocksByStartTime }>();
 
 /** Computes a log's snapshots and readings on demand, in blocks of time, and keeps them. */
 export interface ReadingCache {
@@ -28,9 +39,32 @@ function concatArrays<T>(arrays: T[][]): T[] {
   return ([] as T[]).concat(...arrays);
 }
 
-export function createReadingCache(pool: Pool, log: PoolLog): ReadingCache {
+/** The time of the oldest entry that only one of the arrays has, or Infinity if there is none. */
+function findFirstChangeTime(left: readonly Entry[], right: readonly Entry[]): number {
+  if (left === right) return Infinity;
+  let index = 0;
+  while (index < left.length && left[index] === right[index]) index += 1;
+  return Math.min(left[index]?.at ?? Infinity, right[index]?.at ?? Infinity);
+}
+
+/** A block depends on no later entry, so a changed log keeps the blocks before its first change. */
+function getBlocks(pool: Pool, log: PoolLog): BlocksByStartTime {
+  const latest = latestBlocksByPool.get(pool) ?? { log: EMPTY_POOL_LOG, blocks: new Map() };
+  if (latest.log === log) return latest.blocks;
+  const changeTime = Math.min(
+    findFirstChangeTime(latest.log.tests, log.tests),
+    findFirstChangeTime(latest.log.maintenanceEvents, log.maintenanceEvents),
+  );
+  const blocks = new Map(
+    [...latest.blocks].filter(([startTime]) => startTime + BLOCK_MS <= changeTime),
+  );
+  latestBlocksByPool.set(pool, { log, blocks });
+  return blocks;
+}
+
+export function getReadingCache(pool: Pool, log: PoolLog): ReadingCache {
   const { tests } = log;
-  const blocksByStartTime = new Map<number, Block>();
+  const blocksByStartTime = getBlocks(pool, log);
 
   function listBlockSpans(span: TimeSpan): TimeSpan[] {
     const blockSpans = [];

@@ -10,7 +10,7 @@ import { createProductCatalog } from '../products/productCatalog';
 import { DAY_MS } from '../time';
 import { listAdditionMarks } from './additionMarks';
 import { getPeriodSpan } from './periods';
-import { createReadingCache } from './readingCache';
+import { getReadingCache } from './readingCache';
 import { createSeries } from './series';
 
 const FULL_TEST = { ph: 7.5, ta: 80, ch: 300, cya: 40, temperature: 26 };
@@ -24,7 +24,7 @@ function buildPastTest(daysAgo, values, overrides = {}) {
 }
 
 function buildSeries(parameter, period, entries) {
-  const cache = createReadingCache(buildPool(), buildLog(entries));
+  const cache = getReadingCache(buildPool(), buildLog(entries));
   return createSeries(cache, parameter, getPeriodSpan(period, NOW));
 }
 

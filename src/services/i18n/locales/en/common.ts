@@ -4,6 +4,8 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   delete: 'Delete',
+  previousField: 'Previous field',
+  nextField: 'Next field',
   done: 'Done',
   undo: 'Undo',
   useValue: 'Use {{value}}',

@@ -6,6 +6,8 @@ export const common: typeof english = {
   cancel: 'Cancelar',
   save: 'Guardar',
   delete: 'Eliminar',
+  previousField: 'Campo anterior',
+  nextField: 'Campo siguiente',
   done: 'Listo',
   undo: 'Deshacer',
   useValue: 'Usar {{value}}',

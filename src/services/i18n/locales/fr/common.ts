@@ -6,6 +6,8 @@ export const common: typeof english = {
   cancel: 'Annuler',
   save: 'Enregistrer',
   delete: 'Supprimer',
+  previousField: 'Champ précédent',
+  nextField: 'Champ suivant',
   done: 'OK',
   undo: 'Annuler',
   useValue: 'Utiliser {{value}}',
