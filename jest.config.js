@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@exodus/bytes',
+  'ensure-string',
   'lucide-react-native',
   'victory',
   'd3-',

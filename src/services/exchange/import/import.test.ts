@@ -235,6 +235,25 @@ describe('a spreadsheet', () => {
   });
 });
 
+describe('text encodings', () => {
+  const PROSE_ROW = '2026-06-13,7.2,Brushed the walls and emptied the skimmer after the storm\n';
+
+  async function readLastNote(bytes) {
+    const { previewFile } = await setUpExchange(buildUserData());
+    return (await previewFile(bytes)).records.tests.at(-1).note;
+  }
+
+  test.each([1, 20, 2_000])('UTF-8 keeps its only accent after %d ASCII rows', async (rowCount) => {
+    const text = `Date,pH,Note\n${PROSE_ROW.repeat(rowCount)}2026-06-14,7.4,Café`;
+    expect(await readLastNote(Buffer.from(text))).toBe('Café');
+  });
+
+  test('Windows-1252 keeps the characters that Latin-1 lacks', async () => {
+    const bytes = Buffer.from('Date;pH;Note\n2026-06-14;7,4;l\x92\x9cuvre \xe0 5 \x80', 'latin1');
+    expect(await readLastNote(bytes)).toBe('l’œuvre à 5 €');
+  });
+});
+
 describe('refusals', () => {
   test.each([
     ['workbook', 'PK\x03\x04...'],

@@ -1,5 +1,6 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import chardet from 'chardet';
+import './textDecoderPolyfill';
+
+import { ensureString } from 'ensure-string';
 
 import { parseSnapshot } from '../../backup/snapshot/parseSnapshot';
 import { SnapshotError } from '../../backup/snapshot/snapshotFormat';
@@ -33,10 +34,9 @@ export async function readImportFile(
     return { kind: 'snapshot', records };
   }
   if (exceedsRowLimit(bytes)) throw new ImportError(TOO_LARGE);
-  // Detection scans the whole file in one blocking call, so the busy state is painted first.
+  // Decoding is one blocking call, so the busy state is painted first.
   await yieldToEventLoop(options.signal);
-  const text = legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined);
-  return { kind: 'table', table: await parseTable(text, options) };
+  return { kind: 'table', table: await parseTable(ensureString(bytes), options) };
 }
 
 /** The refusal to show for an error from readImportFile or previewImport. */
