@@ -27,11 +27,7 @@ const ALLOWED_IMPORTS = {
   'services/reminders': IO_DEPENDENCIES,
   'services/report': IO_DEPENDENCIES,
   'services/exchange': [...IO_DEPENDENCIES, 'services/backup/snapshot'],
-  'services/device': [
-    'services/platform',
-    'services/storage/schema.ts',
-    'services/storage/migrations.ts',
-  ],
+  'services/device': ['services/platform', 'services/storage/sqliteAdapter.ts'],
   hooks: PURE_SERVICES,
   components: [...PURE_SERVICES, 'hooks/useFormat.ts'],
   screens: [...PURE_SERVICES, 'components', 'hooks'],

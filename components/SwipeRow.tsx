@@ -115,7 +115,7 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={[styles.row, bottomDivider]}>
+      <View collapsable={false} style={bottomDivider}>
         {isOpen && (
           <Touchable onPress={() => onDelete()} style={[styles.action, background.danger]}>
             <Text variant="captionBold" color="surface" align="center">
@@ -158,7 +158,6 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { overflow: 'hidden' },
   action: {
     position: 'absolute',
     top: 0,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -17,18 +17,13 @@ import type { EntryCollection } from '../../services/logbook/records/recordSet';
 import { listTestReadings } from '../../services/logbook/testReadings';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
+import { useDrawDistance } from './useDrawDistance';
 import { useHistoryItems } from './useHistoryItems';
 
 /** In screen heights, so that a fling does not reach the end of a page. */
 const END_REACHED_THRESHOLD = 4;
 /** With FlashList's default, a new or restored top row would land above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
-
-/** In dp beyond the viewport. The first paint of the list or of a search has only the visible rows. */
-const DRAW_DISTANCE = 500;
-
-/** One frame, so that a typed character paints before its results. */
-const SEARCH_DELAY_MS = 16;
 
 interface HistoryListProps {
   pool: Pool;
@@ -41,24 +36,23 @@ interface HistoryListProps {
   onEdit: (entry: LogEntry) => void;
 }
 
-function getItemKey({ key }: HistoryItem): string {
-  return key;
+function getItemKey({ entry }: HistoryItem): string {
+  return entry.id;
 }
 
-function getItemKind({ kind }: HistoryItem): string {
-  return kind;
+function getItemType({ hasDayHeading }: HistoryItem): string {
+  return hasDayHeading ? 'headedEntry' : 'entry';
 }
 
 export function HistoryList(props: HistoryListProps): ReactNode {
   const { pool, log, collection, query, isLoading, header, onEdit } = props;
   const { t } = useTranslation();
-  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
-  const { items, loadMore } = useHistoryItems(log[collection], debouncedQuery);
+  const { items, loadMore } = useHistoryItems(log[collection], query);
   // FlashList stores `data` while it renders, so it crashes if React then discards that render.
   // An unfocused screen's renders can be discarded, so its items change in a later one that cannot.
   const committedItems = useDebouncedValue(items, 0);
   const isFocused = useIsFocused();
-  const hasPaintedResults = useDeferredValue(debouncedQuery, null) === debouncedQuery;
+  const drawDistance = useDrawDistance(query, isFocused);
   const deleteEntry = useDeleteEntry();
   const { runWrite } = useExclusiveWrite();
 
@@ -67,10 +61,9 @@ export function HistoryList(props: HistoryListProps): ReactNode {
     [collection, deleteEntry, runWrite],
   );
   const renderItem = useCallback(
-    ({ item: { kind, entry } }: { item: HistoryItem }) =>
-      kind === 'day' ? (
-        <DayHeading day={entry} />
-      ) : (
+    ({ item: { entry, hasDayHeading } }: { item: HistoryItem }) => (
+      <>
+        {hasDayHeading && <DayHeading day={entry} />}
         <EntryRow
           entry={entry}
           pool={pool}
@@ -78,7 +71,8 @@ export function HistoryList(props: HistoryListProps): ReactNode {
           onEdit={onEdit}
           onDelete={onDelete}
         />
-      ),
+      </>
+    ),
     [pool, log, onEdit, onDelete],
   );
 
@@ -89,8 +83,8 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       renderItem={renderItem}
 
       keyExtractor={getItemKey}
-      getItemType={getItemKind}
-      drawDistance={hasPaintedResults ? DRAW_DISTANCE : 0}
+      getItemType={getItemType}
+      drawDistance={drawDistance}
       onEndReached={loadMore}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

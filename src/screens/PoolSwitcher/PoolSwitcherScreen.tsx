@@ -1,13 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
 import { StackScreen } from '../../components/StackScreen';
+import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useActivePool, usePools } from '../../hooks/usePools';
-import { useSettings } from '../../hooks/useSettings';
+import { useWrite } from '../../hooks/useWrite';
 import { MAX_POOL_COUNT } from '../../services/logbook/records/pool';
 import type { StackScreenProps } from '../navigation/routes';
 import { PoolRow } from './PoolRow';
@@ -15,12 +16,14 @@ import { PoolRow } from './PoolRow';
 export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitcher'>): ReactNode {
   const { t } = useFormat();
   const pools = usePools();
-  const activePoolId = useActivePool().id;
-  const { updateSettings } = useSettings();
+  // Selecting a pool changes it, and rendering the rows again would delay closing the screen.
+  const activePoolId = useDeferredValue(useActivePool().id);
+  const actions = useActions();
+  const runWrite = useWrite();
   const isAtPoolLimit = pools.length >= MAX_POOL_COUNT;
 
   async function selectPool(poolId: string): Promise<void> {
-    const isStored = await updateSettings({ activePoolId: poolId });
+    const isStored = await runWrite(() => actions.updateSettings({ activePoolId: poolId }));
     // After a double tap, the first write has already closed the screen.
     if (isStored && navigation.isFocused()) navigation.goBack();
   }

@@ -6,7 +6,6 @@ import History from 'lucide-react-native/icons/history';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from '../../../components/Icon';
@@ -15,6 +14,7 @@ import type { ColorToken } from '../../../components/theme/palettes';
 import { useTheme } from '../../../components/theme/ThemeProvider';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '../../../components/theme/tokens';
 import { Touchable } from '../../../components/Touchable';
+import { useFormat } from '../../hooks/useFormat';
 import { useActivePool } from '../../hooks/usePools';
 import type { TabParams } from './routes';
 
@@ -45,31 +45,48 @@ function TabContent({ icon, label, color }: TabContentProps): ReactNode {
   );
 }
 
+interface TabProps {
+  name: TabName;
+  isSelected: boolean;
+  onSelect: (name: TabName) => void;
+}
+
+function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
+  const { t } = useFormat();
+  const { border } = useTheme();
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isSelected && border.primary]}
+    >
+      <TabContent
+        icon={TAB_ICONS[name]}
+        label={label}
+        color={isSelected ? 'primary' : 'textMuted'}
+      />
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { background, border, divider } = useTheme();
   const stackNavigation = useNavigation();
   const pool = useActivePool();
 
+  const selectedName = state.routes[state.index]?.name;
+
+  function selectTab(name: TabName): void {
+    navigation.navigate(name, undefined, { merge: true });
+  }
+
   function renderTab(name: TabName): ReactNode {
-    const isSelected = state.routes[state.index]?.name === name;
-    const label = t(`common.tabs.${name}`);
-    return (
-      <Touchable
-        role="tab"
-        aria-selected={isSelected}
-        accessibilityShowsLargeContentViewer
-        accessibilityLargeContentTitle={label}
-        onPress={() => navigation.navigate(name, undefined, { merge: true })}
-        style={[styles.tab, isSelected && border.primary]}
-      >
-        <TabContent
-          icon={TAB_ICONS[name]}
-          label={label}
-          color={isSelected ? 'primary' : 'textMuted'}
-        />
-      </Touchable>
-    );
+    return <Tab name={name} isSelected={name === selectedName} onSelect={selectTab} />;
   }
 
   return (

@@ -46,6 +46,15 @@ export function sliceByTime<T extends { at: number }>(
   return entries.slice(startIndex, findIndexAfter(entries, endTime));
 }
 
+/** Entries are compared by identity, which a write preserves for those that it does not change. */
+export function getCommonPrefixLength(left: readonly Entry[], right: readonly Entry[]): number {
+  if (left === right) return left.length;
+  const maxLength = Math.min(left.length, right.length);
+  let length = 0;
+  while (length < maxLength && left[length] === right[length]) length += 1;
+  return length;
+}
+
 /** Merges `added` into `sorted`. Only the tail from the oldest added entry onward is re-sorted. */
 export function mergeEntries<T extends Entry>(
   sorted: readonly T[],

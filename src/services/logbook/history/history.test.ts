@@ -13,7 +13,9 @@ function buildNotedTest(note, overrides = {}) {
 }
 
 function listLabels({ items }) {
-  return items.map(({ kind, entry }) => (kind === 'day' ? 'day' : entry.note));
+  return items.flatMap(({ entry, hasDayHeading }) =>
+    hasDayHeading ? ['day', entry.note] : entry.note,
+  );
 }
 
 describe('listHistoryItems', () => {

@@ -3,11 +3,10 @@ import { getDayIndex } from '../time';
 
 export type LogEntry = RecordTypes[EntryCollection];
 
-/** A `day` item is the heading above its `entry`, the newest of that day. */
 export interface HistoryItem {
-  kind: 'day' | 'entry';
-  key: string;
   entry: LogEntry;
+  /** True for a day's newest entry. Travel across time zones can make a day appear twice. */
+  hasDayHeading: boolean;
 }
 
 interface HistoryPage {
@@ -26,18 +25,14 @@ export function listHistoryItems(
   isMatch: (entry: LogEntry) => boolean,
 ): HistoryPage {
   const items: HistoryItem[] = [];
-  let entryCount = 0;
   let previousDayIndex: number | undefined;
   let index = entries.length - 1;
-  for (; index >= 0 && entryCount < maxEntryCount; index -= 1) {
+  for (; index >= 0 && items.length < maxEntryCount; index -= 1) {
     const entry = entries[index] as LogEntry;
     if (!isMatch(entry)) continue;
     const dayIndex = getDayIndex(entry);
-    // Keyed by entry, because travel across time zones can make a day appear twice.
-    if (dayIndex !== previousDayIndex) items.push({ kind: 'day', key: `day:${entry.id}`, entry });
-    items.push({ kind: 'entry', key: entry.id, entry });
+    items.push({ entry, hasDayHeading: dayIndex !== previousDayIndex });
     previousDayIndex = dayIndex;
-    entryCount += 1;
   }
   return { items, hasMore: index >= 0 };
 }

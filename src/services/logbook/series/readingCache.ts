@@ -3,6 +3,7 @@ import {
   EMPTY_POOL_LOG,
   findIndexAfter,
   findLatestEntry,
+  getCommonPrefixLength,
   type PoolLog,
   sliceByTime,
 } from '../poolLog';
@@ -41,9 +42,7 @@ function concatArrays<T>(arrays: T[][]): T[] {
 
 /** The time of the oldest entry that only one of the arrays has, or Infinity if there is none. */
 function findFirstChangeTime(left: readonly Entry[], right: readonly Entry[]): number {
-  if (left === right) return Infinity;
-  let index = 0;
-  while (index < left.length && left[index] === right[index]) index += 1;
+  const index = getCommonPrefixLength(left, right);
   return Math.min(left[index]?.at ?? Infinity, right[index]?.at ?? Infinity);
 }
 

@@ -9,7 +9,7 @@ import {
 import { createProductCatalog } from '../products/productCatalog';
 import { DAY_MS } from '../time';
 import { listAdditionMarks } from './additionMarks';
-import { getPeriodSpan } from './periods';
+import { ALL_TIME, getPeriodSpan } from './periods';
 import { getReadingCache } from './readingCache';
 import { createSeries } from './series';
 
@@ -31,6 +31,40 @@ function buildSeries(parameter, period, entries) {
 function listValues(readings) {
   return readings.map(({ value }) => value);
 }
+
+describe('after a change to the log', () => {
+  const tests = [buildPastTest(400, { cya: 40 }), buildPastTest(200, { fc: 4 })];
+
+  /** The first FC reading of `tests`, and then of the same pool with `entries`. */
+  function listReadingVersions(entries) {
+    const pool = buildPool();
+    return [buildLog({ tests }), buildLog(entries)].map(
+      (log) => getReadingCache(pool, log).listReadings('fc', ALL_TIME)[0],
+    );
+  }
+
+  test('a later test does not recompute a reading', () => {
+    const [before, after] = listReadingVersions({ tests: [...tests, buildPastTest(0, { fc: 5 })] });
+    expect(after).toBe(before);
+  });
+
+  test('an edited earlier CYA moves the chlorine minimum', () => {
+    const editedTests = [{ ...tests[0], values: { cya: 80 } }, tests[1]];
+    const readings = listReadingVersions({ tests: editedTests });
+    expect(readings.map(({ target }) => target.min)).toEqual([3, 6]);
+  });
+
+  test('a deleted test has no reading', () => {
+    expect(listReadingVersions({ tests: [tests[0]] })[1]).toBeUndefined();
+  });
+
+  test('an earlier drain gives the same reading as it does in a new cache', () => {
+    const maintenanceEvents = [buildMaintenanceEvent({ at: getTime(300), replacedPct: 100 })];
+    const [before, after] = listReadingVersions({ tests, maintenanceEvents });
+    expect(after).not.toEqual(before);
+    expect([after]).toEqual(buildSeries('fc', 'all', { tests, maintenanceEvents }).readings);
+  });
+});
 
 describe('readings', () => {
   test('a week includes the whole day seven days ago', () => {

@@ -1,4 +1,5 @@
 import type { MeasuredParameter } from '../../chemistry/parameters';
+import { getCommonPrefixLength } from '../poolLog';
 import type { WaterTest } from '../records/entries';
 import { deriveTestValues } from './testValues';
 
@@ -26,14 +27,6 @@ function applyTests(previous: LatestTests | undefined, tests: readonly WaterTest
     }
   }
   return latestTests;
-}
-
-function getCommonPrefixLength(left: readonly WaterTest[], right: readonly WaterTest[]): number {
-  if (left === right) return left.length;
-  const maxLength = Math.min(left.length, right.length);
-  let length = 0;
-  while (length < maxLength && left[length] === right[length]) length += 1;
-  return length;
 }
 
 /** The cached checkpoints that precede the first changed element of `tests`. */
