@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { ConfirmOutlet, ConfirmProvider } from '../components/ConfirmProvider';
 import { KeyboardAccessory } from '../components/KeyboardAccessory';
@@ -8,6 +7,7 @@ import { useTheme } from '../components/theme/ThemeProvider';
 import { ToastProvider } from '../components/toast/ToastProvider';
 import { DateTimePickerContext } from './components/DateTimePickerContext';
 import { DisplayContext, DisplayProvider } from './components/DisplayProvider';
+import { useShallowValue } from './hooks/useShallowValue';
 import { createFormatter } from './services/i18n/formatter';
 import { i18n } from './services/i18n/translations';
 import type { Settings } from './services/logbook/records/settings';
@@ -36,9 +36,7 @@ export function UiProviders({
 }: UiProvidersProps): ReactNode {
   const { language, unitSystem, dateFormat, theme, highContrast } = settings;
   // Every settings write creates a new unitOverrides object, which would re-render every screen.
-  const unitOverrides = useShallow((value: Settings['unitOverrides']) => value)(
-    settings.unitOverrides,
-  );
+  const unitOverrides = useShallowValue(settings.unitOverrides);
   const translations = useMemo(() => i18n.cloneInstance({ lng: language }), [language]);
   const formatter = useMemo(
     () => createFormatter({ language, unitSystem, unitOverrides, dateFormat }, platform.locale),

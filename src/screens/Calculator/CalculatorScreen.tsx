@@ -14,6 +14,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { usePool } from '../../hooks/usePools';
 import { useProductCatalog } from '../../hooks/useProductCatalog';
+import { useShallowValue } from '../../hooks/useShallowValue';
 import { needsReplacement } from '../../services/chemistry/dosing/adjustments';
 import { getInitialAdjustment } from '../../services/logbook/calculator/calculatorAdjustments';
 import { listWaterInputs } from '../../services/logbook/calculator/calculatorWater';
@@ -45,7 +46,10 @@ export function CalculatorScreen({ navigation, route }: StackScreenProps<'Calcul
   const whatIf = useWhatIf(catalog, water, dose.catalogProduct);
 
   const shownInputs = mode === 'dose' ? [dose.parameter, ...dose.requestedInputs] : [];
-  const otherInputs = listWaterInputs(pool).filter((parameter) => !shownInputs.includes(parameter));
+  // An unchanged list keeps its identity, so that a new dose does not re-render its fields.
+  const otherInputs = useShallowValue(
+    listWaterInputs(pool).filter((parameter) => !shownInputs.includes(parameter)),
+  );
   const topic = ({ dose: dose.parameter, whatIf: 'safety', indices: 'csi' } as const)[mode];
   const footers = {
     dose: <LogDoseButton poolId={poolId} dose={dose} />,

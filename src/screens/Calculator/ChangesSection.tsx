@@ -165,6 +165,7 @@ export function ChangesSection({
   return (
     <Section
       title={t('calculator.beforeAndAfter')}
+      initialRowCount={2}
       footnote={formatAssumptions(assumptions, format)}
     >
       {readingChanges.map((change) =>

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useVoiceOverAnnouncement } from '../../../components/useVoiceOverAnnouncement';
 import { DoseFigure } from '../../components/dose/DoseAmount';
 import { ProductFields } from '../../components/dose/ProductFields';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,10 +22,13 @@ import { UnitButton } from './UnitButton';
 /** Fits "100 fl oz". With large text the unit button wraps instead of splitting the amount. */
 const MIN_FIGURE_WIDTH = 200;
 
-function DoseResultView({ water, choices, dose, onChange }: DoseModeProps): ReactNode {
+function DoseResultView({ water, dose, onChange }: DoseModeProps): ReactNode {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const { result, parameter } = dose;
+  useVoiceOverAnnouncement(
+    result.kind === 'dose' ? formatDoseAmount(result.part, format) : undefined,
+  );
   if (result.kind === 'replacement')
     return <ReplacementResult result={result} parameter={parameter} pool={water.pool} />;
   if (result.kind !== 'dose')
@@ -39,7 +43,7 @@ function DoseResultView({ water, choices, dose, onChange }: DoseModeProps): Reac
         <UnitButton
           form={product.form}
           unit={part.unit}
-          onChange={(unit) => onChange({ ...choices, unit })}
+          onChange={(unit) => onChange((choices) => ({ ...choices, unit }))}
         />
       </Row>
       {partCount > 1 && (
@@ -54,12 +58,12 @@ function DoseResultView({ water, choices, dose, onChange }: DoseModeProps): Reac
 /** The result above its product fields, which stay mounted for every `result.kind`. */
 export function DoseCard(props: DoseModeProps): ReactNode {
   const format = useFormat();
-  const { catalog, water, choices, dose, onChange } = props;
-  const { result, catalogProduct } = dose;
+  const { catalog, water, dose, onChange } = props;
+  const { parameter, direction, result, catalogProduct } = dose;
   // When only the product has to wait, the user can still choose another.
   const isParameterBlocked =
     result.kind === 'awaitingRetest' &&
-    water.assessment.states[dose.parameter].pendingRetest !== undefined;
+    water.assessment.states[parameter].pendingRetest !== undefined;
   return (
     <Card>
       <DoseNotices catalog={catalog} water={water} dose={dose} />
@@ -69,15 +73,15 @@ export function DoseCard(props: DoseModeProps): ReactNode {
       {catalogProduct && !isParameterBlocked && (
         <ProductFields
           label={format.t('products.chemical')}
-          products={listProductsFor(catalog, choices)}
+          products={listProductsFor(catalog, { parameter, direction })}
           product={catalogProduct}
           onChangeProduct={({ id }) =>
-            onChange({ ...choices, productId: id, strengthText: undefined })
+            onChange((choices) => ({ ...choices, productId: id, strengthText: undefined }))
           }
           strengthText={dose.strengthText}
           // A spa's default product follows CYA, so a typed strength also fixes its product.
           onChangeStrength={(strengthText) =>
-            onChange({ ...choices, productId: catalogProduct.id, strengthText })
+            onChange((choices) => ({ ...choices, productId: catalogProduct.id, strengthText }))
           }
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { DeferredMount } from '../../../components/Deferred';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -47,9 +48,11 @@ export function WhatIfMode({
       {simulation && product && (
         <>
           <ChangesSection outcome={simulation} water={water} />
-          <Stack padding="lg" style={styles.aboveSection}>
-            <DoseSafety product={product} poolKind={water.pool.kind} />
-          </Stack>
+          <DeferredMount>
+            <Stack padding="lg" style={styles.aboveSection}>
+              <DoseSafety product={product} poolKind={water.pool.kind} />
+            </Stack>
+          </DeferredMount>
         </>
       )}
     </>

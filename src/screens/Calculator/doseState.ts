@@ -1,3 +1,5 @@
+import type { Dispatch, SetStateAction } from 'react';
+
 import type { Calculation } from '../../services/chemistry/dosing/calculation';
 import { calculateAdjustment, needsPhInputs } from '../../services/chemistry/dosing/calculator';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
@@ -59,7 +61,7 @@ export interface DoseModeProps {
   water: WaterInputs;
   choices: DoseChoices;
   dose: DoseState;
-  onChange: (choices: DoseChoices) => void;
+  onChange: Dispatch<SetStateAction<DoseChoices>>;
 }
 
 function resolveTarget(

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { Chart } from '../../../components/chart/Chart';
+import { ChartCursor } from '../../../components/chart/ChartCursor';
 import { ChartMarkers } from '../../../components/chart/ChartMarkers';
 import { ChartBand, ChartLine } from '../../../components/chart/ChartSeries';
 import { findNearestPoint } from '../../../components/chart/geometry';
@@ -53,7 +54,6 @@ export function TrendChart({
     ...formatStatistics(series, format),
   });
   const hasMarkers = points.length <= MAX_MARKER_COUNT;
-  const cursor = [yAxis.min, yAxis.max].map((y) => ({ x: selectedReading.at, y }));
 
   return (
     <>
@@ -79,7 +79,7 @@ export function TrendChart({
             color={color}
           />
         ))}
-        <ChartLine points={cursor} color="text" strokeWidth={1} dashPattern="3 3" />
+        <ChartCursor x={selectedReading.at} />
         <ChartLine points={points} color="primary" strokeWidth={hasMarkers ? 2 : 1.5} />
         {hasMarkers && <ChartStatusMarkers points={points} size={MARKER_SIZE} />}
         <ChartStatusMarkers points={[createPoint(selectedReading)]} size={SELECTED_MARKER_SIZE} />

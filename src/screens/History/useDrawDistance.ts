@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 /** In dp beyond the viewport. FlashList's default of 250 leaves blank rows in a fling. */
 const MAX_DRAW_DISTANCE = 500;
-/** About one row for each step. */
-const STEP_DISTANCE = 50;
+/** About two rows for each step. */
+const STEP_DISTANCE = 100;
 const STEP_INTERVAL_MS = 30;
 
 /**

@@ -2,6 +2,7 @@ import { Fragment, memo, type ReactNode, useMemo } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useHasPainted } from '../../../components/Deferred';
 import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
@@ -14,6 +15,9 @@ import type { ReadingEditor } from './readingEditor';
 import { getReadingFeedback } from './readingFeedback';
 import { ReadingRow } from './ReadingRow';
 import { parseReadings } from './testForm';
+
+/** The rows that a phone shows above the keypad. */
+const INITIAL_ROW_COUNT = 6;
 
 interface ReadingRowsProps {
   editor: ReadingEditor;
@@ -58,7 +62,9 @@ export const ReadingRows = memo(function ReadingRows(props: ReadingRowsProps): R
   const cya = testValues.cya ?? previousValues.cya;
   const rows = useRowDescriptions(props, parameters, cya);
 
-  return rows.map(({ parameter, range, caption }) => (
+  const mountedRows = useHasPainted() ? rows : rows.slice(0, INITIAL_ROW_COUNT);
+
+  return mountedRows.map(({ parameter, range, caption }) => (
     <Fragment key={parameter}>
       <ReadingRow
         {...getReadingFeedback(parameter, debouncedInputs[parameter], context, format)}

@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -50,8 +51,11 @@ export function useTestExit(
 
   function exitAfterSave(): void {
     const isFullNewTest = !setup.test && !setup.isLimited;
-    const isOpenedFromTab = navigation.getState().routes.at(-2)?.name === 'Home';
-    if (isFullNewTest && isOpenedFromTab) navigation.popTo('Home', { screen: 'Dashboard' });
+    const previousRoute = navigation.getState().routes.at(-2);
+    const isOpenedFromOtherTab =
+      previousRoute?.name === 'Home' &&
+      (getFocusedRouteNameFromRoute(previousRoute) ?? 'Dashboard') !== 'Dashboard';
+    if (isFullNewTest && isOpenedFromOtherTab) navigation.popTo('Home', { screen: 'Dashboard' });
     else navigation.goBack();
   }
 
