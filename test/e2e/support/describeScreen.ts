@@ -27,7 +27,7 @@ async function saveScreenshot(page: Page, fileName: string) {
   const hiddenHeight = await page.evaluate(() =>
     Math.max(
       ...[...document.querySelectorAll('div')]
-        .filter((element) => element.checkVisibility())
+        .filter((element) => element.checkVisibility({ visibilityProperty: true }))
         .map((element) => element.scrollHeight - element.clientHeight),
     ),
   );

@@ -65,7 +65,10 @@ export function findClippedText(page: Page, options: { allowsSplitWords: boolean
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (walker.nextNode()) {
       const node = walker.currentNode as Text;
-      if (!node.data.trim() || !node.parentElement.checkVisibility({ opacityProperty: true }))
+      if (
+        !node.data.trim() ||
+        !node.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })
+      )
         continue;
       if (isOverflowing(node) || (!allowsSplitWords && hasSplitWord(node)))
         clippedTexts.push(node.data);
