@@ -48,7 +48,7 @@ function listQuantityOptions(
 export function AdditionFields({ catalog, product, unknownName }: AdditionFieldsProps): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { control, setValue, clearErrors } = useFormContext<{ addition: AdditionValues }>();
+  const { control, setValue } = useFormContext<{ addition: AdditionValues }>();
   const { error } = useController({ control, name: 'addition.chemicalId' }).fieldState;
   const { field: strengthField } = useController({ control, name: 'addition.strength' });
   const amount = useWatch({ control, name: 'addition.amount' });
@@ -64,7 +64,6 @@ export function AdditionFields({ catalog, product, unknownName }: AdditionFields
       amount.unit !== 'container' &&
       isMassUnit(amount.unit) === (nextProduct.form === 'solid');
     setValue('addition', keepsAmount ? { ...values, amount } : values, { shouldDirty: true });
-    clearErrors('addition');
   }
 
   return (

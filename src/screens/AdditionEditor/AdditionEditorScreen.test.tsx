@@ -42,6 +42,16 @@ test('a calculated dose is logged at the strength that was typed', async () => {
   ]);
 });
 
+test('the what-if mode uses a strength that the dose mode has just stored', async () => {
+  await renderApp(buildUserData());
+  await pressButton('Calculator');
+  await fillField('Strength, %', '12.5');
+  await pressButton('Use this from now on');
+  await screen.findByText('Saved in Chemicals');
+  await pressControl('tab', 'What if');
+  expect(screen.getByLabelText('Strength, %')).toHaveDisplayValue('12.5');
+});
+
 test('a dose that awaits its retest can be logged again only for a typed reading', async () => {
   const tests = [buildTest({ fc: 1 }, { at: NOW - HOUR_MS })];
   await renderApp(
@@ -71,6 +81,17 @@ test('changing from a liquid to a solid clears the amount', async () => {
   await pressButton(/^Chemical, /);
   await pressControl('radio', /^Dry acid/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('changing the unit updates the error on the amount', async () => {
+  await openNewAddition();
+  await pressButton(/^Chemical, /);
+  await pressControl('radio', /^Trichlor/);
+  await fillField('Amount', '0');
+  await screen.findByText(/at most 12,500,000/);
+  await pressButton(/^Unit, /);
+  await pressControl('radio', /^oz/);
+  expect(await screen.findByText(/at most 100,000,000/)).toBeOnTheScreen();
 });
 
 test('saving without a chemical asks for one', async () => {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '../../../components/Button';
@@ -11,7 +11,7 @@ import {
   findFormProduct,
   getAdditionValues,
 } from '../../components/dose/additionForm';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { EntryFields } from '../../components/form/EntryFields';
 import { FormScreen } from '../../components/FormScreen';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -58,19 +58,19 @@ export function AdditionEditorScreen({
   );
   const initialDose = original ?? prefill ?? {};
 
-  const form = useForm<FormValues, unknown, FormOutput>({
+  const form = useCrossFieldForm<FormValues, FormOutput>({
     defaultValues: {
       addition: getAdditionValues(catalog, initialDose, format),
       details: getEntryDetails(poolId, original),
     },
     mode: 'onTouched',
-    resolver: createDynamicResolver((values) => {
+    createSchema: (values) => {
       const formProduct = findFormProduct(catalog, values.addition.chemicalId, initialDose);
       return z.object({
         addition: createAdditionDoseSchema(values.addition, formProduct, format),
         details: entryDetailsSchema,
       });
-    }),
+    },
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

@@ -1,4 +1,5 @@
-import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -8,7 +9,7 @@ import {
   findFormProduct,
   getBlankAdditionValues,
 } from '../../components/dose/additionForm';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { useFormat } from '../../hooks/useFormat';
 import {
   simulateAddition,
@@ -39,15 +40,22 @@ export function useWhatIf(
   const createSchema = (values: AdditionValues): z.ZodType<AdditionDose, AdditionValues> =>
     createAdditionDoseSchema(values, findFormProduct(catalog, values.chemicalId), format);
 
-  const form: WhatIfForm = useForm({
+  const form: WhatIfForm = useCrossFieldForm({
     defaultValues: { addition: getBlankAdditionValues(initialProduct, format) },
     mode: 'onTouched',
-    resolver: createDynamicResolver(({ addition }: { addition: AdditionValues }) =>
+    createSchema: ({ addition }: { addition: AdditionValues }) =>
       z.object({ addition: createSchema(addition) }),
-    ),
   });
   const values = useWatch({ control: form.control, name: 'addition' });
   const product = findFormProduct(catalog, values.chemicalId);
+
+  // The dose mode can store a new strength for this product while the form is mounted.
+  const { setValue } = form;
+  const storedStrengthText = getBlankAdditionValues(product, format).strength;
+  useEffect(() => {
+    setValue('addition.strength', storedStrengthText);
+  }, [setValue, storedStrengthText]);
+
   if (!product || values.amount.text === '' || water.hasInvalidInput) return { form, product };
 
   const addition = createSchema(values).safeParse(values).data;

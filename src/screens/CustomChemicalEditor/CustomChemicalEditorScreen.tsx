@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { FormSegmentedField } from '../../components/form/FormSegmentedField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { FormScreen } from '../../components/FormScreen';
@@ -38,12 +38,10 @@ export function CustomChemicalEditorScreen({
   const pool = usePool(poolId);
   const original = useStoreState((state) => state.chemicals.find(({ id }) => id === chemicalId));
 
-  const form = useForm<CustomChemicalValues, unknown, CustomChemical>({
+  const form = useCrossFieldForm<CustomChemicalValues, CustomChemical>({
     defaultValues: getCustomChemicalValues(original, format),
     mode: 'onTouched',
-    resolver: createDynamicResolver((values) =>
-      createCustomChemicalSchema(values, original, format),
-    ),
+    createSchema: (values) => createCustomChemicalSchema(values, original, format),
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { DeferredMount } from '../../../components/Deferred';
 import { FieldError } from '../../../components/Field';
 import { Stack } from '../../../components/Stack';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { EntryFields } from '../../components/form/EntryFields';
 import { StackScreen } from '../../components/StackScreen';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -54,10 +54,10 @@ export function MaintenanceEditorScreen({
   );
   const items = listChecklistItems(poolItems, initialValues.itemIds, event);
 
-  const form = useForm<MaintenanceFormValues, unknown, MaintenanceFormOutput>({
+  const form = useCrossFieldForm<MaintenanceFormValues, MaintenanceFormOutput>({
     defaultValues: initialValues,
     mode: 'onTouched',
-    resolver: createDynamicResolver((values) => createMaintenanceFormSchema(values, event, format)),
+    createSchema: (values) => createMaintenanceFormSchema(values, event, format),
   });
   const { control, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPool, buildTest, buildUserData, LITRES_IN_10K_GALLONS } from '../../../test/builders';
 import {
@@ -89,4 +89,13 @@ test('deleting a pool deletes its records', async () => {
   await pressButton('Delete this pool');
   await pressButton('Delete');
   expect(await readRecordsAfterExit(platform)).toMatchObject({ pools: [otherPool], tests: [] });
+});
+
+test('correcting the lowest salt clears the error on the highest', async () => {
+  await openExistingPool(buildUserData({ pools: [buildPool({ sanitizer: 'salt' })] }));
+  await fillField('Lowest salt, ppm', '5000');
+  await pressButton('Save');
+  await screen.findByText('Must not be below the lowest.');
+  await fillField('Lowest salt, ppm', '2800');
+  await waitFor(() => expect(screen.queryByText('Must not be below the lowest.')).toBeNull());
 });

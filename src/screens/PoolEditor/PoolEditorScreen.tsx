@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/toast/ToastProvider';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { FormScreen } from '../../components/FormScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -36,10 +35,10 @@ export function PoolEditorScreen({ navigation, route }: StackScreenProps<'PoolEd
   const [pool] = useState(() => existingPools.find(({ id }) => id === poolId));
   const [unconfirmedDetails, setUnconfirmedDetails] = useState<PoolDetails | null>(null);
 
-  const form = useForm<PoolFormValues, unknown, PoolDetails>({
+  const form = useCrossFieldForm<PoolFormValues, PoolDetails>({
     defaultValues: getInitialValues(pool, format),
     mode: 'onTouched',
-    resolver: createDynamicResolver((values) => createPoolFormSchema(values, format)),
+    createSchema: (values) => createPoolFormSchema(values, format),
   });
   const { setValue, formState } = form;
   const { isDirty, dirtyFields } = formState;

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
@@ -8,7 +8,7 @@ import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,12 +41,12 @@ export function ProductEditorScreen({
   const product = catalog.productsById.get(chemicalId);
   if (!product) throw new RangeError(`Unknown chemicalId ${chemicalId}`);
 
-  const form = useForm<ProductFormValues, unknown, ProductSettings>({
+  const form = useCrossFieldForm<ProductFormValues, ProductSettings>({
     // A custom chemical's definition can be edited while this form is open.
     values: getProductFormValues(product, format),
     resetOptions: { keepDirtyValues: true },
     mode: 'onTouched',
-    resolver: createDynamicResolver((values) => createProductFormSchema(values, product, format)),
+    createSchema: (values) => createProductFormSchema(values, product, format),
   });
   const { control, setValue, formState } = form;
   const { isSaving, saveAndExit } = useFormExit(formState.isDirty);

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
-import { createDynamicResolver } from '../../components/form/createDynamicResolver';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { StackScreen } from '../../components/StackScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
@@ -37,11 +37,13 @@ export function SaltCellScreen({ navigation, route }: StackScreenProps<'SaltCell
   const waterInput = useWaterInput(pool);
   const [learnedLoss] = useState(() => estimateCellDemand(createWaterHistory(waterInput)));
 
-  const { control, formState, handleSubmit } = useForm<SaltCellFormValues, unknown, SaltCellInput>({
-    defaultValues: getInitialValues(pool.saltCell, learnedLoss, format),
-    mode: 'onTouched',
-    resolver: createDynamicResolver((values) => createSaltCellSchema(values, format)),
-  });
+  const { control, formState, handleSubmit } = useCrossFieldForm<SaltCellFormValues, SaltCellInput>(
+    {
+      defaultValues: getInitialValues(pool.saltCell, learnedLoss, format),
+      mode: 'onTouched',
+      createSchema: (values) => createSaltCellSchema(values, format),
+    },
+  );
   const { isDirty, dirtyFields } = formState;
   const { isSaving, saveAndExit } = useFormExit(isDirty);
   const input = useWatch({

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { useFormat } from '../../hooks/useFormat';
@@ -9,23 +9,13 @@ import { getReadingRule } from '../../services/i18n/numberRules';
 import { BOUNDS, type TargetFormOutput, type TargetFormValues } from './targetForm';
 
 interface BoundFieldsProps {
-  form: UseFormReturn<TargetFormValues, unknown, TargetFormOutput>;
+  control: Control<TargetFormValues, unknown, TargetFormOutput>;
   parameter: Parameter;
   recommended: TargetRange;
 }
 
-export function BoundFields({
-  form: { control, trigger },
-  parameter,
-  recommended,
-}: BoundFieldsProps): ReactNode {
+export function BoundFields({ control, parameter, recommended }: BoundFieldsProps): ReactNode {
   const format = useFormat();
-  const { isSubmitted } = useFormState({ control });
-  const { min, ideal, max } = useWatch({ control });
-  // Editing one bound can resolve the order error on another.
-  useEffect(() => {
-    if (isSubmitted) void trigger();
-  }, [isSubmitted, trigger, min, ideal, max]);
 
   return BOUNDS.map((bound) => (
     <FormNumberField

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useCrossFieldForm } from '../../components/form/useCrossFieldForm';
 import { FormScreen } from '../../components/FormScreen';
 import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
@@ -46,9 +46,9 @@ export function TargetEditorScreen({
   const { states } = useWaterAssessment(pool);
   const target = resolveTargets({ ...pool, cleanup: null }, states.cya.measured?.value)[parameter];
 
-  const form = useForm<TargetFormValues, unknown, TargetFormOutput>({
+  const form = useCrossFieldForm<TargetFormValues, TargetFormOutput>({
     defaultValues: getInitialValues(parameter, target, format),
-    resolver: zodResolver(createTargetFormSchema(parameter, target, format)),
+    createSchema: () => createTargetFormSchema(parameter, target, format),
   });
   const { isSaving, saveAndExit } = useFormExit(form.formState.isDirty);
 
@@ -103,7 +103,11 @@ export function TargetEditorScreen({
         {parameter === 'fc' && isAdvisedParameter('fc', pool.sanitizer) && (
           <ChlorineSourceNotice source={target.source} />
         )}
-        <BoundFields form={form} parameter={parameter} recommended={target.recommended} />
+        <BoundFields
+          control={form.control}
+          parameter={parameter}
+          recommended={target.recommended}
+        />
         {target.source.kind === 'user' && (
           <Button label={t('targets.reset')} onPress={resetRange} />
         )}
