@@ -6,7 +6,7 @@ import { SPACING } from '../theme/tokens';
 import type { Axis } from './axis';
 import { ChartAxes } from './ChartAxes';
 import { ChartContext } from './ChartContext';
-import { estimateLabelWidth, getChartFontSize } from './ChartText';
+import { estimateLabelWidth, useChartFontSize } from './ChartText';
 import { type ChartGeometry, type ChartPoint, createChartGeometry } from './geometry';
 
 interface ChartProps {
@@ -50,8 +50,13 @@ export function Chart({
   children,
 }: ChartProps): ReactNode {
   const [width, setWidth] = useState(0);
-  const left = estimateLabelWidth(...yAxis.ticks.map(({ label }) => label)) + SPACING.md;
-  const bottom = getChartFontSize() + SPACING.lg;
+  const fontSize = useChartFontSize();
+  const left =
+    estimateLabelWidth(
+      yAxis.ticks.map(({ label }) => label),
+      fontSize,
+    ) + SPACING.md;
+  const bottom = fontSize + SPACING.lg;
   const geometry = useMemo(() => {
     const padding = { top: SPACING.lg, right: paddingRight, bottom, left };
     return createChartGeometry({ width, height, padding, xDomain: xAxis, yDomain: yAxis });

@@ -5,7 +5,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import type { Tick } from './axis';
 import { useChartGeometry } from './ChartContext';
-import { ChartText, estimateLabelWidth, getChartFontSize } from './ChartText';
+import { ChartText, estimateLabelWidth, useChartFontSize } from './ChartText';
 import { type ChartGeometry, clampToDomain } from './geometry';
 
 const TICK_LENGTH = 5;
@@ -22,27 +22,35 @@ function isFiniteTick({ value }: Tick): boolean {
 }
 
 /** Every nth tick, with the smallest n at which the labels do not overlap. */
-function selectFittingTicks(ticks: readonly Tick[], { getPixelX }: ChartGeometry): readonly Tick[] {
+function selectFittingTicks(
+  ticks: readonly Tick[],
+  { getPixelX }: ChartGeometry,
+  fontSize: number,
+): readonly Tick[] {
   const [first, second] = ticks;
   if (!first || !second) return ticks;
-  const labelWidth = estimateLabelWidth(...ticks.map(({ label }) => label));
+  const labelWidth = estimateLabelWidth(
+    ticks.map(({ label }) => label),
+    fontSize,
+  );
   const stride = Math.ceil(labelWidth / (getPixelX(second.value) - getPixelX(first.value)));
   return ticks.filter((_, index) => (ticks.length - 1 - index) % stride === 0);
 }
 
 export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps): ReactNode {
   const { colors, divider, isHighContrast } = useTheme();
+  const fontSize = useChartFontSize();
   const geometry = useChartGeometry();
   const { width, height, padding, getPixelX, getPixelY } = geometry;
   const right = width - padding.right;
   const bottom = height - padding.bottom;
-  const xTicks = selectFittingTicks(props.xTicks.filter(isFiniteTick), geometry);
+  const xTicks = selectFittingTicks(props.xTicks.filter(isFiniteTick), geometry, fontSize);
   const yTicks = props.yTicks.filter(isFiniteTick);
   const gridLines = yTicks.map(({ value }) => `M${padding.left} ${getPixelY(value)}H${right}`);
   const tickLines = xTicks.map(({ value }) => `M${getPixelX(value)} ${bottom}v${TICK_LENGTH}`);
 
   function getLabelCenter({ value, label }: Tick): number {
-    const halfWidth = estimateLabelWidth(label) / 2;
+    const halfWidth = estimateLabelWidth([label], fontSize) / 2;
     return clampToDomain(getPixelX(value), { min: halfWidth, max: width - halfWidth });
   }
 
@@ -72,7 +80,7 @@ export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps): ReactNo
         <ChartText
           key={index}
           x={getLabelCenter(tick)}
-          y={bottom + SPACING.md + getChartFontSize() / 2}
+          y={bottom + SPACING.md + fontSize / 2}
           textAnchor="middle"
           fill={colors.textMuted}
         >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Text as SvgText, type TextProps } from 'react-native-svg';
 
 import { FONT_FAMILIES, TEXT_STYLES } from '../theme/typography';
@@ -10,14 +10,15 @@ const CHARACTER_WIDTH_EM = 0.62;
 const HALF_CAP_HEIGHT_EM = 0.35;
 
 /** SVG text ignores the system text size, so the scale is applied here. */
-export function getChartFontSize(): number {
-  return TEXT_STYLES.caption.fontSize * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+export function useChartFontSize(): number {
+  const { fontScale } = useWindowDimensions();
+  return TEXT_STYLES.caption.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
 }
 
 /** An estimate for the longest of `labels`: SVG text cannot be measured before it is drawn. */
-export function estimateLabelWidth(...labels: string[]): number {
+export function estimateLabelWidth(labels: string[], fontSize: number): number {
   const characterCount = Math.max(0, ...labels.map((label) => label.length));
-  return Math.ceil(characterCount * CHARACTER_WIDTH_EM * getChartFontSize());
+  return Math.ceil(characterCount * CHARACTER_WIDTH_EM * fontSize);
 }
 
 interface ChartTextProps extends TextProps {
@@ -27,7 +28,7 @@ interface ChartTextProps extends TextProps {
 
 /** One line of SVG text, vertically centered on the pixel `y`. */
 export function ChartText({ y, ...props }: ChartTextProps): ReactNode {
-  const fontSize = getChartFontSize();
+  const fontSize = useChartFontSize();
   return (
     <SvgText
       y={y + fontSize * HALF_CAP_HEIGHT_EM}

@@ -22,3 +22,10 @@ export function findNativeTreeFaults(
     ? [`control inside an accessible view: ${node.props.accessibilityLabel}`, ...childFaults]
     : childFaults;
 }
+
+/** The labels of the text inputs that no KeyboardAwareScrollView keeps above the keyboard. */
+export function findCoverableInputs(node: ReactTestRendererJSON | string): string[] {
+  if (typeof node === 'string' || node.props.bottomOffset > 0) return [];
+  if (node.type === 'TextInput') return [node.props['aria-label']];
+  return (node.children ?? []).flatMap(findCoverableInputs);
+}

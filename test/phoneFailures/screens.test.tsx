@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +20,7 @@ import { openRoute } from '../openRoute';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 import { readStoredData } from '../testPlatform';
 import { BALANCED_VALUES } from '../waterScenario';
-import { findNativeTreeFaults } from './nativeTree';
+import { findCoverableInputs, findNativeTreeFaults } from './nativeTree';
 
 const poolId = 'pool-1';
 const OLD_ENTRY = { at: NOW - 2 * DAY_MS };
@@ -56,6 +56,50 @@ test.each(LANGUAGES)("every route renders in %s with only Hermes's built-ins", a
     }).toEqual({ name, hasCrashed: false, faults: [] });
     await act(async () => stack.popTo('Home'));
   }
+});
+
+test('only the search field, at the top of its screen, lacks keyboard avoidance', async () => {
+  await renderApp(buildUserData(RECORDS));
+  await pressControl('tab', 'History');
+  const stack = getTabNavigation().getParent();
+  const labels = [];
+
+  for (const name of stack.getState().routeNames) {
+    await act(async () => stack.navigate(name, ROUTE_PARAMS));
+    labels.push(...findCoverableInputs(screen.toJSON()));
+    await act(async () => stack.popTo('Home'));
+  }
+  expect([...new Set(labels)]).toEqual([i18n.t('history.search.label')]);
+});
+
+describe('a hidden tab', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  test('is mounted before its first use', async () => {
+    await renderApp(buildUserData(RECORDS));
+    expect(await screen.findByTestId('history-list', HIDDEN)).not.toBeVisible();
+  });
+
+  test('receives a test that is saved elsewhere', async () => {
+    await renderApp(buildUserData(RECORDS));
+    await pressControl('tab', 'History');
+    await pressButton('New test');
+    await fillField('pH', '7.3');
+    await pressButton('Save');
+    const list = screen.getByTestId('history-list', HIDDEN);
+
+    expect(await within(list).findByText('7.3', HIDDEN)).not.toBeVisible();
+  });
+
+  test('follows a change of pool', async () => {
+    const { notifier } = await renderApp(buildUserData(RECORDS));
+    await pressControl('tab', 'History');
+    act(() => notifier.tapNotification('spa'));
+    await screen.findByText('Hot tub');
+    fireEvent.press(screen.getByRole('tab', { name: 'Water' }));
+
+    expect(screen.getByRole('heading', { name: 'No tests yet' })).toBeVisible();
+  });
 });
 
 describe('a calculator in the stack', () => {

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { Chart } from '../../../components/chart/Chart';
 import { ChartLabel } from '../../../components/chart/ChartLabel';
 import { ChartBand, ChartLine } from '../../../components/chart/ChartSeries';
-import { estimateLabelWidth } from '../../../components/chart/ChartText';
+import { estimateLabelWidth, useChartFontSize } from '../../../components/chart/ChartText';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/tokens';
@@ -74,6 +74,7 @@ function ReadingMarker({ point, maxCya }: { point: StatusPoint; maxCya: number }
 export function ChlorineCurve({ pool, reading }: ChlorineCurveProps): ReactNode {
   const format = useFormat();
   const { t } = format;
+  const fontSize = useChartFontSize();
   const { kind, sanitizer } = pool;
   // An ordinary reading leaves the limits unchanged, so a new test redraws only the marker.
   const maxCya = Math.max(reading?.cya ?? 0, DEFAULT_LIMITS.cya);
@@ -87,6 +88,7 @@ export function ChlorineCurve({ pool, reading }: ChlorineCurveProps): ReactNode 
     text: t(`graphs.curve.line.${label.line}`),
     point: { x: xAxis.max, y: lines[label.line].at(-1)?.y ?? 0 },
   }));
+  const labelTexts = labels.map(({ text }) => text);
 
   return (
     <Stack gap="md">
@@ -99,7 +101,7 @@ export function ChlorineCurve({ pool, reading }: ChlorineCurveProps): ReactNode 
           height={CHART_HEIGHT}
           xAxis={xAxis}
           yAxis={yAxis}
-          paddingRight={estimateLabelWidth(...labels.map(({ text }) => text)) + SPACING.md}
+          paddingRight={estimateLabelWidth(labelTexts, fontSize) + SPACING.md}
         >
           <ChartBand points={band} color="ok" />
           <ChartLine points={lines.minimum} color="low" />
