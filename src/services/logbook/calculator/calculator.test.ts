@@ -45,6 +45,10 @@ describe('the water', () => {
     expect(resolveWater({ ph: 8, ta: 120 }, { ta: undefined }).readings).toEqual({ ph: 8 });
   });
 
+  test('derives total chlorine from a typed FC', () => {
+    expect(resolveWater({ fc: 1, tc: 1.5 }, { fc: 2 }).readings.tc).toBe(2.5);
+  });
+
   test('takes its FC target from a typed CYA', () => {
     expect(resolveWater({ cya: 30 }, { cya: 50 }).targets.fc.min).toBe(3.75);
   });

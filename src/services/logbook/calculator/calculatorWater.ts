@@ -13,6 +13,7 @@ import {
 import type { Pool } from '../records/pool';
 import type { WaterAssessment } from '../water/assessWater';
 import { getCurrentValue } from '../water/parameterStates';
+import { deriveTestValues } from '../water/testValues';
 
 /** The water of one calculation: the log's current values under the typed ones. */
 export interface CalculatorWater {
@@ -46,13 +47,18 @@ export function resolveCalculatorWater(
   assessment: WaterAssessment,
   typedReadings: Readings,
 ): CalculatorWater {
-  const readings: Readings = {};
+  let readings: Readings = {};
   for (const parameter of MEASURED_PARAMETERS) {
     const value =
       parameter in typedReadings
         ? typedReadings[parameter]
         : getCurrentValue(assessment.states[parameter])?.value;
     if (value !== undefined) readings[parameter] = value;
+  }
+  // The logged total chlorine includes the logged FC.
+  if ('fc' in typedReadings) {
+    delete readings.tc;
+    readings = deriveTestValues(readings);
   }
   const testedCya =
     'cya' in typedReadings ? typedReadings.cya : assessment.states.cya.measured?.value;
