@@ -5,10 +5,19 @@ import { type Theme, THEMES } from './themes';
 
 const ThemeContext = createContext<Theme>(THEMES.light);
 
+type ThemeMode = 'system' | 'light' | 'dark';
+
 interface ThemeProviderProps {
-  mode?: 'system' | 'light' | 'dark';
+  mode?: ThemeMode;
   isHighContrast?: boolean;
   children: ReactNode;
+}
+
+export function useResolvedTheme(mode: ThemeMode, isHighContrast: boolean): Theme {
+  const systemScheme = useColorScheme();
+  const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
+  const scheme = isDark ? 'dark' : 'light';
+  return isHighContrast ? THEMES[`${scheme}HighContrast`] : THEMES[scheme];
 }
 
 export function ThemeProvider({
@@ -16,10 +25,7 @@ export function ThemeProvider({
   isHighContrast = false,
   children,
 }: ThemeProviderProps): ReactNode {
-  const systemScheme = useColorScheme();
-  const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
-  const scheme = isDark ? 'dark' : 'light';
-  const theme = isHighContrast ? THEMES[`${scheme}HighContrast`] : THEMES[scheme];
+  const theme = useResolvedTheme(mode, isHighContrast);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,6 +71,13 @@ test('only the search field, at the top of its screen, lacks keyboard avoidance'
     await act(async () => stack.popTo('Home'));
   }
   expect([...new Set(labels)]).toEqual([i18n.t('history.search.label')]);
+});
+
+test('the navigator, which shows during a transition, has the dark background', async () => {
+  await renderApp(buildUserData(RECORDS, { theme: 'dark' }));
+  expect(screen.UNSAFE_getByType(NavigationContainer).props.theme.colors.background).toBe(
+    '#07161D',
+  );
 });
 
 describe('a hidden tab', () => {

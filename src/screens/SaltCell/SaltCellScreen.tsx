@@ -95,6 +95,7 @@ export function SaltCellScreen({ navigation, route }: StackScreenProps<'SaltCell
   );
   return (
     <StackScreen
+      avoidsKeyboard
       title={t('more.link.SaltCell')}
       pool={pool}
       onClose={navigation.goBack}

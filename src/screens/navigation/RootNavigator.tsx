@@ -5,7 +5,8 @@ import {
 } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
-import { useTheme } from '../../../components/theme/ThemeProvider';
+import { useResolvedTheme } from '../../../components/theme/ThemeProvider';
+import { useDisplay } from '../../components/DisplayProvider';
 import { useStoreState } from '../../hooks/useStoreState';
 import { AboutScreen } from '../About/AboutScreen';
 import { AdditionEditorScreen } from '../AdditionEditor/AdditionEditorScreen';
@@ -53,7 +54,8 @@ const FORM_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator(): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { theme, highContrast } = useDisplay();
+  const { colors, isDark } = useResolvedTheme(theme, highContrast);
   const hasPools = useStoreState((state) => state.pools.length > 0);
   const navigationTheme = useMemo(
     () => ({
