@@ -123,3 +123,11 @@ test('an unlikely fill water value requires confirmation', async ({ page }) => {
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toContainText('Did you mean 80 ppm?');
 });
+
+test('the readings in the initial viewport are not deferred', async ({ page }) => {
+  await openApp(page, buildUserData({ tests: [buildTest(BALANCED_VALUES)] }));
+  const firstDeferredRow = page.getByTestId('deferred-sections').getByRole('button').first();
+  await firstDeferredRow.waitFor();
+
+  await expect(firstDeferredRow).not.toBeInViewport({ ratio: 0.2 });
+});

@@ -23,7 +23,7 @@ export function DeferredSections({ snapshot }: { snapshot: DashboardSnapshot }):
   // One pool's values must never appear under another's name. Hiding is cheaper than unmounting.
   const isOtherPool = deferredSnapshot.pool.id !== snapshot.pool.id;
   return (
-    <View aria-hidden={isOtherPool} style={isOtherPool && styles.hidden}>
+    <View testID="deferred-sections" aria-hidden={isOtherPool} style={isOtherPool && styles.hidden}>
       <Sections snapshot={deferredSnapshot} />
     </View>
   );

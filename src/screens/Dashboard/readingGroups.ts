@@ -1,8 +1,8 @@
 import { MEASURED_PARAMETERS, type MeasuredParameter } from '../../services/chemistry/parameters';
 import type { WaterAssessment } from '../../services/logbook/water/assessWater';
 
-/** The rows that a phone shows under the verdict, the actions and the agenda. */
-const UPPER_ROW_COUNT = 2;
+/** The most rows that a tall phone shows without scrolling. Later rows update after a delay. */
+const UPPER_ROW_COUNT = 4;
 
 interface ReadingGroups {
   upperRows: MeasuredParameter[];
