@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
-import { DisplayProvider, useDisplay } from '../../components/DisplayProvider';
+import { type Display, DisplayProvider, useDisplay } from '../../components/DisplayProvider';
 import { useNow } from '../../hooks/useNow';
-import { SnapshotContext, useStoreState } from '../../hooks/useStoreState';
+import { type Snapshot, SnapshotContext, useStoreState } from '../../hooks/useStoreState';
+
+/** Without it, React would batch the update with the focused screen's deferred content. */
+const UPDATE_DELAY_MS = 50;
 
 /**
  * An unfocused screen receives changes of data, time and display in an interruptible render. It
@@ -14,13 +17,15 @@ export function BackgroundUpdates({ children }: { children: ReactNode }): ReactN
   const state = useStoreState((storeState) => storeState);
   const now = useNow();
   const display = useDisplay();
+  const [snapshot, setSnapshot] = useState<(Snapshot & { display: Display }) | null>(null);
+  if (isFocused && snapshot) setSnapshot(null);
 
-  const latestSnapshot = useMemo(
-    () => (isFocused ? null : { state, now, display }),
-    [isFocused, state, now, display],
-  );
-  const deferredSnapshot = useDeferredValue(latestSnapshot);
-  const snapshot = isFocused ? null : deferredSnapshot;
+  useEffect(() => {
+    if (isFocused) return undefined;
+    const updateSnapshot = (): void => setSnapshot({ state, now, display });
+    const timeout = setTimeout(() => startTransition(updateSnapshot), UPDATE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isFocused, state, now, display]);
 
   return (
     <SnapshotContext value={snapshot}>
