@@ -81,7 +81,6 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       testID="history-list"
       data={isFocused ? items : committedItems}
       renderItem={renderItem}
-
       keyExtractor={getItemKey}
       getItemType={getItemType}
       drawDistance={drawDistance}

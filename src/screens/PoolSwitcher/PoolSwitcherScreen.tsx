@@ -52,7 +52,6 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
     >
       <List
         data={pools}
-
         keyExtractor={(pool) => pool.id}
         renderItem={({ item: pool }) => (
           <PoolRow
