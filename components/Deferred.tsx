@@ -8,12 +8,14 @@ export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }
 
-/** False in a component's first render, and true from a later, interruptible one. */
-export function useHasPainted(): boolean {
-  return useDeferredValue(true, false);
-}
-
 /** Mounts after the rest has painted, and then updates together with it. */
 export function DeferredMount({ children }: { children: ReactNode }): ReactNode {
-  return useHasPainted() && children;
+  return useDeferredValue(true, false) && children;
+}
+
+/** The first `initialCount` items in the first render, and all of them once that has painted. */
+export function useDeferredItems<Item>(items: Item[], initialCount: number): Item[] {
+  // Any initial value schedules a second render, so a list that fits passes none.
+  const isComplete = useDeferredValue(true, items.length > initialCount ? false : undefined);
+  return isComplete ? items : items.slice(0, initialCount);
 }

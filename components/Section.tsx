@@ -1,6 +1,7 @@
-import { Children, Fragment, isValidElement, type ReactNode, useDeferredValue } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDeferredItems } from './Deferred';
 import { Divider } from './Divider';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
@@ -16,9 +17,13 @@ interface SectionProps {
 }
 
 /** An edge-to-edge surface with a divider between its children. Empty, it renders nothing. */
-export function Section({ title, footnote, initialRowCount, children }: SectionProps): ReactNode {
+export function Section({
+  title,
+  footnote,
+  initialRowCount = Infinity,
+  children,
+}: SectionProps): ReactNode {
   const { background } = useTheme();
-  const hasPainted = useDeferredValue(true, initialRowCount === undefined ? undefined : false);
   const rows = Children.toArray(children)
     .filter(isValidElement)
     .map((row) => (
@@ -27,6 +32,7 @@ export function Section({ title, footnote, initialRowCount, children }: SectionP
         <Divider />
       </Fragment>
     ));
+  const mountedRows = useDeferredItems(rows, initialRowCount);
   if (rows.length === 0) return null;
   return (
     <View>
@@ -36,7 +42,7 @@ export function Section({ title, footnote, initialRowCount, children }: SectionP
           <Divider />
         </>
       )}
-      <View style={background.surface}>{hasPainted ? rows : rows.slice(0, initialRowCount)}</View>
+      <View style={background.surface}>{mountedRows}</View>
       {footnote !== undefined && (
         <Text variant="caption" color="textMuted" style={styles.footnote}>
           {footnote}

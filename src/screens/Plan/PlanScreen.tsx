@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Deferred, useHasPainted } from '../../../components/Deferred';
+import { Deferred, useDeferredItems } from '../../../components/Deferred';
 import { Stack } from '../../../components/Stack';
 import { StackScreen } from '../../components/StackScreen';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,13 +25,13 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
   const assessment = useWaterAssessment(pool);
   const plan = usePlan(pool, assessment);
   const actions = usePlanActions(pool.id, plan.choices.testId);
-  const hasPainted = useHasPainted();
   const { todaySteps, completedSteps } = plan;
   const drainIndex = todaySteps.findIndex(
     (step) => step.kind === 'replacement' && step.replacedPct === 100,
   );
 
-  const stepCards = todaySteps.map((step, index) => (
+  const mountedSteps = useDeferredItems(todaySteps, 1);
+  const stepCards = mountedSteps.map((step, index) => (
     <Stack key={`${step.kind} ${step.parameter}`} gap="md">
       {step.waitMinutes > 0 && <WaitRow minutes={step.waitMinutes} isCurrent={index === 0} />}
       <StepCard
@@ -58,7 +58,7 @@ export function PlanScreen({ route, navigation }: StackScreenProps<'Plan'>): Rea
     >
       <Stack gap="md" padding="lg">
         {todaySteps.length === 0 && <NoSteps plan={plan} verdict={assessment.verdict} />}
-        {hasPainted ? stepCards : stepCards.slice(0, 1)}
+        {stepCards}
         {plan.notes.map((note, index) => (
           <PlanNotice key={index} note={note} poolId={pool.id} states={assessment.states} />
         ))}

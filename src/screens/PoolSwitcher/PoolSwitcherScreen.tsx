@@ -5,10 +5,9 @@ import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
 import { Text } from '../../../components/Text';
 import { StackScreen } from '../../components/StackScreen';
-import { useActions } from '../../hooks/useActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useActivePool, usePools } from '../../hooks/usePools';
-import { useWrite } from '../../hooks/useWrite';
+import { useSettings } from '../../hooks/useSettings';
 import { MAX_POOL_COUNT } from '../../services/logbook/records/pool';
 import type { StackScreenProps } from '../navigation/routes';
 import { PoolRow } from './PoolRow';
@@ -18,12 +17,11 @@ export function PoolSwitcherScreen({ navigation }: StackScreenProps<'PoolSwitche
   const pools = usePools();
   // Selecting a pool changes it, and rendering the rows again would delay closing the screen.
   const activePoolId = useDeferredValue(useActivePool().id);
-  const actions = useActions();
-  const runWrite = useWrite();
+  const { updateSettings } = useSettings();
   const isAtPoolLimit = pools.length >= MAX_POOL_COUNT;
 
   async function selectPool(poolId: string): Promise<void> {
-    const isStored = await runWrite(() => actions.updateSettings({ activePoolId: poolId }));
+    const isStored = await updateSettings({ activePoolId: poolId });
     // After a double tap, the first write has already closed the screen.
     if (isStored && navigation.isFocused()) navigation.goBack();
   }

@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactNode, useMemo } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useHasPainted } from '../../../components/Deferred';
+import { useDeferredItems } from '../../../components/Deferred';
 import { Divider } from '../../../components/Divider';
 import { useFormat } from '../../hooks/useFormat';
 import type { MeasuredParameter } from '../../services/chemistry/parameters';
@@ -62,7 +62,7 @@ export const ReadingRows = memo(function ReadingRows(props: ReadingRowsProps): R
   const cya = testValues.cya ?? previousValues.cya;
   const rows = useRowDescriptions(props, parameters, cya);
 
-  const mountedRows = useHasPainted() ? rows : rows.slice(0, INITIAL_ROW_COUNT);
+  const mountedRows = useDeferredItems(rows, INITIAL_ROW_COUNT);
 
   return mountedRows.map(({ parameter, range, caption }) => (
     <Fragment key={parameter}>

@@ -55,6 +55,7 @@ export function useTestExit(
     const isOpenedFromOtherTab =
       previousRoute?.name === 'Home' &&
       (getFocusedRouteNameFromRoute(previousRoute) ?? 'Dashboard') !== 'Dashboard';
+    // popTo with a nested screen renders the navigators twice, so goBack is used where it suffices.
     if (isFullNewTest && isOpenedFromOtherTab) navigation.popTo('Home', { screen: 'Dashboard' });
     else navigation.goBack();
   }
